@@ -1,0 +1,47 @@
+// Package identity carries the authenticated caller of a request in its context.
+package identity
+
+import (
+	"context"
+	"slices"
+	"time"
+
+	"github.com/google/uuid"
+
+	"hasp/server/api"
+)
+
+// Caller is the user on whose behalf a request runs.
+type Caller struct {
+	UserID      uuid.UUID
+	Name        string
+	Permissions []api.Permission
+	SessionID   uuid.UUID
+	// DeviceID is the X-Device-Id header, or empty.
+	DeviceID string
+	// ExpiresAt is the expiry of the access token.
+	ExpiresAt time.Time
+}
+
+// IsAuthenticated reports whether c is a user rather than the zero Caller.
+func (c Caller) IsAuthenticated() bool {
+	return c.UserID != uuid.Nil
+}
+
+// HasPermission reports whether the caller's profile grants permission.
+func (c Caller) HasPermission(permission api.Permission) bool {
+	return slices.Contains(c.Permissions, permission)
+}
+
+type callerKey struct{}
+
+// WithCaller returns a copy of ctx that carries caller.
+func WithCaller(ctx context.Context, caller Caller) context.Context {
+	return context.WithValue(ctx, callerKey{}, caller)
+}
+
+// GetCaller returns the caller in ctx, or the zero Caller, which has no permissions.
+func GetCaller(ctx context.Context) Caller {
+	caller, _ := ctx.Value(callerKey{}).(Caller)
+	return caller
+}
