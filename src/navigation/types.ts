@@ -1,0 +1,58 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+import type { AuthRouteParams } from './routes/authRoutes';
+import type { CatalogueRouteParams } from './routes/catalogueRoutes';
+import type { HomeRouteParams } from './routes/homeRoutes';
+import type { NfcRouteParams } from './routes/nfcRoutes';
+import type { PermitRouteParams } from './routes/permitRoutes';
+import type { PointActionRouteParams } from './routes/pointActionRoutes';
+import type { ScanRouteParams } from './routes/scanRoutes';
+
+export type TabParams = {
+  Home: undefined;
+  Permits: undefined;
+  Scan: undefined;
+  Plant: undefined;
+  More: undefined;
+};
+
+export type AuthStackParams = AuthRouteParams;
+
+export type AppStackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+} & CatalogueRouteParams &
+  HomeRouteParams &
+  NfcRouteParams &
+  PermitRouteParams &
+  PointActionRouteParams &
+  ScanRouteParams;
+
+export type AppNavigation = NativeStackNavigationProp<AppStackParams>;
+
+export type AppScreenProps<Name extends keyof AppStackParams> = NativeStackScreenProps<
+  AppStackParams,
+  Name
+>;
+
+export type AuthScreenProps<Name extends keyof AuthStackParams> = NativeStackScreenProps<
+  AuthStackParams,
+  Name
+>;
+
+export type TabScreenProps<Name extends keyof TabParams> = CompositeScreenProps<
+  BottomTabScreenProps<TabParams, Name>,
+  AppScreenProps<'Tabs'>
+>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads this namespace.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Declaration merging needs an interface.
+    interface RootParamList extends AppStackParams {}
+  }
+}
