@@ -1,0 +1,23 @@
+// Package api holds the API contract, openapi.yaml, and the models and server interface generated from it.
+package api
+
+//go:generate env CGO_ENABLED=0 go tool -modfile=../tools/oapi-codegen/go.mod oapi-codegen --config oapi-codegen.yaml openapi.yaml
+
+import (
+	_ "embed"
+	"fmt"
+
+	"github.com/getkin/kin-openapi/openapi3"
+)
+
+//go:embed openapi.yaml
+var specYAML []byte
+
+// LoadSpec parses openapi.yaml.
+func LoadSpec() (*openapi3.T, error) {
+	spec, err := openapi3.NewLoader().LoadFromData(specYAML)
+	if err != nil {
+		return nil, fmt.Errorf("parse openapi.yaml: %w", err)
+	}
+	return spec, nil
+}
