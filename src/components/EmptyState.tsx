@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Tone } from '../theme/colors';
+import { spacing } from '../theme/tokens';
+import { useColors } from '../theme/useColors';
+import { Button, type ButtonProps } from './Button';
+import { Circle } from './Circle';
+import type { IconName } from './Icon';
+import { IconCircle } from './IconCircle';
+import { Text } from './Text';
+
+const RING_SIZE = 128;
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  message: string;
+  tone?: Tone;
+  action?: ButtonProps;
+}
+
+export function EmptyState({
+  icon,
+  title,
+  message,
+  tone = 'primary',
+  action,
+}: EmptyStateProps): ReactElement {
+  const colors = useColors();
+  return (
+    <View style={styles.container}>
+      <Circle size={RING_SIZE} style={styles.illustration}>
+        <Circle size={RING_SIZE} fill={colors[tone]} style={styles.ring} />
+        <IconCircle icon={icon} tone={tone} size={92} />
+      </Circle>
+      <View style={styles.text}>
+        <Text role="heading" variant="title" isCentered>
+          {title}
+        </Text>
+        <Text color="textSecondary" isCentered>
+          {message}
+        </Text>
+      </View>
+      {action && <Button {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: spacing.gutter,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xl,
+  },
+  illustration: { alignSelf: 'center' },
+  ring: { position: 'absolute', opacity: 0.05 },
+  text: { gap: spacing.sm },
+});

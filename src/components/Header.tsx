@@ -1,0 +1,89 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createThemedStyles } from '../theme/createThemedStyles';
+import { radius, sizes, spacing } from '../theme/tokens';
+import { HeaderButton } from './HeaderButton';
+import { Text } from './Text';
+
+interface HeaderProps {
+  title: string;
+  /** The title size of a tab's root screen. */
+  isLarge?: boolean;
+  /** A line above the title. */
+  eyebrow?: string;
+  onBack?: () => void;
+  actions?: ReactNode;
+  /** Content of a panel with rounded lower corners. */
+  children?: ReactNode;
+}
+
+export function Header({
+  title,
+  isLarge = false,
+  eyebrow,
+  onBack,
+  actions,
+  children,
+}: HeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View
+      style={[
+        styles.header,
+        Boolean(children) && styles.panel,
+        { paddingTop: insets.top + spacing.xs },
+      ]}
+    >
+      <View style={styles.bar}>
+        {onBack && (
+          <HeaderButton
+            icon="chevron-back"
+            label={t('common.back')}
+            onPress={onBack}
+          />
+        )}
+        <View style={styles.titles}>
+          {eyebrow ? <Text color="onHeaderSecondary">{eyebrow}</Text> : null}
+          <Text
+            role="heading"
+            variant={isLarge ? 'title' : 'heading'}
+            color="onHeader"
+          >
+            {title}
+          </Text>
+        </View>
+        {actions}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  // zIndex draws the rounded corners over the connection banner.
+  header: {
+    zIndex: 1,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.md,
+    backgroundColor: colors.header,
+  },
+  panel: {
+    paddingBottom: spacing.gutter,
+    borderBottomLeftRadius: radius.panel,
+    borderBottomRightRadius: radius.panel,
+  },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.touchTarget,
+  },
+  titles: { flex: 1 },
+}));

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Tone } from '../theme/colors';
+import { sizes, spacing } from '../theme/tokens';
+import { PressableScale } from './PressableScale';
+import { Text } from './Text';
+
+export interface LinkAction {
+  label: string;
+  onPress: () => void;
+}
+
+interface TextLinkProps extends LinkAction {
+  tone?: Tone;
+  isUnderlined?: boolean;
+}
+
+/** An inline action. Its negative margin keeps a full touch target in a compact line. */
+export function TextLink({
+  label,
+  onPress,
+  tone = 'primary',
+  isUnderlined = false,
+}: TextLinkProps): ReactElement {
+  return (
+    <PressableScale label={label} onPress={onPress} style={styles.link}>
+      <Text
+        variant="label"
+        color={tone}
+        style={isUnderlined && styles.underlined}
+      >
+        {label}
+      </Text>
+    </PressableScale>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    marginVertical: -spacing.md,
+  },
+  underlined: { textDecorationLine: 'underline' },
+});

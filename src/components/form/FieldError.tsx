@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { spacing } from '../../theme/tokens';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+
+export function FieldError({ message }: { message: string }): ReactElement {
+  useAnnouncement([message]);
+  return (
+    <View accessible role="alert" style={styles.error}>
+      <Icon name="alert-circle" color="danger" />
+      <Text variant="detail" color="danger" style={styles.message}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  error: { flexDirection: 'row', gap: spacing.xs },
+  message: { flex: 1 },
+});

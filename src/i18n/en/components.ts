@@ -1,0 +1,36 @@
+export const components = {
+  dismiss: 'Dismiss',
+  loading: 'Loading',
+  loadFailed: 'This could not be loaded',
+  clearText: 'Clear text',
+  selected: 'selected',
+  noOptions: 'There is nothing to choose from yet.',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
+  chooseDate: 'Choose a date',
+  chooseDateTime: 'Choose a date and time',
+  noResults: {
+    title: 'No results',
+    message: 'Check the spelling, or search for fewer words.',
+    clear: 'Clear search',
+  },
+  unsavedChanges: {
+    title: 'Discard your changes?',
+    message: 'What you entered here has not been saved.',
+    discard: 'Discard changes',
+    keepEditing: 'Keep editing',
+  },
+  connection: {
+    offline: 'Offline',
+    paused: 'Live updates paused',
+    lastSynced: 'Last synced {{time}}',
+    neverSynced: 'Not synced yet',
+  },
+  checklist: {
+    failed: 'Failed: {{label}}',
+    warning: 'Warning: {{label}}',
+    active: 'In progress: {{label}}',
+    pending: 'To do: {{label}}',
+  },
+  lastKnownState: '{{state}} when last synced',
+} as const;

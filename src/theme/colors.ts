@@ -1,0 +1,63 @@
+export const lightColors = {
+  header: '#12233F',
+  onHeader: '#FFFFFF',
+  onHeaderSecondary: '#B9C6DC',
+  headerControl: '#2D3C55',
+  headerTrack: '#4A576C',
+  primary: '#1D4ED8',
+  onPrimary: '#FFFFFF',
+  primaryContainer: '#E9EFFE',
+  background: '#F4F6F9',
+  surface: '#FFFFFF',
+  border: '#E0E5EC',
+  fieldBorder: '#8A94A6',
+  track: '#D5DAE3',
+  text: '#111827',
+  textSecondary: '#566173',
+  neutral: '#566173',
+  neutralContainer: '#ECEFF3',
+  warning: '#845000',
+  warningContainer: '#FFF1CF',
+  success: '#0B7540',
+  successContainer: '#DFF4E7',
+  danger: '#BE2218',
+  dangerContainer: '#FDE9E7',
+  dangerFill: '#D3261B',
+  onDangerFill: '#FFFFFF',
+  scrim: 'rgba(11, 18, 32, 0.6)',
+};
+
+export type ColorName = keyof typeof lightColors;
+export type Colors = Record<ColorName, string>;
+
+export const darkColors: Colors = {
+  header: '#16243D',
+  onHeader: '#FFFFFF',
+  onHeaderSecondary: '#B9C6DC',
+  headerControl: '#313E54',
+  headerTrack: '#4A576C',
+  primary: '#8FB0FF',
+  onPrimary: '#0B1220',
+  primaryContainer: '#1C2D52',
+  background: '#0B1220',
+  surface: '#151E2F',
+  border: '#273349',
+  fieldBorder: '#8A94A6',
+  track: '#3A475E',
+  text: '#EEF2F8',
+  textSecondary: '#A2AEC2',
+  neutral: '#A2AEC2',
+  neutralContainer: '#243046',
+  warning: '#FFC857',
+  warningContainer: '#3A2C0B',
+  success: '#63D796',
+  successContainer: '#10341F',
+  danger: '#FF9087',
+  dangerContainer: '#431714',
+  dangerFill: '#D3261B',
+  onDangerFill: '#FFFFFF',
+  scrim: 'rgba(0, 0, 0, 0.7)',
+};
+
+/** A semantic colour. Each tone has a contrast of 4.5:1 on `<tone>Container`. */
+export type Tone = 'primary' | 'neutral' | 'warning' | 'success' | 'danger';
