@@ -1,0 +1,18 @@
+import type { AppConfig } from './AppConfig';
+import type { DateTimePicker } from './DateTimePicker';
+import type { DeviceInfo } from './DeviceInfo';
+import type { FileStore } from './FileStore';
+import type { Haptics } from './Haptics';
+import type { NetworkStatus } from './NetworkStatus';
+import type { TokenStorage } from './TokenStorage';
+
+/** Everything that the entry point passes to App. */
+export interface Dependencies {
+  config: AppConfig;
+  tokenStorage: TokenStorage;
+  fileStore: FileStore;
+  networkStatus: NetworkStatus;
+  haptics: Haptics;
+  deviceInfo: DeviceInfo;
+  DateTimePicker: DateTimePicker;
+}

@@ -1,0 +1,14 @@
+import { createContext, useContext } from 'react';
+import type { Dependencies } from './Dependencies';
+
+export const DependenciesContext = createContext<Dependencies | undefined>(
+  undefined,
+);
+
+export function useDependencies(): Dependencies {
+  const dependencies = useContext(DependenciesContext);
+  if (!dependencies) {
+    throw new Error('useDependencies requires a DependenciesContext provider');
+  }
+  return dependencies;
+}

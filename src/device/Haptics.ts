@@ -1,0 +1,5 @@
+export type HapticEffect = 'tap' | 'success' | 'warning' | 'error';
+
+export interface Haptics {
+  play(effect: HapticEffect): void;
+}

@@ -1,0 +1,137 @@
+import { createNativeFileStore } from './createNativeFileStore';
+
+const mockFiles = new Map<string, string>();
+const mockMoveFile = jest.fn();
+const mockWriteFile = jest.fn();
+
+jest.mock('react-native/Libraries/TurboModule/TurboModuleRegistry', () => {
+  const registry = jest.requireActual(
+    'react-native/Libraries/TurboModule/TurboModuleRegistry',
+  );
+  const fileSystemModule = {
+    getConstants: () => ({
+      DocumentDirectoryPath: '/documents',
+      FileTypeRegular: 'file',
+      FileTypeDirectory: 'directory',
+    }),
+    addListener() {},
+    removeListeners() {},
+    mkdir: async () => {},
+    exists: async path =>
+      [...mockFiles.keys()].some(
+        filePath => filePath === path || filePath.startsWith(`${path}/`),
+      ),
+    readDir: async directory =>
+      [...mockFiles.keys()]
+        .filter(path => path.startsWith(`${directory}/`))
+        .map(path => ({
+          path,
+          name: path.slice(directory.length + 1),
+          type: 'file',
+        })),
+    readFile: async path => mockFiles.get(path),
+    unlink: async path => mockFiles.delete(path),
+    writeFile: (path, content) => mockWriteFile(path, content),
+    moveFile: (source, target) => mockMoveFile(source, target),
+  };
+  return {
+    ...registry,
+    getEnforcing: name =>
+      name === 'ReactNativeFs' ? fileSystemModule : registry.getEnforcing(name),
+  };
+});
+
+async function moveFileLikeIos(source, target) {
+  if (mockFiles.has(target)) {
+    throw new Error(`EEXIST: ${target}`);
+  }
+  mockFiles.set(target, mockFiles.get(source));
+  mockFiles.delete(source);
+}
+
+async function interruptWriteBetweenMoves(fileStore, path) {
+  mockMoveFile
+    .mockImplementationOnce(moveFileLikeIos)
+    .mockRejectedValueOnce(new Error('EIO'));
+  await expect(fileStore.write(path, 'interrupted')).rejects.toThrow('EIO');
+}
+
+async function buildStoreWithFile(path, content) {
+  const fileStore = createNativeFileStore();
+  await fileStore.write(path, content);
+  return fileStore;
+}
+
+beforeEach(() => {
+  mockFiles.clear();
+  mockMoveFile.mockImplementation(moveFileLikeIos);
+  mockWriteFile.mockImplementation(async (path, content) => {
+    mockFiles.set(path, content);
+  });
+});
+
+it('reads back non-ASCII content', async () => {
+  const fileStore = await buildStoreWithFile('queue/1', 'Válvula 40 °C 🔒');
+
+  expect(await fileStore.read('queue/1')).toBe('Válvula 40 °C 🔒');
+});
+
+it('reads a missing file as undefined', async () => {
+  expect(await createNativeFileStore().read('queue/1')).toBeUndefined();
+});
+
+it('lists a missing directory as empty', async () => {
+  expect(await createNativeFileStore().list('queue')).toEqual([]);
+});
+
+it('applies concurrent overwrites in call order', async () => {
+  const fileStore = await buildStoreWithFile('queue/1', 'first');
+
+  await Promise.all([
+    fileStore.write('queue/1', 'second'),
+    fileStore.write('queue/1', 'third'),
+  ]);
+
+  expect(await fileStore.read('queue/1')).toBe('third');
+});
+
+it('keeps the old content when the disk fills during a write', async () => {
+  const fileStore = await buildStoreWithFile('queue/1', 'old');
+  mockWriteFile.mockImplementationOnce(async path => {
+    mockFiles.set(path, '');
+    throw new Error('ENOSPC');
+  });
+
+  await expect(fileStore.write('queue/1', 'new')).rejects.toThrow('ENOSPC');
+
+  expect(await fileStore.read('queue/1')).toBe('old');
+});
+
+describe('after a write is interrupted between its two moves', () => {
+  let fileStore;
+
+  beforeEach(async () => {
+    fileStore = await buildStoreWithFile('queue/1', 'old');
+    await interruptWriteBetweenMoves(fileStore, 'queue/1');
+  });
+
+  it('reads the old content', async () => {
+    expect(await fileStore.read('queue/1')).toBe('old');
+  });
+
+  it('lists the file once, under its own name', async () => {
+    expect(await fileStore.list('queue')).toEqual(['1']);
+  });
+
+  it('accepts the next write', async () => {
+    await fileStore.write('queue/1', 'new');
+
+    expect(await fileStore.read('queue/1')).toBe('new');
+  });
+
+  it('removes the file', async () => {
+    await fileStore.remove('queue/1');
+
+    expect(await fileStore.read('queue/1')).toBeUndefined();
+  });
+});

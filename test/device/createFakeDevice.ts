@@ -1,0 +1,44 @@
+import { createElement } from 'react';
+import { View } from 'react-native';
+import { SimulatedNetworkStatus } from '../../dev/standIns/SimulatedNetworkStatus';
+import type { DateTimePickerProps } from '../../src/device/DateTimePicker';
+import type { TokenStorage } from '../../src/device/TokenStorage';
+import { FakeFileStore } from './FakeFileStore';
+
+function createFakeTokenStorage(): TokenStorage {
+  let storedValue: string | undefined;
+  return {
+    async read() {
+      return storedValue;
+    },
+    async write(value) {
+      storedValue = value;
+    },
+    async clear() {
+      storedValue = undefined;
+    },
+  };
+}
+
+/** Pick a date with `fireEvent(picker, 'confirm', date)`. */
+function FakeDateTimePicker(props: DateTimePickerProps) {
+  return createElement(View, { testID: 'date-time-picker', ...props });
+}
+
+export function createFakeDevice() {
+  return {
+    config: {
+      defaultServerUrl: 'https://hasp.example.com',
+      isHttpAllowed: false,
+    },
+    tokenStorage: createFakeTokenStorage(),
+    fileStore: new FakeFileStore(),
+    networkStatus: new SimulatedNetworkStatus(),
+    haptics: { play: jest.fn() },
+    deviceInfo: {
+      getDeviceId: async () => 'test-device',
+      getAppVersion: () => '1.2.3',
+    },
+    DateTimePicker: FakeDateTimePicker,
+  };
+}
