@@ -27,6 +27,7 @@ export const components = {
     neverSynced: 'Not synced yet',
   },
   checklist: {
+    done: 'Done: {{label}}',
     failed: 'Failed: {{label}}',
     warning: 'Warning: {{label}}',
     active: 'In progress: {{label}}',
