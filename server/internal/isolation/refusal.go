@@ -21,6 +21,7 @@ const (
 	CodeNotLockOwner             RefusalCode = "not_lock_owner"
 	CodeReasonRequired           RefusalCode = "reason_required"
 	CodeLastLockRequired         RefusalCode = "last_lock_required"
+	CodeAreaNotClear             RefusalCode = "area_not_clear"
 	CodeStaleTest                RefusalCode = "stale_test"
 	CodeTagMismatch              RefusalCode = "tag_mismatch"
 )
