@@ -43,3 +43,23 @@ sql:
           # Catalogue
 
           # Permits
+          - { column: permit_counters.year, go_type: int }
+          - { column: permits.version, go_type: int }
+          - { column: permits.lock_count, go_type: int }
+          - { column: permits.state, go_type: hasp/server/internal/isolation.PermitState }
+          - { column: permits.marker_counts, go_type: hasp/server/api.MarkerCounts }
+          - column: permits.start_blockers
+            go_type: { import: hasp/server/api, type: StartBlocker, slice: true }
+          - { column: permit_points.version, go_type: int }
+          - { column: permit_points.acted_version, go_type: int }
+          - { column: permit_points.step_index, go_type: int }
+          - { column: permit_points.kind, go_type: hasp/server/api.StepKind }
+          - { column: permit_points.state, go_type: hasp/server/internal/isolation.PointState }
+          - column: permit_points.invalidations
+            go_type: { import: hasp/server/internal/isolation, type: Origin, slice: true }
+          - { column: permit_locks.applied_version, go_type: int }
+          - { column: permit_events.type, go_type: hasp/server/api.PermitEventType }
+          - { column: permit_events.payload, go_type: hasp/server/api.PermitEventPayload }
+          - { column: action_outcomes.previous_version, go_type: int }
+          - column: action_outcomes.refusal_code
+            go_type: hasp/server/internal/isolation.RefusalCode

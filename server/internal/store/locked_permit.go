@@ -1,0 +1,40 @@
+package store
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+)
+
+// LockedPermit is a permit as of the moment at which its row lock was granted.
+type LockedPermit struct {
+	Permit   Permit
+	TimeZone string
+	Points   []ListPermitPointStatesRow
+	Locks    []ListPermitLocksRow
+}
+
+// LockAndLoadPermit runs LockPermit and the queries that follow it in one round trip. Each is a
+// statement of its own, so under READ COMMITTED it sees what the lock's previous holder committed.
+func (q *Queries) LockAndLoadPermit(ctx context.Context, id uuid.UUID) (LockedPermit, error) {
+	var locked LockedPermit
+	var batch pgx.Batch
+	batch.Queue(lockPermit, id).Query(func(rows pgx.Rows) (err error) {
+		locked.Permit, err = pgx.CollectOneRow(rows, pgx.RowToStructByPos[Permit])
+		return err
+	})
+	batch.Queue(getPermitTimeZone, id).QueryRow(func(row pgx.Row) error {
+		return row.Scan(&locked.TimeZone)
+	})
+	batch.Queue(listPermitPointStates, id).Query(func(rows pgx.Rows) (err error) {
+		locked.Points, err = pgx.CollectRows(rows, pgx.RowToStructByPos[ListPermitPointStatesRow])
+		return err
+	})
+	batch.Queue(listPermitLocks, []uuid.UUID{id}, nil).Query(func(rows pgx.Rows) (err error) {
+		locked.Locks, err = pgx.CollectRows(rows, pgx.RowToStructByPos[ListPermitLocksRow])
+		return err
+	})
+	err := q.sendBatch(ctx, &batch)
+	return locked, err
+}

@@ -1,0 +1,29 @@
+-- name: UpsertPermitLock :exec
+INSERT INTO permit_locks (
+    id, permit_id, point_id, owner_id, lock_number, device_id, applied_at, applied_version,
+    is_confirmed, is_rejected
+)
+VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)
+ON CONFLICT (id) DO UPDATE SET
+    lock_number = excluded.lock_number,
+    device_id = excluded.device_id,
+    applied_at = excluded.applied_at,
+    applied_version = excluded.applied_version,
+    is_confirmed = excluded.is_confirmed,
+    is_rejected = excluded.is_rejected;
+
+-- name: MarkPermitLockRemoved :exec
+UPDATE permit_locks SET removed_at = @removed_at, removed_by = @removed_by WHERE id = @id;
+
+-- name: ListPermitLocks :many
+-- The padlocks that have not been removed, oldest first. NULL point_ids selects every point.
+SELECT
+    locks.id, locks.permit_id, locks.point_id, locks.owner_id, users.name AS owner_name,
+    locks.lock_number, locks.device_id, locks.applied_at, locks.applied_version,
+    locks.is_confirmed, locks.is_rejected
+FROM permit_locks AS locks
+JOIN users ON users.id = locks.owner_id
+WHERE locks.permit_id = ANY(@permit_ids::uuid[])
+    AND (sqlc.narg(point_ids)::uuid[] IS NULL OR locks.point_id = ANY(sqlc.narg(point_ids)::uuid[]))
+    AND locks.removed_at IS NULL
+ORDER BY locks.applied_version;
