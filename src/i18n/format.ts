@@ -45,22 +45,36 @@ export function formatDay(instant: Instant, now: number = Date.now()): string {
     case 1:
       return i18n.t('format.tomorrow');
     default:
-      return isSameYear(date, now) ? format(date, 'EEE d MMM') : formatDate(date);
+      return isSameYear(date, now)
+        ? format(date, 'EEE d MMM')
+        : formatDate(date);
   }
 }
 
 /** "Today 10:00" */
-export function formatDateTime(instant: Instant, now: number = Date.now()): string {
+export function formatDateTime(
+  instant: Instant,
+  now: number = Date.now(),
+): string {
   return `${formatDay(instant, now)} ${formatTime(instant)}`;
 }
 
 /** "09:12" for today, otherwise "Yesterday 09:12". */
-export function formatTimestamp(instant: Instant, now: number = Date.now()): string {
-  return isSameDay(parseInstant(instant), now) ? formatTime(instant) : formatDateTime(instant, now);
+export function formatTimestamp(
+  instant: Instant,
+  now: number = Date.now(),
+): string {
+  return isSameDay(parseInstant(instant), now)
+    ? formatTime(instant)
+    : formatDateTime(instant, now);
 }
 
 /** "Today 10:00–16:00" or "Today 22:00 – Tomorrow 06:00". */
-export function formatWindow(start: Instant, end: Instant, now: number = Date.now()): string {
+export function formatWindow(
+  start: Instant,
+  end: Instant,
+  now: number = Date.now(),
+): string {
   return isSameDay(parseInstant(start), parseInstant(end))
     ? `${formatDateTime(start, now)}–${formatTime(end)}`
     : `${formatDateTime(start, now)} – ${formatDateTime(end, now)}`;
@@ -84,10 +98,15 @@ export function formatList(items: readonly string[]): string {
   const lastItem = items.at(-1) ?? '';
   return items.length < 2
     ? lastItem
-    : i18n.t('format.list', { leadingItems: items.slice(0, -1).join(', '), lastItem });
+    : i18n.t('format.list', {
+        leadingItems: items.slice(0, -1).join(', '),
+        lastItem,
+      });
 }
 
 /** "P-101 · Boiler feed pump". Omits empty details. */
-export function joinDetails(...details: (string | false | undefined)[]): string {
+export function joinDetails(
+  ...details: (string | false | undefined)[]
+): string {
   return details.filter(Boolean).join(' · ');
 }

@@ -1,5 +1,8 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  CompositeScreenProps,
+  NavigatorScreenParams,
+} from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
@@ -34,15 +37,11 @@ export type AppStackParams = {
 
 export type AppNavigation = NativeStackNavigationProp<AppStackParams>;
 
-export type AppScreenProps<Name extends keyof AppStackParams> = NativeStackScreenProps<
-  AppStackParams,
-  Name
->;
+export type AppScreenProps<Name extends keyof AppStackParams> =
+  NativeStackScreenProps<AppStackParams, Name>;
 
-export type AuthScreenProps<Name extends keyof AuthStackParams> = NativeStackScreenProps<
-  AuthStackParams,
-  Name
->;
+export type AuthScreenProps<Name extends keyof AuthStackParams> =
+  NativeStackScreenProps<AuthStackParams, Name>;
 
 export type TabScreenProps<Name extends keyof TabParams> = CompositeScreenProps<
   BottomTabScreenProps<TabParams, Name>,

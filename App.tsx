@@ -1,0 +1,43 @@
+import './src/i18n';
+
+import { useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { StatusBar } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+
+import type { Dependencies } from './src/device/Dependencies';
+import { DependenciesContext } from './src/device/DependenciesContext';
+import { RootNavigator } from './src/navigation/RootNavigator';
+import { restoreSession } from './src/redux/session/thunks';
+import { createStore } from './src/redux/store';
+import { CrashScreen } from './src/screens/Crash/CrashScreen';
+
+interface AppProps {
+  dependencies: Dependencies;
+}
+
+export function App({ dependencies }: AppProps): ReactElement {
+  const [store] = useState(() => createStore(dependencies));
+
+  useEffect(() => {
+    void store.dispatch(restoreSession());
+  }, [store]);
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <StatusBar barStyle="light-content" />
+        <DependenciesContext value={dependencies}>
+          <Provider store={store}>
+            <ErrorBoundary FallbackComponent={CrashScreen}>
+              <RootNavigator />
+            </ErrorBoundary>
+          </Provider>
+        </DependenciesContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

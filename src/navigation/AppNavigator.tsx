@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+
+import { catalogueRoutes } from './routes/catalogueRoutes';
+import { homeRoutes } from './routes/homeRoutes';
+import { nfcRoutes } from './routes/nfcRoutes';
+import { permitRoutes } from './routes/permitRoutes';
+import { pointActionRoutes } from './routes/pointActionRoutes';
+import { scanRoutes } from './routes/scanRoutes';
+import { AppStack } from './stacks';
+import { TabNavigator } from './TabNavigator';
+
+export function AppNavigator(): ReactElement {
+  return (
+    <AppStack.Navigator screenOptions={{ headerShown: false }}>
+      <AppStack.Screen name="Tabs" component={TabNavigator} />
+      {catalogueRoutes}
+      {homeRoutes}
+      {nfcRoutes}
+      {permitRoutes}
+      {pointActionRoutes}
+      {scanRoutes}
+    </AppStack.Navigator>
+  );
+}

@@ -1,0 +1,46 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+} from '@react-navigation/native';
+import type { Theme } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useColorScheme } from 'react-native';
+
+import { OverlayProvider } from '../components/OverlayProvider';
+import { useConnectionLifecycle } from '../hooks/useConnectionLifecycle';
+import { useAppSelector } from '../redux/hooks';
+import { selectSessionStatus } from '../redux/session/selectors';
+import { LaunchScreen } from '../screens/Launch/LaunchScreen';
+import { darkColors, lightColors } from '../theme/colors';
+import { AppNavigator } from './AppNavigator';
+import { AuthNavigator } from './AuthNavigator';
+import { navigationRef } from './navigationRef';
+
+const lightTheme: Theme = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, background: lightColors.background },
+};
+
+const darkTheme: Theme = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, background: darkColors.background },
+};
+
+export function RootNavigator(): ReactElement {
+  const sessionStatus = useAppSelector(selectSessionStatus);
+  const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  useConnectionLifecycle();
+
+  if (sessionStatus === 'restoring') {
+    return <LaunchScreen />;
+  }
+
+  return (
+    <NavigationContainer ref={navigationRef} theme={theme}>
+      <OverlayProvider>
+        {sessionStatus === 'signedIn' ? <AppNavigator /> : <AuthNavigator />}
+      </OverlayProvider>
+    </NavigationContainer>
+  );
+}

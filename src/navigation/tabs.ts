@@ -1,0 +1,16 @@
+import type { ComponentType } from 'react';
+
+import type { IconName } from '../components/Icon';
+import type { Permission } from '../services/api';
+import type { TabParams } from './types';
+
+interface TabDefinition {
+  name: keyof TabParams;
+  component: ComponentType;
+  icon: IconName;
+  activeIcon: IconName;
+  /** The tab is absent unless the user has one of these. Omit to show it to every user. */
+  permissions?: Permission[];
+}
+
+export const tabs: TabDefinition[] = [];

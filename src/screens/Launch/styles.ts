@@ -1,0 +1,10 @@
+import { createThemedStyles } from '../../theme/createThemedStyles';
+
+export const useStyles = createThemedStyles(colors => ({
+  screen: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.header,
+  },
+}));
