@@ -5,6 +5,7 @@ import {
   formatDateTime,
   formatList,
   formatReading,
+  formatTimePhrase,
   formatTimestamp,
   formatWindow,
   joinDetails,
@@ -64,6 +65,14 @@ it.each([
   [['Ana', 'Marcus', "O'Neil"], "Ana, Marcus and O'Neil"],
 ])('formats the list %j as "%s"', (items, expected) => {
   expect(formatList(items)).toBe(expected);
+});
+
+it.each([
+  ['2027-01-08T09:12:00', 'at 09:12'],
+  ['2027-01-07T09:12:00', 'yesterday at 09:12'],
+  ['2027-01-11T09:12:00', 'on Mon 11 Jan at 09:12'],
+])('phrases the instant %s as "%s"', (instant, expected) => {
+  expect(formatTimePhrase(instant, now)).toBe(expected);
 });
 
 it('omits empty details', () => {

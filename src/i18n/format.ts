@@ -69,6 +69,20 @@ export function formatTimestamp(
     : formatDateTime(instant, now);
 }
 
+/** For use inside a sentence: "at 09:12", "yesterday at 09:12" or "on Mon 11 Jan at 09:12". */
+export function formatTimePhrase(instant: Instant, now: number = Date.now()): string {
+  const day = formatDay(instant, now);
+  const time = formatTime(instant);
+  switch (Math.abs(differenceInCalendarDays(parseInstant(instant), now))) {
+    case 0:
+      return i18n.t('format.inSentence.today', { time });
+    case 1:
+      return i18n.t('format.inSentence.adjacentDay', { day: day.toLowerCase(), time });
+    default:
+      return i18n.t('format.inSentence.otherDay', { day, time });
+  }
+}
+
 /** "Today 10:00–16:00" or "Today 22:00 – Tomorrow 06:00". */
 export function formatWindow(
   start: Instant,

@@ -2,6 +2,11 @@ export const format = {
   today: 'Today',
   tomorrow: 'Tomorrow',
   yesterday: 'Yesterday',
+  inSentence: {
+    today: 'at {{time}}',
+    adjacentDay: '{{day}} at {{time}}',
+    otherDay: 'on {{day}} at {{time}}',
+  },
   justNow: 'just now',
   list: '{{leadingItems}} and {{lastItem}}',
 } as const;
