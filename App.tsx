@@ -1,6 +1,6 @@
 import './src/i18n';
 
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StatusBar } from 'react-native';
@@ -11,7 +11,6 @@ import { Provider } from 'react-redux';
 import type { Dependencies } from './src/device/Dependencies';
 import { DependenciesContext } from './src/device/DependenciesContext';
 import { RootNavigator } from './src/navigation/RootNavigator';
-import { restoreSession } from './src/redux/session/thunks';
 import { createStore } from './src/redux/store';
 import { CrashScreen } from './src/screens/Crash/CrashScreen';
 
@@ -21,10 +20,6 @@ interface AppProps {
 
 export function App({ dependencies }: AppProps): ReactElement {
   const [store] = useState(() => createStore(dependencies));
-
-  useEffect(() => {
-    void store.dispatch(restoreSession());
-  }, [store]);
 
   return (
     <GestureHandlerRootView>

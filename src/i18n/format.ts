@@ -70,14 +70,20 @@ export function formatTimestamp(
 }
 
 /** For use inside a sentence: "at 09:12", "yesterday at 09:12" or "on Mon 11 Jan at 09:12". */
-export function formatTimePhrase(instant: Instant, now: number = Date.now()): string {
+export function formatTimePhrase(
+  instant: Instant,
+  now: number = Date.now(),
+): string {
   const day = formatDay(instant, now);
   const time = formatTime(instant);
   switch (Math.abs(differenceInCalendarDays(parseInstant(instant), now))) {
     case 0:
       return i18n.t('format.inSentence.today', { time });
     case 1:
-      return i18n.t('format.inSentence.adjacentDay', { day: day.toLowerCase(), time });
+      return i18n.t('format.inSentence.adjacentDay', {
+        day: day.toLowerCase(),
+        time,
+      });
     default:
       return i18n.t('format.inSentence.otherDay', { day, time });
   }

@@ -6,7 +6,12 @@ export const permitDetail = {
     title: 'This permit is not available',
     message: 'It was deleted, or you are no longer on its crew.',
   },
-  sections: { label: 'Permit sections', points: 'Points', people: 'People', history: 'History' },
+  sections: {
+    label: 'Permit sections',
+    points: 'Points',
+    people: 'People',
+    history: 'History',
+  },
   blockers: {
     point_not_locked_one: '{{count}} point to lock',
     point_not_locked_other: '{{count}} points to lock',
@@ -20,25 +25,34 @@ export const permitDetail = {
   },
   status: {
     draftTitle: 'Not released yet',
-    draftMessage: 'The crew can lock and test once an issuer releases this permit.',
+    draftMessage:
+      'The crew can lock and test once an issuer releases this permit.',
     outdatedTitle: 'The LOTO tree has changed',
-    outdatedMessage: 'This draft must be saved with the new points before it is released.',
+    outdatedMessage:
+      'This draft must be saved with the new points before it is released.',
     blockedTitle: 'Work cannot start yet',
     failedTitle: 'Energy is still present. Keep clear.',
     queuedFailureTitle: 'A test failed on this phone',
-    queuedFailureMessage: 'Nobody else knows yet. Stop the work and call the issuer.',
+    queuedFailureMessage:
+      'Nobody else knows yet. Stop the work and call the issuer.',
     inProgressTitle: 'Work started {{time}}',
-    inProgressMessage: 'Every point stays locked until an issuer ends the work.',
+    inProgressMessage:
+      'Every point stays locked until an issuer ends the work.',
     stoppedTitle: 'Work is stopped. Keep clear.',
     stoppedBlockers: 'Before it can resume: {{blockers}}',
-    stoppedResumable: 'Every test has passed again. Wait until an issuer resumes the work.',
+    stoppedResumable:
+      'Every test has passed again. Wait until an issuer resumes the work.',
     restoringTitle: 'Work ended {{time}}',
-    restoringMessage: 'Treat the equipment as live. Remove the locks in the order below.',
+    restoringMessage:
+      'Treat the equipment as live. Remove the locks in the order below.',
     closedTitle: 'Closed {{time}}',
     cancelledTitle: 'Cancelled {{time}}',
-    finishedMessage: 'This permit has no locks on the equipment and allows no work.',
-    remainingLocks_one: 'No work is allowed. {{count}} lock still has to be removed.',
-    remainingLocks_other: 'No work is allowed. {{count}} locks still have to be removed.',
+    finishedMessage:
+      'This permit has no locks on the equipment and allows no work.',
+    remainingLocks_one:
+      'No work is allowed. {{count}} lock still has to be removed.',
+    remainingLocks_other:
+      'No work is allowed. {{count}} locks still have to be removed.',
     overdue: 'The planned window ended {{age}}.',
     otherPermitsTitle: 'Also locked for {{numbers}}',
     otherPermitsMessage: 'Leave those locks on. Do not re-energise.',

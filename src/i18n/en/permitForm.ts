@@ -20,13 +20,15 @@ export const permitForm = {
   },
   outdatedTree: {
     title: 'The LOTO tree has changed',
-    message: 'Saving replaces this draft’s points with those of version {{version}}.',
+    message:
+      'Saving replaces this draft’s points with those of version {{version}}.',
   },
   errors: {
     titleRequired: 'Say what work is to be done.',
     tooLong: 'Use at most {{maxLength}} characters.',
     equipmentRequired: 'Choose the equipment to isolate.',
-    noTree: 'This equipment has no published LOTO tree. Ask a safety planner to publish one.',
+    noTree:
+      'This equipment has no published LOTO tree. Ask a safety planner to publish one.',
     endBeforeStart: 'The end must be after the start.',
   },
 } as const;

@@ -8,7 +8,8 @@ export const permitHistory = {
     lock_applied: '{{name}} locked {{code}}',
     lock_rejected: '{{name}}’s lock on {{code}} was not accepted',
     lock_removed: '{{name}} removed their lock from {{code}}',
-    lock_overridden: '{{name}} removed {{owner}}’s lock from {{code}} by override',
+    lock_overridden:
+      '{{name}} removed {{owner}}’s lock from {{code}} by override',
     test_passed: '{{name}} tested {{code}}: passed',
     test_failed: '{{name}} tested {{code}}: failed',
     point_confirmed: '{{name}} confirmed {{code}}',

@@ -4,7 +4,8 @@ export const permitLifecycle = {
   delete: {
     action: 'Delete draft',
     title: 'Delete {{number}}?',
-    message: 'The draft “{{title}}” is deleted for everyone. This cannot be undone.',
+    message:
+      'The draft “{{title}}” is deleted for everyone. This cannot be undone.',
     dismiss: 'Keep draft',
     done: '{{number}} deleted',
   },
@@ -59,7 +60,8 @@ export const permitLifecycle = {
     shortAction: 'Start',
     action: 'Start work',
     title: 'Start work on {{equipmentCode}}?',
-    offline: 'Work cannot start offline. The server must check every point first.',
+    offline:
+      'Work cannot start offline. The server must check every point first.',
     notLive: 'Live updates are paused. Work can start once they are back.',
     pendingSync: 'Wait until the records on this phone have synced.',
     noLongerReady: 'This permit is no longer ready',
@@ -75,7 +77,8 @@ export const permitLifecycle = {
     untaggedCodes: '{{codes}}: identified by code and photo only.',
     crewContacted: 'I have checked with {{names}}',
     unnamedCrew: 'the crew',
-    crewContactedReason: 'A failed test may be waiting on a phone that is offline.',
+    crewContactedReason:
+      'A failed test may be waiting on a phone that is offline.',
     refused: 'Work has not started',
     unknownTitle: 'Outcome unknown. Do not begin.',
     unknownMessage:
@@ -85,7 +88,8 @@ export const permitLifecycle = {
   end: {
     action: 'End work',
     title: 'End work on {{equipmentCode}}?',
-    message: 'The locks can come off after this. Walk round the equipment first.',
+    message:
+      'The locks can come off after this. Walk round the equipment first.',
     arePeopleClear: 'Everyone is clear of the equipment',
     areToolsRemoved: 'Tools and materials are out',
     areGuardsFitted: 'Guards are fitted',
@@ -94,7 +98,8 @@ export const permitLifecycle = {
   },
   alarm: {
     title: 'Stop work',
-    message: 'Get everyone clear of {{equipmentCode}} now. Leave every lock on.',
+    message:
+      'Get everyone clear of {{equipmentCode}} now. Leave every lock on.',
     acknowledge: 'I understand',
   },
 } as const;

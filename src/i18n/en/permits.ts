@@ -19,7 +19,8 @@ export const permits = {
     empty: {
       open: {
         title: 'No open permits',
-        message: 'A permit appears here from its release until its last lock comes off.',
+        message:
+          'A permit appears here from its release until its last lock comes off.',
       },
       draft: {
         title: 'No drafts',
@@ -27,7 +28,8 @@ export const permits = {
       },
       isolating: {
         title: 'Nothing is being isolated',
-        message: 'Permits appear here while the crew locks and tests their points.',
+        message:
+          'Permits appear here while the crew locks and tests their points.',
       },
       ready: {
         title: 'Nothing is ready to start',
@@ -39,7 +41,8 @@ export const permits = {
       },
       restoring: {
         title: 'Nothing is being restored',
-        message: 'Permits appear here after the work ends, while the locks come off.',
+        message:
+          'Permits appear here after the work ends, while the locks come off.',
       },
       closed: {
         title: 'No closed permits',
@@ -47,7 +50,8 @@ export const permits = {
       },
       cancelled: {
         title: 'No cancelled permits',
-        message: 'Permits that were called off before the work started appear here.',
+        message:
+          'Permits that were called off before the work started appear here.',
       },
     },
   },
