@@ -3,6 +3,11 @@ import { components } from './components';
 import { format } from './format';
 import { navigation } from './navigation';
 import { nfc } from './nfc';
+import { permitDetail } from './permitDetail';
+import { permitForm } from './permitForm';
+import { permitHistory } from './permitHistory';
+import { permitLifecycle } from './permitLifecycle';
+import { permits } from './permits';
 
 export const en = {
   common,
@@ -10,4 +15,9 @@ export const en = {
   format,
   navigation,
   nfc,
+  permitDetail,
+  permitForm,
+  permitHistory,
+  permitLifecycle,
+  permits,
 } as const;
