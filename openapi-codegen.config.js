@@ -5,6 +5,7 @@ module.exports = {
   apiImport: 'baseApi',
   outputFile: './src/services/api/endpoints.generated.ts',
   exportName: 'api',
+  prettierConfigFile: './.prettierrc.js',
   hooks: true,
   tag: true,
   // RTK Query merges a query into an identical one in flight. Sync needs a

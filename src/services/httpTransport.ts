@@ -4,9 +4,9 @@ import { z } from 'zod';
 import type { ApiRequest, ApiResult } from './ApiClient';
 import { isConnectionError, type ApiError } from './apiError';
 
-const timeoutMs = 15_000;
-const retryCount = 2;
-const retryDelayFactorMs = 250;
+const TIMEOUT_MS = 15_000;
+const RETRY_COUNT = 2;
+const RETRY_DELAY_FACTOR_MS = 250;
 
 const errorBodySchema = z.looseObject({ code: z.string(), reason: z.string() });
 
@@ -60,7 +60,7 @@ export function createHttpTransport(
   onReachability: (isReachable: boolean) => void,
 ): HttpTransport {
   const http = axios.create({
-    timeout: timeoutMs,
+    timeout: TIMEOUT_MS,
     paramsSerializer: serializeParams,
     // A captive portal answers 200 with HTML, which must not count as success.
     responseType: 'json',
@@ -89,10 +89,10 @@ export function createHttpTransport(
   }
 
   axiosRetry(http, {
-    retries: retryCount,
+    retries: RETRY_COUNT,
     retryCondition: isRetryable,
     retryDelay: (attempt, error) =>
-      exponentialDelay(attempt, error, retryDelayFactorMs),
+      exponentialDelay(attempt, error, RETRY_DELAY_FACTOR_MS),
     shouldResetTimeout: true,
     onRetry: (_attempt, error) => void reportError(error),
   });

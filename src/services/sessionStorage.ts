@@ -4,7 +4,7 @@ import type { TokenStorage } from '../device/TokenStorage';
 import type { Session } from './api';
 import { parseJson } from './parseJson';
 
-const settingsPath = 'settings.json';
+const SETTINGS_PATH = 'settings.json';
 
 /** The tokens are stored with their server, and are sent to no other. */
 export interface StoredSession {
@@ -47,7 +47,7 @@ export function writeSession(
 export async function readServerUrl(
   fileStore: FileStore,
 ): Promise<string | undefined> {
-  const text = await fileStore.read(settingsPath);
+  const text = await fileStore.read(SETTINGS_PATH);
   return parseJson(text, settingsSchema)?.serverUrl;
 }
 
@@ -56,7 +56,7 @@ export function writeServerUrl(
   serverUrl: string,
 ): Promise<void> {
   return fileStore.write(
-    settingsPath,
+    SETTINGS_PATH,
     JSON.stringify({ formatVersion: 1, serverUrl }),
   );
 }

@@ -3,9 +3,9 @@ import type { PermitPoint } from './api';
 import type { ApiClient } from './ApiClient';
 import type { RealtimeClient, RealtimeListener } from './RealtimeClient';
 
-const joinTimeoutMs = 15_000;
-const reconnectionDelayMs = 1_000;
-const maxReconnectionDelayMs = 10_000;
+const JOIN_TIMEOUT_MS = 15_000;
+const RECONNECTION_DELAY_MS = 1_000;
+const MAX_RECONNECTION_DELAY_MS = 10_000;
 
 export function createSocketRealtimeClient(
   apiClient: Pick<ApiClient, 'getAccessToken' | 'refreshSession'>,
@@ -20,8 +20,8 @@ export function createSocketRealtimeClient(
       return;
     }
     const delayMs = Math.min(
-      reconnectionDelayMs * rejectionCount ** 2,
-      maxReconnectionDelayMs,
+      RECONNECTION_DELAY_MS * rejectionCount ** 2,
+      MAX_RECONNECTION_DELAY_MS,
     );
     rejectionCount += 1;
     reconnectionTimer = setTimeout(async () => {
@@ -39,8 +39,8 @@ export function createSocketRealtimeClient(
       path: `${serverUrl.slice(origin.length)}/socket.io`,
       transports: ['websocket'],
       forceNew: true,
-      reconnectionDelay: reconnectionDelayMs,
-      reconnectionDelayMax: maxReconnectionDelayMs,
+      reconnectionDelay: RECONNECTION_DELAY_MS,
+      reconnectionDelayMax: MAX_RECONNECTION_DELAY_MS,
       auth: sendAuth => sendAuth({ token: apiClient.getAccessToken() }),
     });
     socket.on('session:ready', () => {
@@ -77,7 +77,7 @@ export function createSocketRealtimeClient(
         return { isJoined: false };
       }
       return currentSocket
-        .timeout(joinTimeoutMs)
+        .timeout(JOIN_TIMEOUT_MS)
         .emitWithAck(`${name}:join`, payload)
         .catch(() => ({ isJoined: false }));
     },
