@@ -1,3 +1,5 @@
+import type { ApiClient } from '../services/ApiClient';
+import type { RealtimeClient } from '../services/RealtimeClient';
 import type { AppConfig } from './AppConfig';
 import type { DateTimePicker } from './DateTimePicker';
 import type { DeviceInfo } from './DeviceInfo';
@@ -8,6 +10,8 @@ import type { TokenStorage } from './TokenStorage';
 
 /** Everything that the entry point passes to App. */
 export interface Dependencies {
+  apiClient: ApiClient;
+  realtimeClient: RealtimeClient;
   config: AppConfig;
   tokenStorage: TokenStorage;
   fileStore: FileStore;

@@ -11,8 +11,7 @@ export interface ApiRequest {
 }
 
 export type ApiResult<Data = unknown> =
-  | { data: Data; error?: undefined }
-  | { data?: undefined; error: ApiError };
+  { data: Data; error?: undefined } | { data?: undefined; error: ApiError };
 
 export interface ApiClientListener {
   /** Called after every attempt, with whether the Hasp server answered it. */

@@ -1,5 +1,6 @@
 import { common } from './common';
 import { components } from './components';
+import { errors } from './errors';
 import { format } from './format';
 import { navigation } from './navigation';
 import { nfc } from './nfc';
@@ -12,6 +13,7 @@ import { permits } from './permits';
 export const en = {
   common,
   components,
+  errors,
   format,
   navigation,
   nfc,
