@@ -6,6 +6,7 @@ import type { DeviceInfo } from './DeviceInfo';
 import type { FileStore } from './FileStore';
 import type { Haptics } from './Haptics';
 import type { NetworkStatus } from './NetworkStatus';
+import type { TagIO } from './TagIO';
 import type { TokenStorage } from './TokenStorage';
 
 /** Everything that the entry point passes to App. */
@@ -13,6 +14,7 @@ export interface Dependencies {
   apiClient: ApiClient;
   realtimeClient: RealtimeClient;
   config: AppConfig;
+  tagIO: TagIO;
   tokenStorage: TokenStorage;
   fileStore: FileStore;
   networkStatus: NetworkStatus;
