@@ -1,0 +1,73 @@
+import { createRoot } from 'react-dom/client';
+import { App } from '../App';
+import type { Dependencies } from '../src/device/Dependencies';
+import { createHttpApiClient } from '../src/services/httpApiClient';
+import { createSocketRealtimeClient } from '../src/services/socketRealtimeClient';
+import { SimulatedTagIO } from './nfc/SimulatedTagIO';
+import { TagSimulatorPanel } from './nfc/TagSimulatorPanel';
+import { API_PREFIX } from './preview/apiProxy';
+import { DevicePanel, type DeviceSimulator } from './preview/DevicePanel';
+import { LoginPanel } from './preview/LoginPanel';
+import { SystemBars } from './preview/SystemBars';
+import { BrowserDateTimePicker } from './standIns/BrowserDateTimePicker';
+import { browserDeviceInfo } from './standIns/browserDeviceInfo';
+import { BrowserFileStore } from './standIns/BrowserFileStore';
+import { browserTokenStorage } from './standIns/browserTokenStorage';
+import { installSimulatedNetwork } from './standIns/installSimulatedNetwork';
+
+declare global {
+  /** End-to-end tests control the stand-ins through these properties. */
+  interface Window {
+    deviceSimulator: DeviceSimulator;
+    tagSimulator: SimulatedTagIO;
+  }
+}
+
+const networkStatus = installSimulatedNetwork();
+const fileStore = new BrowserFileStore();
+const tagIO = new SimulatedTagIO();
+const apiClient = createHttpApiClient({
+  tokenStorage: browserTokenStorage,
+  getDeviceId: browserDeviceInfo.getDeviceId,
+});
+
+const dependencies: Dependencies = {
+  config: {
+    defaultServerUrl: location.origin + API_PREFIX,
+    isHttpAllowed: true,
+  },
+  apiClient,
+  realtimeClient: createSocketRealtimeClient(apiClient),
+  tagIO,
+  tokenStorage: browserTokenStorage,
+  fileStore,
+  networkStatus,
+  haptics: { play: () => undefined },
+  deviceInfo: browserDeviceInfo,
+  DateTimePicker: BrowserDateTimePicker,
+};
+
+window.deviceSimulator = { networkStatus, fileStore };
+window.tagSimulator = tagIO;
+
+createRoot(document.getElementById('root')!).render(
+  <>
+    <App dependencies={dependencies} />
+    <SystemBars networkStatus={networkStatus} />
+  </>,
+);
+
+// Absent when phone.html is opened without its frame, index.html.
+const controlsElement = window.parent.document.getElementById('controls');
+if (controlsElement) {
+  // A new container for each load of the iframe: React attaches its listeners once per element.
+  const container = window.parent.document.createElement('div');
+  controlsElement.replaceChildren(container);
+  createRoot(container).render(
+    <>
+      <LoginPanel dependencies={dependencies} />
+      <DevicePanel networkStatus={networkStatus} fileStore={fileStore} />
+      <TagSimulatorPanel tagIO={tagIO} />
+    </>,
+  );
+}

@@ -1,0 +1,14 @@
+<!doctype html>
+<html lang="en-GB">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Hasp</title>
+    <link rel="icon" href="./preview/icon.svg" />
+    <link rel="stylesheet" href="./preview/phone.css" />
+  </head>
+  <body>
+    <div id="root"></div>
+    <script type="module" src="./main.tsx"></script>
+  </body>
+</html>

@@ -1,0 +1,11 @@
+/* -apple-system is first in react-native-web's system font stack. */
+@font-face {
+  font-family: '-apple-system';
+  font-weight: 100 900;
+  src: url('@fontsource-variable/inter/files/inter-latin-opsz-normal.woff2');
+}
+
+@font-face {
+  font-family: Ionicons;
+  src: url('@react-native-vector-icons/ionicons/fonts/Ionicons.ttf');
+}

@@ -1,0 +1,55 @@
+import concurrently from 'concurrently';
+import { parseArgs } from 'node:util';
+import waitOn from 'wait-on';
+import { demoLogins } from './demo/logins';
+import { seedDemoPlant } from './demo/seedDemoPlant';
+import { listenAddress, metroPort, previewPort, serverUrl } from './settings';
+
+const { values: options } = parseArgs({
+  options: { metro: { type: 'boolean', default: true } },
+  allowNegative: true,
+});
+
+async function seedWhenReady(): Promise<void> {
+  await waitOn({ resources: [`tcp:${new URL(serverUrl).host}`] });
+  await seedDemoPlant(serverUrl);
+  console.table(Object.values(demoLogins), [
+    'profileName',
+    'email',
+    'password',
+  ]);
+  console.log(`Server:  ${serverUrl}`);
+  console.log(`Preview: http://localhost:${previewPort}`);
+}
+
+const processes = [
+  {
+    name: 'server',
+    command: 'go -C server run ./dev',
+    env: { LISTEN_ADDRESS: listenAddress },
+  },
+  { name: 'preview', command: 'vite dev/ --logLevel warn' },
+];
+if (options.metro) {
+  processes.push({
+    name: 'metro',
+    command: `react-native start --no-interactive --port ${metroPort}`,
+  });
+}
+
+const { commands, result } = concurrently(processes, {
+  prefixColors: 'auto',
+  killOthersOn: ['failure', 'success'],
+});
+
+// Exits explicitly, because waitOn keeps polling for a server that failed to start.
+result.then(
+  () => process.exit(),
+  () => process.exit(1),
+);
+
+seedWhenReady().catch(error => {
+  console.error('Seeding the demo plant failed:', error);
+  process.exitCode = 1;
+  commands.forEach(command => command.kill());
+});

@@ -1,0 +1,71 @@
+import { spawn, type ChildProcess } from 'node:child_process';
+import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
+import { Client } from 'pg';
+import waitOn from 'wait-on';
+import { SERVER_EXECUTABLE } from './buildArtifacts';
+
+const ADMIN_DATABASE_URL =
+  process.env.TEST_DATABASE_URL ??
+  'postgres://postgres@localhost:5432/postgres';
+
+/** The Go server's dev entry point, which creates its own database and administrator. */
+export class TestServer {
+  readonly url: string;
+  log = '';
+  private readonly databaseName = `hasp_e2e_${randomBytes(6).toString('hex')}`;
+  private process?: ChildProcess;
+
+  constructor(
+    port: number,
+    private readonly mediaDirectory: string,
+  ) {
+    this.url = `http://127.0.0.1:${port}`;
+  }
+
+  async start(): Promise<void> {
+    const { host } = new URL(this.url);
+    const databaseUrl = new URL(ADMIN_DATABASE_URL);
+    databaseUrl.pathname = this.databaseName;
+
+    const serverProcess = spawn(SERVER_EXECUTABLE, {
+      env: {
+        ...process.env,
+        DATABASE_URL: databaseUrl.href,
+        LISTEN_ADDRESS: host,
+        MEDIA_DIRECTORY: this.mediaDirectory,
+      },
+    });
+    this.process = serverProcess;
+    serverProcess.stdout.on('data', chunk => (this.log += chunk));
+    serverProcess.stderr.on('data', chunk => (this.log += chunk));
+    serverProcess.on('close', () => (this.process = undefined));
+
+    await Promise.race([
+      waitOn({
+        resources: [`tcp:${host}`],
+        interval: 25,
+        window: 0,
+        timeout: 60_000,
+      }),
+      once(serverProcess, 'close').then(([exitCode]) => {
+        throw new Error(`server exited with code ${exitCode}: ${this.log}`);
+      }),
+    ]);
+  }
+
+  /** Keeps the database and the port, so `start` can follow. */
+  async stop(): Promise<void> {
+    if (this.process) {
+      this.process.kill();
+      await once(this.process, 'close');
+    }
+  }
+
+  async dropDatabase(): Promise<void> {
+    const client = new Client(ADMIN_DATABASE_URL);
+    await client.connect();
+    await client.query(`DROP DATABASE ${this.databaseName} WITH (FORCE)`);
+    await client.end();
+  }
+}

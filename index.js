@@ -1,0 +1,39 @@
+import 'react-native-get-random-values';
+
+import { AppRegistry } from 'react-native';
+import { App } from './App';
+import { name as appName } from './app.json';
+import { createNativeFileStore } from './src/device/native/createNativeFileStore';
+import { NativeDateTimePicker } from './src/device/native/dateTimePicker/NativeDateTimePicker';
+import { nativeDeviceInfo } from './src/device/native/nativeDeviceInfo';
+import { nativeHaptics } from './src/device/native/nativeHaptics';
+import { nativeNetworkStatus } from './src/device/native/nativeNetworkStatus';
+import { nativeTokenStorage } from './src/device/native/nativeTokenStorage';
+import { createNativeTagIO } from './src/device/native/nfc/createNativeTagIO';
+import { createHttpApiClient } from './src/services/httpApiClient';
+import { createSocketRealtimeClient } from './src/services/socketRealtimeClient';
+
+const apiClient = createHttpApiClient({
+  tokenStorage: nativeTokenStorage,
+  getDeviceId: nativeDeviceInfo.getDeviceId,
+});
+
+/** @type {import('./src/device/Dependencies').Dependencies} */
+const dependencies = {
+  config: { isHttpAllowed: __DEV__ },
+  apiClient,
+  realtimeClient: createSocketRealtimeClient(apiClient),
+  tagIO: createNativeTagIO(),
+  tokenStorage: nativeTokenStorage,
+  fileStore: createNativeFileStore(),
+  networkStatus: nativeNetworkStatus,
+  haptics: nativeHaptics,
+  deviceInfo: nativeDeviceInfo,
+  DateTimePicker: NativeDateTimePicker,
+};
+
+function Root() {
+  return <App dependencies={dependencies} />;
+}
+
+AppRegistry.registerComponent(appName, () => Root);
