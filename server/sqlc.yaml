@@ -39,6 +39,12 @@ sql:
             go_type: encoding/json.RawMessage
 
           # Users
+          - column: profiles.permissions
+            go_type: hasp/server/api.Permissions
+          - column: user_accounts.permissions
+            go_type: hasp/server/api.Permissions
+          - column: qualification_types.energy_types
+            go_type: hasp/server/api.EnergyTypes
 
           # Catalogue
 

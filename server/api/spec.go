@@ -6,6 +6,7 @@ package api
 import (
 	_ "embed"
 	"fmt"
+	"sync"
 
 	"github.com/getkin/kin-openapi/openapi3"
 )
@@ -13,8 +14,10 @@ import (
 //go:embed openapi.yaml
 var specYAML []byte
 
-// LoadSpec parses openapi.yaml.
-func LoadSpec() (*openapi3.T, error) {
+// LoadSpec parses openapi.yaml once. Callers share the result and must not modify it.
+var LoadSpec = sync.OnceValues(parseSpec)
+
+func parseSpec() (*openapi3.T, error) {
 	spec, err := openapi3.NewLoader().LoadFromData(specYAML)
 	if err != nil {
 		return nil, fmt.Errorf("parse openapi.yaml: %w", err)

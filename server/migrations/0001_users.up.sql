@@ -34,6 +34,22 @@ CREATE TABLE users (
 CREATE INDEX users_name_idx ON users (lower(name), id);
 CREATE INDEX users_profile_id_idx ON users (profile_id);
 
+-- A user with the profile, and without the password hash.
+CREATE VIEW user_accounts AS
+SELECT users.id, users.name, users.email, users.phone, users.active, users.created_at,
+    (users.password_hash IS NOT NULL)::boolean AS has_password,
+    users.profile_id, profiles.name AS profile_name, profiles.permissions
+FROM users
+JOIN profiles ON profiles.id = users.profile_id;
+
+CREATE TABLE sign_in_attempts (
+    throttle_key text PRIMARY KEY,
+    attempt_count integer NOT NULL,
+    expires_at timestamptz NOT NULL
+);
+
+CREATE INDEX sign_in_attempts_expires_at_idx ON sign_in_attempts (expires_at);
+
 CREATE TABLE sessions (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
     user_id uuid NOT NULL REFERENCES users,
@@ -42,6 +58,34 @@ CREATE TABLE sessions (
 );
 
 CREATE INDEX sessions_user_id_idx ON sessions (user_id);
+
+-- A socket is authorised once, when it connects. These triggers send the id of each session that
+-- ends or whose permissions change, so that every server process closes that session's sockets.
+CREATE FUNCTION notify_session_change() RETURNS trigger
+LANGUAGE plpgsql AS $$
+BEGIN
+    CASE TG_TABLE_NAME
+    WHEN 'sessions' THEN
+        PERFORM pg_notify('session_changed', OLD.id::text);
+    WHEN 'users' THEN
+        PERFORM pg_notify('session_changed', id::text) FROM sessions WHERE user_id = OLD.id;
+    WHEN 'profiles' THEN
+        PERFORM pg_notify('session_changed', sessions.id::text)
+        FROM sessions JOIN users ON users.id = sessions.user_id
+        WHERE users.profile_id = OLD.id;
+    END CASE;
+    RETURN NULL;
+END
+$$;
+
+CREATE TRIGGER notify_session_change AFTER DELETE ON sessions
+FOR EACH ROW EXECUTE FUNCTION notify_session_change();
+
+CREATE TRIGGER notify_session_change AFTER UPDATE ON users
+FOR EACH ROW WHEN (OLD.profile_id <> NEW.profile_id) EXECUTE FUNCTION notify_session_change();
+
+CREATE TRIGGER notify_session_change AFTER UPDATE ON profiles
+FOR EACH ROW WHEN (OLD.permissions <> NEW.permissions) EXECUTE FUNCTION notify_session_change();
 
 CREATE TABLE refresh_tokens (
     token_hash bytea PRIMARY KEY,

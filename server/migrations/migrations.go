@@ -2,7 +2,6 @@
 package migrations
 
 import (
-	"database/sql"
 	"embed"
 	"errors"
 	"fmt"
@@ -10,6 +9,8 @@ import (
 	"github.com/golang-migrate/migrate/v4"
 	pgxmigrate "github.com/golang-migrate/migrate/v4/database/pgx/v5"
 	"github.com/golang-migrate/migrate/v4/source/iofs"
+	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/jackc/pgx/v5/stdlib"
 )
 
 // Files holds every migration.
@@ -24,10 +25,12 @@ func Apply(databaseURL string) error {
 	if err != nil {
 		return fmt.Errorf("read migrations: %w", err)
 	}
-	db, err := sql.Open("pgx/v5", databaseURL)
+	// pgxpool removes parameters such as pool_max_conns, which PostgreSQL would reject.
+	config, err := pgxpool.ParseConfig(databaseURL)
 	if err != nil {
-		return fmt.Errorf("open database: %w", err)
+		return fmt.Errorf("parse database URL: %w", err)
 	}
+	db := stdlib.OpenDB(*config.ConnConfig)
 	defer db.Close()
 
 	driver, err := pgxmigrate.WithInstance(db, &pgxmigrate.Config{})

@@ -23,6 +23,8 @@ const (
 	KindForbidden
 	KindTooLarge
 	KindRateLimited
+	KindUnavailable
+	KindInternal
 )
 
 // Error is an expected failure. Reason and the values of FieldErrors are text for users.
@@ -32,6 +34,8 @@ type Error struct {
 	Reason string
 	// FieldErrors is keyed by the JSON name of the request field.
 	FieldErrors map[string]string
+	// IsRecorded marks a refused action that was still stored.
+	IsRecorded bool
 }
 
 func (e *Error) Error() string {

@@ -1,0 +1,52 @@
+package apitest
+
+import (
+	"cmp"
+	"context"
+	"database/sql"
+	"os"
+	"strconv"
+	"testing"
+
+	"github.com/jackc/pgx/v5"
+	"github.com/peterldowns/pgtestdb"
+	"github.com/peterldowns/pgtestdb/migrators/common"
+	"github.com/stretchr/testify/require"
+
+	"hasp/server/migrations"
+)
+
+const defaultDatabaseURL = "postgres://localhost:5432/postgres"
+
+// CreateDatabase returns the URL of a new, migrated database, which is dropped if the test passes.
+// TEST_DATABASE_URL names the PostgreSQL server and a superuser.
+func CreateDatabase(t testing.TB) string {
+	t.Helper()
+	conn, err := pgx.Connect(t.Context(), cmp.Or(os.Getenv("TEST_DATABASE_URL"), defaultDatabaseURL))
+	require.NoError(t, err, "set TEST_DATABASE_URL to a running PostgreSQL server and a superuser")
+	config := conn.Config()
+	require.NoError(t, conn.Close(t.Context()))
+
+	return pgtestdb.Custom(t, pgtestdb.Config{
+		DriverName: "pgx",
+		Host:       config.Host,
+		Port:       strconv.Itoa(int(config.Port)),
+		User:       config.User,
+		Password:   config.Password,
+		Database:   config.Database,
+		Options:    "sslmode=disable",
+
+		ForceTerminateConnections: true,
+	}, migrator{}).URL()
+}
+
+// migrator implements pgtestdb.Migrator.
+type migrator struct{}
+
+func (migrator) Hash() (string, error) {
+	return common.HashDirs(migrations.Files, "*.sql", ".")
+}
+
+func (migrator) Migrate(_ context.Context, _ *sql.DB, config pgtestdb.Config) error {
+	return migrations.Apply(config.URL())
+}

@@ -1,0 +1,93 @@
+// Package apitest runs the whole server for one test, on a database of its own. Tests call it over
+// HTTP, and every response is validated against openapi.yaml.
+package apitest
+
+import (
+	"context"
+	"log/slog"
+	"net"
+	"net/http"
+	"sync/atomic"
+	"testing"
+
+	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/stretchr/testify/require"
+	"golang.org/x/crypto/bcrypt"
+
+	"hasp/server/api"
+	"hasp/server/internal/app"
+	"hasp/server/internal/password"
+	"hasp/server/internal/store"
+)
+
+const (
+	// Password is the password of every user that the builders create.
+	Password = "correct horse battery"
+	// JWTSecret signs every Server's access tokens.
+	JWTSecret = "test-only-secret-of-at-least-32-bytes"
+)
+
+// Server is a running server. Its Create and Add methods build test data through the API.
+type Server struct {
+	URL   string
+	Clock *Clock
+	DB    *store.DB
+	Pool  *pgxpool.Pool
+	// Admin is the first user, and has every permission.
+	Admin *Client
+	// Anonymous sends no access token.
+	Anonymous *Client
+
+	t          testing.TB
+	httpClient *http.Client
+	// sequence makes the names that builders generate unique.
+	sequence atomic.Int64
+}
+
+// NewServer starts a server that stops when the test ends.
+func NewServer(t testing.TB) *Server {
+	t.Helper()
+	slog.SetLogLoggerLevel(slog.LevelWarn)
+
+	clock := &Clock{now: StartTime}
+	config := app.Config{JWTSecret: JWTSecret}
+	// A small pool keeps parallel tests within PostgreSQL's default limit of 100 connections.
+	config.DatabaseURL = CreateDatabase(t) + "&pool_max_conns=4"
+	application, err := app.New(t.Context(), config, app.Dependencies{Now: clock.Now, Hasher: password.Hasher{Cost: bcrypt.MinCost}})
+	require.NoError(t, err)
+	t.Cleanup(application.Close)
+
+	server := &Server{
+		URL:        startServer(t, application),
+		Clock:      clock,
+		DB:         application.DB,
+		Pool:       application.DB.Pool,
+		t:          t,
+		httpClient: &http.Client{Transport: &http.Transport{}},
+	}
+	t.Cleanup(server.httpClient.CloseIdleConnections)
+
+	admin, err := application.Users.CreateAdministrator(t.Context(), api.UserInput{
+		Name: "Administrator", Email: "administrator@example.com", Password: new(Password),
+	})
+	require.NoError(t, err)
+	server.Anonymous = server.NewTokenClient("")
+	server.Admin = server.newUserClient(admin)
+	return server
+}
+
+// startServer serves application on a free port, and returns its URL.
+func startServer(t testing.TB, application *app.App) string {
+	t.Helper()
+	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
+	require.NoError(t, err)
+
+	ctx, cancel := context.WithCancel(context.Background())
+	result := make(chan error)
+	go func() { result <- application.Serve(ctx, listener) }()
+	t.Cleanup(func() {
+		cancel()
+		require.NoError(t, <-result)
+	})
+	return "http://" + listener.Addr().String()
+}

@@ -1,0 +1,68 @@
+// Package app assembles the services into a server. The hasp command, the development server and
+// the API tests all start it through this package.
+package app
+
+import (
+	"context"
+	"net/http"
+	"time"
+	_ "time/tzdata" // Sites' time zones must resolve on a host without a time zone database.
+
+	"hasp/server/internal/auth"
+	"hasp/server/internal/httpapi"
+	"hasp/server/internal/password"
+	"hasp/server/internal/store"
+	"hasp/server/internal/user"
+)
+
+// Dependencies holds what development and tests replace.
+type Dependencies struct {
+	Now    func() time.Time
+	Hasher password.Hasher
+}
+
+// NewDependencies returns the production dependencies.
+func NewDependencies() Dependencies {
+	return Dependencies{
+		// PostgreSQL stores microseconds, so a timestamp reads back as it was written.
+		Now:    func() time.Time { return time.Now().UTC().Truncate(time.Microsecond) },
+		Hasher: password.Hasher{Cost: password.DefaultCost},
+	}
+}
+
+// App is one server process.
+type App struct {
+	DB     *store.DB
+	Users  *user.Service
+	router http.Handler
+}
+
+// New builds an App on a database that is already migrated. The caller must Close it.
+func New(ctx context.Context, config Config, dependencies Dependencies) (*App, error) {
+	if err := validateConfig(config); err != nil {
+		return nil, err
+	}
+	db, err := store.Open(ctx, config.DatabaseURL)
+	if err != nil {
+		return nil, err
+	}
+
+	now := dependencies.Now
+	handler := &httpapi.Handler{
+		DB:    db,
+		Auth:  auth.NewService(db, now, dependencies.Hasher, config.JWTSecret),
+		Users: user.NewService(db, now, dependencies.Hasher),
+	}
+
+	router, err := httpapi.NewRouter(handler, config.TrustedProxies)
+	if err != nil {
+		db.Close()
+		return nil, err
+	}
+	return &App{DB: db, Users: handler.Users, router: router}, nil
+}
+
+// Close releases the database connections.
+func (a *App) Close() {
+	a.DB.Close()
+}

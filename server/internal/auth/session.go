@@ -1,0 +1,129 @@
+package auth
+
+import (
+	"context"
+	"crypto/rand"
+	"crypto/sha256"
+	"errors"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"hasp/server/api"
+	"hasp/server/internal/store"
+	"hasp/server/internal/user"
+)
+
+// sessionIdleTimeout is how long a session lasts after its latest refresh.
+const sessionIdleTimeout = 30 * 24 * time.Hour
+
+// CreateSession signs a user in. clientIP only selects the throttle counter.
+func (s *Service) CreateSession(ctx context.Context, credentials api.Credentials, clientIP string) (api.Session, error) {
+	now := s.now()
+	email := user.NormalizeEmail(credentials.Email)
+	throttles := listThrottles(email, clientIP)
+	if err := s.recordAttempt(ctx, throttles, now); err != nil {
+		return api.Session{}, err
+	}
+	userID, err := s.verifyCredentials(ctx, email, credentials.Password)
+	if err != nil {
+		return api.Session{}, err
+	}
+	if err := s.resetAttempts(ctx, throttles); err != nil {
+		return api.Session{}, err
+	}
+
+	var tokens api.Session
+	err = s.db.RunTransaction(ctx, func(queries *store.Queries) error {
+		session, err := queries.InsertSession(ctx, store.InsertSessionParams{
+			UserID: userID, CreatedAt: now, ExpiresAt: now.Add(sessionIdleTimeout),
+		})
+		if err != nil {
+			return err
+		}
+		tokens, err = s.issueTokens(ctx, queries, session, 0, now)
+		return err
+	})
+	return tokens, err
+}
+
+// RefreshSession exchanges refreshToken for a new token pair. refreshToken stays valid until a
+// token that was issued for it is used, so a client can repeat a request whose response was lost.
+func (s *Service) RefreshSession(ctx context.Context, refreshToken string) (api.Session, error) {
+	now := s.now()
+	tokenHash := hashRefreshToken(refreshToken)
+
+	var tokens api.Session
+	err := s.db.RunTransaction(ctx, func(queries *store.Queries) error {
+		session, err := queries.LockSessionByRefreshToken(ctx, store.LockSessionByRefreshTokenParams{TokenHash: tokenHash, Now: now})
+		if err != nil {
+			return err
+		}
+		// Read after the lock: a concurrent refresh may have superseded the token.
+		token, err := queries.GetRefreshToken(ctx, tokenHash)
+		if err != nil {
+			return err
+		}
+		if err := queries.DeleteSupersededRefreshTokens(ctx, store.DeleteSupersededRefreshTokensParams(token)); err != nil {
+			return err
+		}
+		if err := queries.ExtendSession(ctx, store.ExtendSessionParams{ID: session.ID, ExpiresAt: now.Add(sessionIdleTimeout)}); err != nil {
+			return err
+		}
+		tokens, err = s.issueTokens(ctx, queries, session, token.Generation+1, now)
+		return err
+	})
+	if errors.Is(err, pgx.ErrNoRows) {
+		return api.Session{}, errUnauthenticated
+	}
+	return tokens, err
+}
+
+// DeleteSession ends the session of refreshToken. An unknown token is not an error.
+func (s *Service) DeleteSession(ctx context.Context, refreshToken string) error {
+	return s.db.DeleteSessionByRefreshToken(ctx, hashRefreshToken(refreshToken))
+}
+
+func (s *Service) verifyCredentials(ctx context.Context, email, password string) (uuid.UUID, error) {
+	stored, err := s.db.GetCredentials(ctx, email)
+	if err != nil && !errors.Is(err, pgx.ErrNoRows) {
+		return uuid.Nil, fmt.Errorf("load credentials: %w", err)
+	}
+	if !s.hasher.VerifyPassword(stored.PasswordHash, password) {
+		return uuid.Nil, errBadCredentials
+	}
+	return stored.ID, nil
+}
+
+// issueTokens stores a refresh token of the given generation. It refuses a disabled user.
+func (s *Service) issueTokens(ctx context.Context, queries *store.Queries, session store.Session, generation int32, now time.Time) (api.Session, error) {
+	account, err := queries.GetUserAccount(ctx, session.UserID)
+	if err != nil {
+		return api.Session{}, err
+	}
+	if !account.Active {
+		return api.Session{}, errDisabled
+	}
+	accessToken, err := s.signAccessToken(session, now)
+	if err != nil {
+		return api.Session{}, fmt.Errorf("sign access token: %w", err)
+	}
+	refreshToken := rand.Text()
+	err = queries.InsertRefreshToken(ctx, store.InsertRefreshTokenParams{
+		TokenHash: hashRefreshToken(refreshToken), SessionID: session.ID, Generation: generation,
+	})
+	return api.Session{
+		AccessToken:  accessToken,
+		RefreshToken: refreshToken,
+		Permissions:  account.Permissions,
+		User:         user.ConvertUser(account),
+	}, err
+}
+
+// hashRefreshToken needs no salt or work factor, because a token has 128 random bits.
+func hashRefreshToken(refreshToken string) []byte {
+	hash := sha256.Sum256([]byte(refreshToken))
+	return hash[:]
+}

@@ -1,0 +1,65 @@
+package auth
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"hasp/server/api"
+	"hasp/server/internal/apperror"
+	"hasp/server/internal/store"
+)
+
+const (
+	throttleWindow = 15 * time.Minute
+	// The lower limit applies per client IP, so that one client cannot lock a worker out elsewhere.
+	maxAttemptsPerEmailAndIP = 10
+	maxAttemptsPerEmail      = 100
+)
+
+var errTooManyAttempts = &apperror.Error{
+	Kind:   apperror.KindRateLimited,
+	Code:   api.ErrorCodeTooManyRequests,
+	Reason: fmt.Sprintf("Too many failed attempts. Try again in %.0f minutes.", throttleWindow.Minutes()),
+}
+
+// throttle limits consecutive failed sign-ins within throttleWindow, across server processes.
+type throttle struct {
+	key         string
+	maxAttempts int32
+}
+
+func listThrottles(email, clientIP string) []throttle {
+	return []throttle{
+		{key: email + " " + clientIP, maxAttempts: maxAttemptsPerEmailAndIP},
+		{key: email, maxAttempts: maxAttemptsPerEmail},
+	}
+}
+
+// recordAttempt runs before the password check, so that concurrent attempts cannot exceed a limit.
+func (s *Service) recordAttempt(ctx context.Context, throttles []throttle, now time.Time) error {
+	if err := s.db.DeleteExpiredSignInAttempts(ctx, now); err != nil {
+		return fmt.Errorf("delete expired sign-in attempts: %w", err)
+	}
+	for _, throttle := range throttles {
+		attemptCount, err := s.db.IncrementSignInAttempts(ctx, store.IncrementSignInAttemptsParams{
+			ThrottleKey: throttle.key, ExpiresAt: now.Add(throttleWindow),
+		})
+		if err != nil {
+			return fmt.Errorf("increment sign-in attempts: %w", err)
+		}
+		if attemptCount > throttle.maxAttempts {
+			return errTooManyAttempts
+		}
+	}
+	return nil
+}
+
+func (s *Service) resetAttempts(ctx context.Context, throttles []throttle) error {
+	for _, throttle := range throttles {
+		if err := s.db.DeleteSignInAttempts(ctx, throttle.key); err != nil {
+			return fmt.Errorf("reset sign-in attempts: %w", err)
+		}
+	}
+	return nil
+}

@@ -1,0 +1,30 @@
+// Package httpapi serves openapi.yaml's operations. A handler only calls a service: middleware has
+// already authorised and validated the request, and writeError maps the errors.
+package httpapi
+
+import (
+	"context"
+	"log/slog"
+
+	"hasp/server/api"
+	"hasp/server/internal/auth"
+	"hasp/server/internal/store"
+	"hasp/server/internal/user"
+)
+
+// Handler implements api.StrictServerInterface. When a method returns an error, its response is ignored.
+type Handler struct {
+	api.StrictServerInterface
+
+	DB    *store.DB
+	Auth  *auth.Service
+	Users *user.Service
+}
+
+func (h *Handler) GetHealth(ctx context.Context, _ api.GetHealthRequestObject) (api.GetHealthResponseObject, error) {
+	if err := h.DB.Pool.Ping(ctx); err != nil {
+		slog.ErrorContext(ctx, "database ping failed", "error", err)
+		return nil, errUnavailable
+	}
+	return api.GetHealth200JSONResponse{Status: "ok"}, nil
+}

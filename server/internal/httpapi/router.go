@@ -1,0 +1,47 @@
+package httpapi
+
+import (
+	"compress/gzip"
+
+	"github.com/go-chi/chi/v5"
+	"github.com/go-chi/chi/v5/middleware"
+
+	"hasp/server/api"
+)
+
+// maxBodyBytes fits a tree of 500 steps that each have an instruction of 2,000 characters.
+const maxBodyBytes = 2 << 20
+
+// NewRouter returns the API's routes. X-Forwarded-For is read only if trustedProxies, a list of
+// CIDR prefixes, is not empty.
+func NewRouter(handler *Handler, trustedProxies []string) (chi.Router, error) {
+	spec, err := api.LoadSpec()
+	if err != nil {
+		return nil, err
+	}
+
+	router := chi.NewRouter()
+	router.NotFound(newErrorHandler(errUnknownRoute))
+	router.MethodNotAllowed(newErrorHandler(errUnknownRoute))
+
+	// Middleware added by With runs after routing, so it can read the route pattern.
+	operations := router.With(
+		resolveClientIP(trustedProxies),
+		logRequests,
+		middleware.Recoverer,
+		middleware.SetHeader("Cache-Control", "no-store"),
+		middleware.SetHeader("X-Content-Type-Options", "nosniff"),
+		middleware.Compress(gzip.BestSpeed, "application/json"),
+		limitSignInRate(),
+		authorizeRequests(spec, handler.Auth),
+		middleware.RequestSize(maxBodyBytes),
+		validateQueryEncoding,
+		validateRequests(spec),
+	)
+	server := api.NewStrictHandlerWithOptions(handler, nil, api.StrictHTTPServerOptions{
+		RequestErrorHandlerFunc:  writeValidationError,
+		ResponseErrorHandlerFunc: writeError,
+	})
+	api.HandlerWithOptions(server, api.ChiServerOptions{BaseRouter: operations, ErrorHandlerFunc: writeValidationError})
+	return router, nil
+}

@@ -1,0 +1,30 @@
+-- name: GetUserAccount :one
+SELECT * FROM user_accounts WHERE id = $1;
+
+-- name: GetCredentials :one
+SELECT id, password_hash FROM users WHERE email = $1;
+
+-- name: SearchUserAccounts :many
+-- A NULL row_limit returns every match.
+SELECT * FROM user_accounts
+WHERE (lower(name), id) > (lower(@after_name::text), @after_id::uuid)
+    AND (strpos(lower(name), lower(@search::text)) > 0 OR strpos(email, lower(@search::text)) > 0)
+    AND NOT (active AND @is_disabled_only::boolean)
+ORDER BY lower(name), id
+LIMIT sqlc.narg(row_limit)::integer;
+
+-- name: ListActiveUserAccounts :many
+SELECT * FROM user_accounts WHERE active ORDER BY id;
+
+-- name: CountAdministrators :one
+-- An administrator who cannot sign in does not count.
+SELECT count(*) FROM user_accounts
+WHERE active AND has_password AND 'manage_users' = ANY (permissions);
+
+-- name: InsertUser :one
+INSERT INTO users (name, email, phone, profile_id, password_hash, created_at)
+VALUES ($1, $2, $3, $4, $5, $6)
+RETURNING id;
+
+-- name: UpdateUser :exec
+UPDATE users SET name = $2, email = $3, phone = $4, profile_id = $5, active = $6 WHERE id = $1;

@@ -1,0 +1,90 @@
+package user
+
+import (
+	"context"
+	"fmt"
+	"slices"
+
+	"github.com/google/uuid"
+
+	"hasp/server/api"
+	"hasp/server/internal/apperror"
+	"hasp/server/internal/isolation"
+	"hasp/server/internal/store"
+)
+
+// qualifiedUser is a user with every training and health certificate, current or not.
+type qualifiedUser struct {
+	account            store.UserAccount
+	trainings          []api.Training
+	healthCertificates []api.HealthCertificate
+}
+
+// LoadQualifications returns what the isolation rules need to decide whether a user may lock and test.
+func LoadQualifications(ctx context.Context, queries *store.Queries, userID uuid.UUID) (isolation.Qualifications, error) {
+	user, err := loadQualifiedUser(ctx, queries, userID)
+	return user.getQualifications(), err
+}
+
+func loadQualifiedUser(ctx context.Context, queries *store.Queries, userID uuid.UUID) (qualifiedUser, error) {
+	account, err := queries.GetUserAccount(ctx, userID)
+	if err != nil {
+		return qualifiedUser{}, apperror.MapNoRows(err, "person")
+	}
+	users, err := loadQualifiedUsers(ctx, queries, []store.UserAccount{account})
+	if err != nil {
+		return qualifiedUser{}, err
+	}
+	return users[0], nil
+}
+
+// loadQualifiedUsers returns one qualifiedUser per account, in the same order.
+func loadQualifiedUsers(ctx context.Context, queries *store.Queries, accounts []store.UserAccount) ([]qualifiedUser, error) {
+	users := make([]qualifiedUser, len(accounts))
+	userIDs := make([]uuid.UUID, len(accounts))
+	usersByID := make(map[uuid.UUID]*qualifiedUser, len(accounts))
+	for index, account := range accounts {
+		users[index] = qualifiedUser{account: account, trainings: []api.Training{}, healthCertificates: []api.HealthCertificate{}}
+		userIDs[index] = account.ID
+		usersByID[account.ID] = &users[index]
+	}
+
+	trainings, err := queries.ListTrainings(ctx, userIDs)
+	if err != nil {
+		return nil, fmt.Errorf("list trainings: %w", err)
+	}
+	for _, row := range trainings {
+		user := usersByID[row.Training.UserID]
+		user.trainings = append(user.trainings, convertTraining(row.Training, row.QualificationType))
+	}
+
+	certificates, err := queries.ListHealthCertificates(ctx, userIDs)
+	if err != nil {
+		return nil, fmt.Errorf("list health certificates: %w", err)
+	}
+	for _, row := range certificates {
+		user := usersByID[row.UserID]
+		user.healthCertificates = append(user.healthCertificates, convertHealthCertificate(row))
+	}
+	return users, nil
+}
+
+func (u qualifiedUser) getQualifications() isolation.Qualifications {
+	qualifications := isolation.Qualifications{
+		HasLockPermission: u.account.Active && slices.Contains(u.account.Permissions, api.PermissionLock),
+		HasTestPermission: u.account.Active && slices.Contains(u.account.Permissions, api.PermissionTest),
+	}
+	for _, training := range u.trainings {
+		converted := isolation.Training{IssuedAt: training.IssuedAt.Time, ExpiresAt: training.ExpiresAt.Time}
+		for _, energyType := range training.EnergyTypes {
+			converted.EnergyTypes = append(converted.EnergyTypes, isolation.EnergyType(energyType))
+		}
+		qualifications.Trainings = append(qualifications.Trainings, converted)
+	}
+	for _, certificate := range u.healthCertificates {
+		qualifications.HealthCertificates = append(qualifications.HealthCertificates, isolation.HealthCertificate{
+			FitForLockout: certificate.FitForLockout, ValidFrom: certificate.ValidFrom.Time, ValidTo: certificate.ValidTo.Time,
+		})
+	}
+	return qualifications
+}

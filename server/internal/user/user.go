@@ -1,0 +1,127 @@
+package user
+
+import (
+	"context"
+	"fmt"
+	"strings"
+
+	"github.com/google/uuid"
+
+	"hasp/server/api"
+	"hasp/server/internal/apperror"
+	"hasp/server/internal/audit"
+	"hasp/server/internal/store"
+)
+
+// CreateUser creates an active user, who cannot sign in while input.Password is nil.
+func (s *Service) CreateUser(ctx context.Context, input api.UserInput) (api.User, error) {
+	params := store.InsertUserParams{
+		Name:      strings.TrimSpace(input.Name),
+		Email:     NormalizeEmail(input.Email),
+		Phone:     normalizePhone(input.Phone),
+		ProfileID: input.ProfileID,
+		CreatedAt: s.now(),
+	}
+	if input.Password != nil {
+		hash, err := s.hasher.HashPassword(*input.Password)
+		if err != nil {
+			return api.User{}, err
+		}
+		params.PasswordHash = &hash
+	}
+
+	var created api.User
+	err := s.db.RunLockedTransaction(ctx, func(queries *store.Queries) error {
+		id, err := queries.InsertUser(ctx, params)
+		if err != nil {
+			return mapConstraintError(err)
+		}
+		if created, err = loadUser(ctx, queries, id); err != nil {
+			return err
+		}
+		return audit.RecordChange(ctx, queries, audit.Change{
+			At: params.CreatedAt, EntityType: entityUser, EntityID: id, Label: created.Name, NewValue: created,
+		})
+	})
+	return created, err
+}
+
+// CreateAdministrator is CreateUser with input.ProfileID set to the profile that has the most
+// permissions among those with manage_users.
+func (s *Service) CreateAdministrator(ctx context.Context, input api.UserInput) (api.User, error) {
+	profileID, err := s.db.GetAdministratorProfileID(ctx)
+	if err != nil {
+		return api.User{}, fmt.Errorf("find a profile with manage_users: %w", err)
+	}
+	input.ProfileID = profileID
+	return s.CreateUser(ctx, input)
+}
+
+// UpdateUser replaces a user's details. Disabling a user ends the sessions and leaves the locks.
+func (s *Service) UpdateUser(ctx context.Context, id uuid.UUID, input api.UserUpdate) (api.User, error) {
+	var updated api.User
+	err := s.db.RunLockedTransaction(ctx, func(queries *store.Queries) error {
+		previous, err := loadUser(ctx, queries, id)
+		if err != nil {
+			return err
+		}
+		err = queries.UpdateUser(ctx, store.UpdateUserParams{
+			ID:        id,
+			Name:      strings.TrimSpace(input.Name),
+			Email:     NormalizeEmail(input.Email),
+			Phone:     normalizePhone(input.Phone),
+			ProfileID: input.ProfileID,
+			Active:    input.Active,
+		})
+		if err != nil {
+			return mapConstraintError(err)
+		}
+		if err := checkAdministratorRemains(ctx, queries); err != nil {
+			return err
+		}
+		if !input.Active {
+			if err := queries.DeleteUserSessions(ctx, id); err != nil {
+				return err
+			}
+		}
+		if updated, err = loadUser(ctx, queries, id); err != nil {
+			return err
+		}
+		return audit.RecordChange(ctx, queries, audit.Change{
+			At: s.now(), EntityType: entityUser, EntityID: id, Label: updated.Name, OldValue: previous, NewValue: updated,
+		})
+	})
+	return updated, err
+}
+
+// NormalizeEmail returns email in the form that is stored and compared.
+func NormalizeEmail(email string) string {
+	return strings.ToLower(strings.TrimSpace(email))
+}
+
+func normalizePhone(phone *string) *string {
+	if phone == nil || strings.TrimSpace(*phone) == "" {
+		return nil
+	}
+	return new(strings.TrimSpace(*phone))
+}
+
+func loadUser(ctx context.Context, queries *store.Queries, id uuid.UUID) (api.User, error) {
+	account, err := queries.GetUserAccount(ctx, id)
+	return ConvertUser(account), apperror.MapNoRows(err, "person")
+}
+
+// ConvertUser returns the API model of account.
+func ConvertUser(account store.UserAccount) api.User {
+	return api.User{
+		ID:          account.ID,
+		Name:        account.Name,
+		Email:       account.Email,
+		Phone:       account.Phone,
+		ProfileID:   account.ProfileID,
+		ProfileName: account.ProfileName,
+		Active:      account.Active,
+		HasPassword: account.HasPassword,
+		CreatedAt:   account.CreatedAt,
+	}
+}
