@@ -9,6 +9,7 @@ import (
 	_ "time/tzdata" // Sites' time zones must resolve on a host without a time zone database.
 
 	"hasp/server/internal/auth"
+	"hasp/server/internal/catalogue"
 	"hasp/server/internal/httpapi"
 	"hasp/server/internal/password"
 	"hasp/server/internal/store"
@@ -49,9 +50,10 @@ func New(ctx context.Context, config Config, dependencies Dependencies) (*App, e
 
 	now := dependencies.Now
 	handler := &httpapi.Handler{
-		DB:    db,
-		Auth:  auth.NewService(db, now, dependencies.Hasher, config.JWTSecret),
-		Users: user.NewService(db, now, dependencies.Hasher),
+		DB:        db,
+		Auth:      auth.NewService(db, now, dependencies.Hasher, config.JWTSecret),
+		Users:     user.NewService(db, now, dependencies.Hasher),
+		Catalogue: catalogue.NewService(db, now),
 	}
 
 	router, err := httpapi.NewRouter(handler, config.TrustedProxies)

@@ -8,6 +8,7 @@ import (
 
 	"hasp/server/api"
 	"hasp/server/internal/auth"
+	"hasp/server/internal/catalogue"
 	"hasp/server/internal/store"
 	"hasp/server/internal/user"
 )
@@ -16,9 +17,10 @@ import (
 type Handler struct {
 	api.StrictServerInterface
 
-	DB    *store.DB
-	Auth  *auth.Service
-	Users *user.Service
+	DB        *store.DB
+	Auth      *auth.Service
+	Users     *user.Service
+	Catalogue *catalogue.Service
 }
 
 func (h *Handler) GetHealth(ctx context.Context, _ api.GetHealthRequestObject) (api.GetHealthResponseObject, error) {

@@ -1,0 +1,132 @@
+package catalogue
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+
+	"hasp/server/api"
+	"hasp/server/internal/apperror"
+	"hasp/server/internal/identity"
+	"hasp/server/internal/store"
+)
+
+// CreateEnergyPoint adds an energy point to equipment that is not archived.
+func (s *Service) CreateEnergyPoint(ctx context.Context, input api.EnergyPointInput) (point api.EnergyPoint, err error) {
+	err = s.runWrite(ctx, func(tx transaction) error {
+		if point, err = tx.saveEnergyPoint(ctx, uuid.New(), input); err != nil {
+			return err
+		}
+		return tx.recordChange(ctx, entityEnergyPoint, point.ID, point.Code, nil, point)
+	})
+	return point, err
+}
+
+// UpdateEnergyPoint replaces the editable fields of an energy point. Released permits keep their copy.
+func (s *Service) UpdateEnergyPoint(ctx context.Context, id uuid.UUID, update api.EnergyPointUpdate) (point api.EnergyPoint, err error) {
+	err = s.runWrite(ctx, func(tx transaction) error {
+		old, err := tx.queries.GetEnergyPoint(ctx, id)
+		if err != nil {
+			return apperror.MapNoRows(err, "energy point")
+		}
+		if err := checkVersion("energy point", old.Version, update.Version); err != nil {
+			return err
+		}
+		point, err = tx.saveEnergyPoint(ctx, id, api.EnergyPointInput{
+			EquipmentID:     old.EquipmentID,
+			Code:            update.Code,
+			Name:            update.Name,
+			EnergyType:      update.EnergyType,
+			EnergyMagnitude: update.EnergyMagnitude,
+			Device:          update.Device,
+			Method:          update.Method,
+			NormalState:     update.NormalState,
+			IsolatedState:   update.IsolatedState,
+			PhotoURL:        update.PhotoURL,
+			PlanID:          update.PlanID,
+			PlanX:           update.PlanX,
+			PlanY:           update.PlanY,
+			PanoramaID:      update.PanoramaID,
+			PanoYaw:         update.PanoYaw,
+			PanoPitch:       update.PanoPitch,
+		})
+		if err != nil {
+			return err
+		}
+		return tx.recordChange(ctx, entityEnergyPoint, id, point.Code, ConvertEnergyPoint(old), point)
+	})
+	return point, err
+}
+
+// saveEnergyPoint validates input, then inserts or updates the energy point with this id.
+func (tx transaction) saveEnergyPoint(ctx context.Context, id uuid.UUID, input api.EnergyPointInput) (api.EnergyPoint, error) {
+	params, err := parseEnergyPoint(input)
+	if err != nil {
+		return api.EnergyPoint{}, err
+	}
+	params.ID = id
+	params.CreatedBy = identity.GetCaller(ctx).UserID
+
+	equipment, err := tx.queries.GetEquipment(ctx, input.EquipmentID)
+	if err != nil {
+		return api.EnergyPoint{}, mapMissingReference(err, "equipmentId", "This equipment no longer exists.")
+	}
+	if equipment.Archived {
+		return api.EnergyPoint{}, newArchivedError(equipment.Code)
+	}
+	if input.PlanID != nil {
+		_, err := tx.queries.GetFloorPlanAtSite(ctx, store.GetFloorPlanAtSiteParams{ID: *input.PlanID, SiteID: equipment.SiteID})
+		if err != nil {
+			return api.EnergyPoint{}, mapMissingReference(err, "planId", "Choose a floor plan at the equipment's site.")
+		}
+	}
+	if input.PanoramaID != nil {
+		panorama, err := tx.queries.GetPanoramaAtSite(ctx, store.GetPanoramaAtSiteParams{ID: *input.PanoramaID, SiteID: equipment.SiteID})
+		if err != nil {
+			return api.EnergyPoint{}, mapMissingReference(err, "panoramaId", "Choose a 360° view at the equipment's site.")
+		}
+		params.Pano360URL = &panorama.ImageURL
+	}
+
+	row, err := tx.queries.UpsertEnergyPoint(ctx, params)
+	if store.IsConstraintViolation(err, "energy_points_code_key") {
+		reason := fmt.Sprintf("%s already has an energy point coded %s.", equipment.Code, params.Code)
+		return api.EnergyPoint{}, newDuplicateCodeError(reason)
+	}
+	return ConvertEnergyPoint(row), err
+}
+
+func parseEnergyPoint(input api.EnergyPointInput) (store.UpsertEnergyPointParams, error) {
+	var validator fieldValidator
+	params := store.UpsertEnergyPointParams{
+		EquipmentID:     input.EquipmentID,
+		Code:            validator.requireCode(input.Code),
+		Name:            trimToNil(input.Name),
+		EnergyType:      string(input.EnergyType),
+		EnergyMagnitude: trimToNil(input.EnergyMagnitude),
+		Device:          validator.requireText("device", input.Device),
+		Method:          validator.requireText("method", input.Method),
+		NormalState:     trimToNil(input.NormalState),
+		IsolatedState:   trimToNil(input.IsolatedState),
+		PhotoURL:        input.PhotoURL,
+		PlanID:          input.PlanID,
+		PlanX:           input.PlanX,
+		PlanY:           input.PlanY,
+		PanoramaID:      input.PanoramaID,
+		PanoYaw:         input.PanoYaw,
+		PanoPitch:       input.PanoPitch,
+	}
+	if isPositionIncomplete(input.PlanID, input.PlanX, input.PlanY) {
+		validator.addError("planId", "Choose both a floor plan and a position on it, or neither.")
+	}
+	if isPositionIncomplete(input.PanoramaID, input.PanoYaw, input.PanoPitch) {
+		validator.addError("panoramaId", "Choose both a 360° view and a position in it, or neither.")
+	}
+	return params, validator.getError()
+}
+
+func isPositionIncomplete(imageID *uuid.UUID, horizontal, vertical *float64) bool {
+	hasImage := imageID != nil
+	return (horizontal != nil) != hasImage || (vertical != nil) != hasImage
+}

@@ -1,0 +1,85 @@
+package catalogue
+
+import (
+	"fmt"
+	"strings"
+	"time"
+	"unicode/utf8"
+
+	"github.com/shopspring/decimal"
+
+	"hasp/server/internal/apperror"
+)
+
+const maxCodeLength = 40
+
+// fieldValidator normalises the fields of a request and collects their errors, so that a form can
+// show them all at once. It covers what the API schema cannot express.
+type fieldValidator struct {
+	refusal *apperror.Error
+}
+
+func (v *fieldValidator) addError(field, reason string) {
+	if v.refusal == nil {
+		v.refusal = apperror.NewInvalidField(field, reason)
+	}
+	v.refusal.FieldErrors[field] = reason
+}
+
+func (v *fieldValidator) getError() error {
+	if v.refusal == nil {
+		return nil
+	}
+	return v.refusal
+}
+
+// requireText trims text. The schema's pattern lets through text that has only non-ASCII spaces.
+func (v *fieldValidator) requireText(field, text string) string {
+	trimmed := strings.TrimSpace(text)
+	if trimmed == "" {
+		v.addError(field, fmt.Sprintf("Enter a %s.", field))
+	}
+	return trimmed
+}
+
+func (v *fieldValidator) requireCode(text string) string {
+	code := v.requireText("code", text)
+	if utf8.RuneCountInString(code) > maxCodeLength {
+		v.addError("code", fmt.Sprintf("A code can have at most %d characters.", maxCodeLength))
+	}
+	return code
+}
+
+func (v *fieldValidator) requireNumber(field string, value *float64, missingReason string) decimal.Decimal {
+	if value == nil {
+		v.addError(field, missingReason)
+		return decimal.Zero
+	}
+	return decimal.NewFromFloat(*value)
+}
+
+func (v *fieldValidator) requireTimeZone(text *string) string {
+	name := trimToEmpty(text)
+	// LoadLocation also accepts "" and "Local", which are not IANA names.
+	if _, err := time.LoadLocation(name); err != nil || name == "" || name == "Local" {
+		v.addError("timeZone", "A site needs a time zone, written like Europe/London.")
+	}
+	return name
+}
+
+// trimToEmpty trims optional text for a NOT NULL column.
+func trimToEmpty(text *string) string {
+	if text == nil {
+		return ""
+	}
+	return strings.TrimSpace(*text)
+}
+
+// trimToNil trims optional text for a nullable column.
+func trimToNil(text *string) *string {
+	trimmed := trimToEmpty(text)
+	if trimmed == "" {
+		return nil
+	}
+	return &trimmed
+}
