@@ -25,17 +25,23 @@ export type TagErrorCode =
 interface TagErrorDetails {
   /** Code of the point that the tag is bound to or was written for. */
   pointCode?: string;
-  cause?: unknown;
+  nativeError?: unknown;
 }
 
 export class TagError extends Error {
   readonly code: TagErrorCode;
-  readonly pointCode?: string;
+  /** Empty unless the error concerns another point. */
+  readonly pointCode: string;
+  readonly nativeError: unknown;
 
-  constructor(code: TagErrorCode, { pointCode, cause }: TagErrorDetails = {}) {
-    super(`NFC session failed with code ${code}`, { cause });
+  constructor(
+    code: TagErrorCode,
+    { pointCode = '', nativeError }: TagErrorDetails = {},
+  ) {
+    super(`NFC session failed with code ${code}`);
     this.name = 'TagError';
     this.code = code;
     this.pointCode = pointCode;
+    this.nativeError = nativeError;
   }
 }

@@ -7,6 +7,149 @@ export const nfc = {
     writeSuccess: 'Tag written and verified',
     protectSuccess: 'Tag protected',
   },
+  openSettings: 'Open NFC settings',
+  tryAgain: 'Try again',
+  tagInstalled: 'Tag installed',
+  noTag: 'No tag',
+  testPoint: 'Zero-energy test',
+  holdPhone: {
+    title: 'Hold the phone to the tag',
+    message:
+      'Keep it there until it vibrates. If it is already on the tag, lift it away first.',
+  },
+  keepStill: {
+    title: 'Keep the phone still',
+    message: 'Hold it against the tag until it vibrates.',
+  },
+  pointMissing: {
+    title: 'Point not found',
+    message: 'It may have been removed from the catalogue.',
+  },
+  section: {
+    title: 'NFC tag',
+    installedOn: 'Written on {{date}}',
+    noTagHint: 'Workers identify this point by its code.',
+    write: 'Write NFC tag',
+    replace: 'Replace tag',
+    replaceHint: 'Write a new tag for this point',
+    protect: 'Protect tag',
+    protectHint: 'Stop anyone from rewriting it',
+    retire: 'Retire tag',
+    retireHint: 'For a lost or damaged tag',
+    retireTitle: 'Retire the tag of {{pointCode}}?',
+    retireMessage:
+      'Scanning it will no longer identify {{pointCode}}. Take it off the equipment.',
+    retireInUseMessage:
+      'Scanning it will no longer identify {{pointCode}}, which is part of {{permitNumbers}}. Write a new tag so that the crew can scan it.',
+    retired: 'Tag retired',
+  },
+  writer: {
+    title: 'Write NFC tag',
+    position: '{{position}} of {{total}}',
+    replaceNotice:
+      'The current tag stops working once the new one is installed.',
+    write: 'Write tag',
+    overwrite: 'Overwrite this tag',
+    useAnotherTag: 'Use another tag',
+    retryBinding: 'Register again',
+    skip: 'Skip',
+    next: 'Next point',
+    finish: 'Finish',
+    offline: {
+      title: 'Writing a tag needs a connection',
+      message:
+        'Each tag is registered with the server. Hasp carries on when you are back online.',
+    },
+    paused: {
+      title: 'Ready to write',
+      message: 'Have a blank tag to hand, then press Write tag.',
+    },
+    secondTap: {
+      title: 'Tap the tag once more',
+      message:
+        'It has been formatted. Lift the phone away, then hold it to the same tag to verify it.',
+    },
+    binding: {
+      title: 'Registering the tag',
+      message: 'You can take the phone away.',
+    },
+    installed: {
+      title: '{{pointCode}} is ready to scan',
+      message:
+        'Fix the tag at the point, then scan it once to check that it reads there.',
+    },
+    bindingFailed: {
+      title: 'Written, but not registered',
+      message:
+        'The tag won’t work until it is registered. You don’t need to hold the phone to it again.',
+    },
+    alreadyBound: {
+      title: 'This tag belongs to another point',
+      message:
+        'It was registered a moment ago, and has now been overwritten. Write it again for that point, and use another tag here.',
+    },
+    steps: {
+      inspect: {
+        pending: 'Find a writable tag',
+        active: 'Looking for a tag…',
+        done: 'Writable tag found',
+      },
+      write: {
+        pending: 'Write the record',
+        active: 'Writing the record…',
+        done: 'Record written',
+      },
+      verify: {
+        pending: 'Read it back to verify',
+        active: 'Reading it back to verify…',
+        done: 'Read back and verified',
+      },
+      bind: {
+        pending: 'Register the tag',
+        active: 'Registering with the server…',
+        done: 'Tag installed',
+      },
+    },
+  },
+  summary: {
+    title_one: '{{installedCount}} of {{count}} tag installed',
+    title_other: '{{installedCount}} of {{count}} tags installed',
+    complete: 'Scan each tag once it is mounted.',
+    incomplete:
+      'Workers identify the skipped points by their codes until they have tags.',
+    skipped: 'Skipped',
+    writeSkipped_one: 'Write the skipped tag',
+    writeSkipped_other: 'Write {{count}} skipped tags',
+  },
+  protection: {
+    title: 'Protect tag',
+    intro: {
+      title: 'Protect this tag permanently?',
+      message:
+        'Every phone can still scan it, but nobody can rewrite or erase it.',
+    },
+    warningTitle: 'This can’t be undone',
+    warningMessage:
+      'The tag can never be used for a point other than {{pointCode}}.',
+    confirm: 'Protect permanently',
+    done: {
+      title: 'Tag protected',
+      message: 'It is now read-only and scans as before.',
+    },
+    noTag: {
+      title: 'No tag to protect',
+      message: 'Write a tag for this point first.',
+    },
+  },
+  launch: {
+    blank: 'That tag is blank.',
+    foreign: 'That isn’t a Hasp tag.',
+    malformed: 'That tag is damaged. Tell a safety planner.',
+    unregistered: 'Tag not registered. Tell a safety planner.',
+    catalogue_missing:
+      'The catalogue is still downloading. Tap the tag again shortly.',
+    uid_mismatch: 'That tag is a copy or has been retired. Don’t rely on it.',
+  },
   errors: {
     nfc_unsupported: {
       title: 'This phone has no NFC',

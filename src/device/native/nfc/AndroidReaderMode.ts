@@ -5,7 +5,9 @@ const READER_MODE_OPTIONS = {
   readerModeFlags:
     NfcAdapter.FLAG_READER_NFC_A +
     NfcAdapter.FLAG_READER_NFC_B +
-    NfcAdapter.FLAG_READER_NFC_V,
+    NfcAdapter.FLAG_READER_NFC_V +
+    // Android's own feedback comes at discovery, which would signal "done" before a write.
+    NfcAdapter.FLAG_READER_NO_PLATFORM_SOUNDS,
 };
 
 /**

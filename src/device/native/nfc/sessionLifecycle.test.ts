@@ -226,13 +226,13 @@ describe('Android reader mode', () => {
     fixture = createNativeFixture('android');
   });
 
-  it('stays on for NFC-A, NFC-B and NFC-V between sessions', async () => {
+  it('stays on, silently, for NFC-A, NFC-B and NFC-V between sessions', async () => {
     fixture.tagIO.acquireReaderMode();
 
     await fixture.scanChip(buildChip());
     await jest.advanceTimersByTimeAsync(2_000);
 
-    expect(fixture.nativeModule.readerModeFlags).toBe(0x0b);
+    expect(fixture.nativeModule.readerModeFlags).toBe(0x10b);
   });
 
   it('ends when it is released', () => {

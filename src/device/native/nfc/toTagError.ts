@@ -64,7 +64,7 @@ export function toTagError(
       hasErrorMessage(error, pattern),
     )?.[1] ??
     (isTransferError(error) ? transferErrorCode : 'unknown');
-  return new TagError(code, { cause: error });
+  return new TagError(code, { nativeError: error });
 }
 
 /** Returns a rejection handler that rethrows the result of `toTagError`. */
