@@ -67,7 +67,7 @@ if (controlsElement) {
     <>
       <LoginPanel dependencies={dependencies} />
       <DevicePanel networkStatus={networkStatus} fileStore={fileStore} />
-      <TagSimulatorPanel tagIO={tagIO} />
+      <TagSimulatorPanel tagIO={tagIO} apiClient={apiClient} />
     </>,
   );
 }

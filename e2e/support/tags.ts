@@ -7,7 +7,7 @@ import {
 } from '../../dev/nfc/simulatedTags';
 import type { TagErrorCode } from '../../src/device/TagError';
 import type { NfcAvailability } from '../../src/device/TagIO';
-import type { PointReference } from '../../src/domain/tagRecord';
+import { toPointReference } from '../../src/domain/tagRecord';
 
 export { createTagUid } from '../../dev/nfc/simulatedTags';
 
@@ -16,13 +16,6 @@ interface TaggedPoint {
   id: string;
   tagUid?: string;
   energyPointId?: string;
-}
-
-function toPointReference(point: TaggedPoint): PointReference {
-  return {
-    pointType: point.energyPointId ? 'test' : 'energy',
-    pointId: point.id,
-  };
 }
 
 async function waitForSession(page: Page): Promise<void> {

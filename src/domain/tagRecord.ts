@@ -27,6 +27,17 @@ const RECORD_PREFIX = 'LOTO:';
 const RECORD_PATTERN =
   /^LOTO:(energy|test):([\da-fA-F]{8}(?:-[\da-fA-F]{4}){3}-[\da-fA-F]{12})$/;
 
+/** `point` is an energy point or a test point; only the latter has `energyPointId`. */
+export function toPointReference(point: {
+  id: string;
+  energyPointId?: string;
+}): PointReference {
+  return {
+    pointType: point.energyPointId ? 'test' : 'energy',
+    pointId: point.id,
+  };
+}
+
 export function createTagRecord({
   pointType,
   pointId,

@@ -1,3 +1,5 @@
+import { TagProtectionScreen } from '../../screens/TagProtection/TagProtectionScreen';
+import { TagWriterScreen } from '../../screens/TagWriter/TagWriterScreen';
 import { AppStack } from '../stacks';
 
 export type NfcRouteParams = {
@@ -5,4 +7,9 @@ export type NfcRouteParams = {
   TagProtection: { pointId: string };
 };
 
-export const nfcRoutes = <AppStack.Group>{null}</AppStack.Group>;
+export const nfcRoutes = (
+  <AppStack.Group>
+    <AppStack.Screen name="TagWriter" component={TagWriterScreen} />
+    <AppStack.Screen name="TagProtection" component={TagProtectionScreen} />
+  </AppStack.Group>
+);

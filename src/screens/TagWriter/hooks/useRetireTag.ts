@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+
+import { useConfirmation } from '../../../hooks/useConfirmation';
+import { useToast } from '../../../hooks/useToast';
+import { formatList } from '../../../i18n/format';
+import { useAppStore } from '../../../redux/hooks';
+import { selectOpenPermitsAtPoint } from '../../../redux/permits/selectors';
+import {
+  useUnbindTagMutation,
+  type EnergyPoint,
+  type TestPoint,
+} from '../../../services/api';
+import { getErrorMessage } from '../../../services/errorMessages';
+
+interface TagRetirement {
+  retireTag: (point: EnergyPoint | TestPoint) => Promise<void>;
+  isRetiring: boolean;
+}
+
+export function useRetireTag(): TagRetirement {
+  const { t } = useTranslation();
+  const store = useAppStore();
+  const requestConfirmation = useConfirmation();
+  const showToast = useToast();
+  const [unbindTag, { isLoading }] = useUnbindTagMutation();
+
+  async function retireTag({
+    id,
+    code: pointCode,
+  }: EnergyPoint | TestPoint): Promise<void> {
+    const permitNumbers = selectOpenPermitsAtPoint(store.getState(), id).map(
+      permit => permit.number,
+    );
+    const isConfirmed = await requestConfirmation({
+      title: t('nfc.section.retireTitle', { pointCode }),
+      message:
+        permitNumbers.length === 0
+          ? t('nfc.section.retireMessage', { pointCode })
+          : t('nfc.section.retireInUseMessage', {
+              pointCode,
+              permitNumbers: formatList(permitNumbers),
+            }),
+      confirmLabel: t('nfc.section.retire'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      const { error } = await unbindTag({ id });
+      showToast(
+        error
+          ? { message: getErrorMessage(error), tone: 'danger' }
+          : { message: t('nfc.section.retired') },
+      );
+    }
+  }
+
+  return { retireTag, isRetiring: isLoading };
+}
