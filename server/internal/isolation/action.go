@@ -43,10 +43,7 @@ type Action struct {
 func (p *Permit) ApplyAction(request Request, action Action) Outcome {
 	return p.runOperation(request, func(op *operation) *Refusal {
 		if action.Type == ActionStart {
-			if refusal := op.checkExpectedState(action); refusal != nil {
-				return refusal
-			}
-			return op.startWork()
+			return op.applyStart(action)
 		}
 
 		point, test := p.findPoint(action.PointID)
@@ -65,6 +62,16 @@ func (p *Permit) ApplyAction(request Request, action Action) Outcome {
 			return newRefusal(CodeInvalidRequest, "Locks belong on energy points, and readings on test points.")
 		}
 	})
+}
+
+func (op *operation) applyStart(action Action) *Refusal {
+	if action.IsRecordedOffline {
+		return newRefusal(CodeInvalidRequest, "Work cannot be started without a connection.")
+	}
+	if refusal := op.checkExpectedState(action); refusal != nil {
+		return refusal
+	}
+	return op.startWork()
 }
 
 func (op *operation) checkExpectedState(action Action) *Refusal {

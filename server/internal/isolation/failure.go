@@ -46,12 +46,13 @@ func (op *operation) isRefusedFailureRecorded(action Action, point *EnergyPoint)
 // recordFailure takes the refusal of the action, or nil if it was accepted.
 func (op *operation) recordFailure(action Action, point *EnergyPoint, test *Test, refusal *Refusal) {
 	event := Event{Type: EventTestFailed, PointID: test.ID, MeasuredValue: action.MeasuredValue}
-	if refusal == nil {
-		op.confirmByScan(action, point, getTaggedPoint(point, test))
-	} else {
+	if refusal != nil {
 		event.Reason = refusal.Reason
 	}
 	op.failPoint(point, event)
+	if refusal == nil {
+		op.confirmByScan(action, point, getTaggedPoint(point, test))
+	}
 	op.outcome.Failure = &Failure{PermitNumber: op.permit.Number, EnergyPointID: point.ID, Test: *test}
 }
 
@@ -69,7 +70,7 @@ func (op *operation) failPoint(point *EnergyPoint, event Event) {
 		op.permit.StopWorkReason = fmt.Sprintf("Test %s failed. %s may still be energised.", failedTest.Code, point.Code)
 		op.addEvent(Event{
 			Type:               EventWorkStopped,
-			PointID:            failedTest.ID,
+			PointID:            point.ID,
 			Reason:             op.permit.StopWorkReason,
 			SourcePermitNumber: event.SourcePermitNumber,
 		})

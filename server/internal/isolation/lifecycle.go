@@ -5,6 +5,7 @@ import (
 	"slices"
 
 	"github.com/google/uuid"
+	"github.com/samber/lo"
 )
 
 // stateDescriptions complete the sentence "This permit ...".
@@ -115,7 +116,7 @@ func (p *Permit) Reassign(request Request, assigneeIDs []uuid.UUID) Outcome {
 		if refusal := op.checkIssuerAndState("reassigned", unfinishedStates...); refusal != nil {
 			return refusal
 		}
-		if !slices.Equal(p.AssigneeIDs, assigneeIDs) {
+		if !lo.ElementsMatch(p.AssigneeIDs, assigneeIDs) {
 			p.AssigneeIDs = assigneeIDs
 			op.addEvent(Event{Type: EventReassigned})
 		}

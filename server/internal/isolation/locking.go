@@ -9,6 +9,7 @@ import (
 func (op *operation) applyLock(action Action, point *EnergyPoint) *Refusal {
 	refusal := cmp.Or(
 		op.checkExpectedState(action),
+		checkLockPermission(op.Actor.Qualifications),
 		op.checkActive(),
 		op.checkAssigned(),
 		CheckLockEligibility(op.Actor.Qualifications, point.EnergyType, op.Today),
@@ -20,7 +21,6 @@ func (op *operation) applyLock(action Action, point *EnergyPoint) *Refusal {
 		return refusal
 	}
 
-	op.confirmByScan(action, point, &point.Point)
 	lock := op.newLock(action)
 	lock.IsUnconfirmed = point.IsScanRequired && action.TagUID == ""
 	if rejectedLock := point.findLock(lock.isSamePadlock); rejectedLock != nil {
@@ -33,6 +33,7 @@ func (op *operation) applyLock(action Action, point *EnergyPoint) *Refusal {
 	point.Origin = op.origin
 	op.markChanged(&point.Point)
 	op.addEvent(Event{Type: EventLockApplied, PointID: point.ID, Lock: lock})
+	op.confirmByScan(action, point, &point.Point)
 	return nil
 }
 

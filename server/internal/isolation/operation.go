@@ -28,7 +28,8 @@ type Request struct {
 // and a refused operation can have them too.
 type Outcome struct {
 	Refusal *Refusal
-	Events  []Event
+	// Events starts with the operation itself, followed by its consequences.
+	Events []Event
 	// Failure is set if a failing reading was recorded. The caller must pass it to ReceiveFailure
 	// of every other active permit that contains the energy point, in the same transaction.
 	Failure *Failure

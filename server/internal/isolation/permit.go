@@ -37,6 +37,11 @@ type Permit struct {
 	Points         []*EnergyPoint
 }
 
+// IsOpen reports whether the permit still matters in the plant: it is under way, or has a padlock.
+func (p *Permit) IsOpen() bool {
+	return p.State.IsActive() || p.State == StateRestoring || len(p.ListLocks()) > 0
+}
+
 // ListLocks returns every padlock on the permit's points, including rejected ones.
 func (p *Permit) ListLocks() []*Lock {
 	var locks []*Lock

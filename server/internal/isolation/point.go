@@ -72,7 +72,7 @@ type Lock struct {
 	// IsRejected marks a padlock that is physically in place although its action was refused.
 	IsRejected    bool
 	IsUnconfirmed bool
-	// Version is the permit version of the lock's last change.
+	// Version is the permit version of the lock's last change, or 0 if it is unchanged since loading.
 	Version int
 }
 

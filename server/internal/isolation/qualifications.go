@@ -1,6 +1,7 @@
 package isolation
 
 import (
+	"cmp"
 	"fmt"
 	"slices"
 	"time"
@@ -31,21 +32,33 @@ type Qualifications struct {
 
 // CheckLockEligibility returns nil if the user may lock energyType on the date today.
 func CheckLockEligibility(qualifications Qualifications, energyType EnergyType, today time.Time) *Refusal {
-	if !qualifications.HasLockPermission {
-		return newRefusal(CodePermissionDenied, "Your profile does not allow applying locks.")
-	}
-	if refusal := checkTraining(qualifications.Trainings, energyType, today); refusal != nil {
-		return refusal
-	}
-	return checkHealthCertificate(qualifications.HealthCertificates, today)
+	return cmp.Or(
+		checkLockPermission(qualifications),
+		checkTraining(qualifications.Trainings, energyType, today),
+		checkHealthCertificate(qualifications.HealthCertificates, today),
+	)
 }
 
 // CheckTestEligibility returns nil if the user may test energyType on the date today.
 func CheckTestEligibility(qualifications Qualifications, energyType EnergyType, today time.Time) *Refusal {
-	if !qualifications.HasTestPermission {
-		return newRefusal(CodePermissionDenied, "Your profile does not allow recording tests.")
+	return cmp.Or(
+		checkTestPermission(qualifications),
+		checkTraining(qualifications.Trainings, energyType, today),
+	)
+}
+
+func checkLockPermission(qualifications Qualifications) *Refusal {
+	if qualifications.HasLockPermission {
+		return nil
 	}
-	return checkTraining(qualifications.Trainings, energyType, today)
+	return newRefusal(CodePermissionDenied, "Your profile does not allow applying locks.")
+}
+
+func checkTestPermission(qualifications Qualifications) *Refusal {
+	if qualifications.HasTestPermission {
+		return nil
+	}
+	return newRefusal(CodePermissionDenied, "Your profile does not allow recording tests.")
 }
 
 func checkTraining(trainings []Training, energyType EnergyType, today time.Time) *Refusal {

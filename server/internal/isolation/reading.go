@@ -13,6 +13,7 @@ func (op *operation) recordReading(action Action, point *EnergyPoint, test *Test
 	}
 	refusal := cmp.Or(
 		op.checkExpectedState(action),
+		checkTestPermission(op.Actor.Qualifications),
 		op.checkActive(),
 		op.checkAssigned(),
 		CheckTestEligibility(op.Actor.Qualifications, point.EnergyType, op.Today),
@@ -31,9 +32,9 @@ func (op *operation) recordReading(action Action, point *EnergyPoint, test *Test
 		return refusal
 	}
 	op.setTestState(test, PointTested, action.MeasuredValue, op.origin)
-	op.confirmByScan(action, point, getTaggedPoint(point, test))
 	test.IsUnconfirmed = test.IsScanRequired && action.TagUID == ""
 	op.addEvent(Event{Type: EventTestPassed, PointID: test.ID, MeasuredValue: action.MeasuredValue})
+	op.confirmByScan(action, point, getTaggedPoint(point, test))
 	return nil
 }
 

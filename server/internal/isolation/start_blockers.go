@@ -13,8 +13,8 @@ const (
 
 // StartBlocker counts the lock steps and test steps to which Code applies.
 type StartBlocker struct {
-	Code       BlockerCode `json:"code"`
-	PointCount int         `json:"pointCount"`
+	Code       BlockerCode
+	PointCount int
 }
 
 // ListStartBlockers is the start rule: work may start or resume only if the result is empty.

@@ -12,7 +12,7 @@ SELECT count(*) FROM tree_steps WHERE tree_id = $1;
 -- name: DeletePermitPoints :exec
 DELETE FROM permit_points WHERE permit_id = $1;
 
--- name: CopyLockSteps :execrows
+-- name: CopyLockSteps :exec
 INSERT INTO permit_points (
     permit_id, version, point_id, energy_point_id, kind, step_index, instruction, code, energy_type,
     method, is_scan_required, name, energy_magnitude, normal_state, isolated_state, photo_url,
@@ -27,7 +27,7 @@ FROM tree_steps AS step
 JOIN energy_points AS point ON point.id = step.point_id
 WHERE step.tree_id = @tree_id;
 
--- name: CopyTestSteps :execrows
+-- name: CopyTestSteps :exec
 INSERT INTO permit_points (
     permit_id, version, point_id, test_point_id, energy_point_id, kind, step_index, instruction,
     code, energy_type, method, is_scan_required, test_kind, expected_value, tolerance, unit,

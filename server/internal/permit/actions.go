@@ -1,0 +1,137 @@
+package permit
+
+import (
+	"context"
+	"errors"
+	"fmt"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+	"github.com/samber/lo"
+
+	"hasp/server/api"
+	"hasp/server/internal/apperror"
+	"hasp/server/internal/isolation"
+	"hasp/server/internal/store"
+	"hasp/server/internal/user"
+)
+
+// RecordAction applies a lock, test, removal, confirmation or Start. An action with the actionId of
+// an earlier one changes nothing, and has the earlier outcome.
+func (s *Service) RecordAction(ctx context.Context, permitID uuid.UUID, action api.Action) (api.ActionResult, error) {
+	if err := checkAction(action); err != nil {
+		return api.ActionResult{}, err
+	}
+
+	var outcome store.ActionOutcome
+	var result api.ActionResult
+	err := s.db.RunTransaction(ctx, func(queries *store.Queries) error {
+		otherPermitIDs, err := lockForPossibleFailure(ctx, queries, permitID, action)
+		if err != nil {
+			return err
+		}
+		permit, err := lockPermit(ctx, queries, permitID, s.now())
+		if err != nil {
+			return err
+		}
+		if err := permit.prepareAction(ctx, action); err != nil {
+			return err
+		}
+		if outcome, err = permit.applyActionOnce(ctx, action, otherPermitIDs); err != nil {
+			return err
+		}
+		if outcome.RefusalCode == "" {
+			result.Permit = toAPIPermit(permit.row)
+			result.OtherPermitNumbers = permit.details.payload.OtherPermitNumbers
+			result.Points, err = loadPoints(ctx, queries, []uuid.UUID{permitID}, outcome.PreviousVersion)
+		}
+		return err
+	})
+	if err != nil {
+		return api.ActionResult{}, err
+	}
+
+	if outcome.RefusalCode != "" {
+		refusalError := newRefusalError(isolation.Refusal{Code: outcome.RefusalCode, Reason: outcome.RefusalReason})
+		refusalError.IsRecorded = outcome.IsRecorded
+		return api.ActionResult{}, refusalError
+	}
+	return result, nil
+}
+
+// prepareAction loads what this type of action needs besides the permit.
+func (p *lockedPermit) prepareAction(ctx context.Context, action api.Action) error {
+	p.details = toRequestDetails(action)
+	switch action.Type {
+	case api.ActionTypeLock, api.ActionTypeTest:
+		qualifications, err := user.LoadQualifications(ctx, p.queries, p.request.Actor.UserID)
+		p.request.Actor.Qualifications = qualifications
+		return err
+	case api.ActionTypeRemove:
+		numbers, err := p.queries.ListOtherLockedPermitNumbers(ctx, store.ListOtherLockedPermitNumbersParams{
+			PermitID:    p.row.ID,
+			EquipmentID: p.row.EquipmentID,
+			PointID:     *action.PointID,
+		})
+		p.details.payload.OtherPermitNumbers = toOptionalList(numbers)
+		return err
+	default:
+		return nil
+	}
+}
+
+func (p *lockedPermit) applyActionOnce(ctx context.Context, action api.Action, otherPermitIDs []uuid.UUID) (store.ActionOutcome, error) {
+	if action.ActionID == nil {
+		return p.applyAction(ctx, action, otherPermitIDs)
+	}
+	firstOutcome, err := p.queries.GetActionOutcome(ctx, store.GetActionOutcomeParams{
+		PermitID: p.row.ID,
+		UserID:   p.request.Actor.UserID,
+		ActionID: *action.ActionID,
+	})
+	switch {
+	case errors.Is(err, pgx.ErrNoRows):
+		return p.applyAction(ctx, action, otherPermitIDs)
+	case err != nil:
+		return store.ActionOutcome{}, fmt.Errorf("load outcome of action %s: %w", action.ActionID, err)
+	case firstOutcome.Fingerprint != getFingerprint(action):
+		return store.ActionOutcome{}, apperror.NewInvalidField("actionId", "This was not recorded, because its id belongs to a different action. Record it again.")
+	default:
+		return firstOutcome, nil
+	}
+}
+
+func (p *lockedPermit) applyAction(ctx context.Context, action api.Action, otherPermitIDs []uuid.UUID) (store.ActionOutcome, error) {
+	outcome := p.rules.ApplyAction(p.request, toIsolationAction(action, p.row.Version))
+	refusal := lo.FromPtr(outcome.Refusal)
+	record := store.ActionOutcome{
+		PermitID:        p.row.ID,
+		UserID:          p.request.Actor.UserID,
+		ActionID:        lo.FromPtr(action.ActionID),
+		Fingerprint:     getFingerprint(action),
+		PreviousVersion: p.stored.Permit.Version,
+		RefusalCode:     refusal.Code,
+		RefusalReason:   refusal.Reason,
+		IsRecorded:      len(outcome.Events) > 0,
+	}
+	err := p.queries.RunBatch(ctx, func(batch *store.Queries) error {
+		if action.ActionID != nil {
+			if err := batch.InsertActionOutcome(ctx, store.InsertActionOutcomeParams(record)); err != nil {
+				return err
+			}
+		}
+		return p.queueWrites(ctx, batch, outcome)
+	})
+	if err != nil {
+		return record, fmt.Errorf("save %s action on permit %s: %w", action.Type, p.row.ID, err)
+	}
+	if outcome.Failure != nil {
+		return record, p.propagateFailure(ctx, *outcome.Failure, otherPermitIDs)
+	}
+	return record, nil
+}
+
+// getFingerprint covers the reading, so that a failure is never mistaken for the replay of a pass.
+func getFingerprint(action api.Action) string {
+	return fmt.Sprintf("%s %s %g", action.Type, lo.FromPtr(action.PointID), lo.FromPtr(action.MeasuredValue))
+}

@@ -1,0 +1,73 @@
+package permit
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+	"github.com/samber/lo"
+
+	"hasp/server/api"
+	"hasp/server/internal/identity"
+	"hasp/server/internal/store"
+)
+
+// ListVisibleVersions returns the open and draft permits that the caller can read, ordered by id.
+func ListVisibleVersions(ctx context.Context, queries *store.Queries) ([]api.PermitVersion, error) {
+	caller := identity.GetCaller(ctx)
+	rows, err := queries.ListSyncedPermitVersions(ctx, store.ListSyncedPermitVersionsParams{
+		CanReadAll: canReadAllPermits(caller),
+		UserID:     caller.UserID,
+	})
+	if err != nil {
+		return nil, fmt.Errorf("list permit versions: %w", err)
+	}
+	return lo.Map(rows, func(row store.ListSyncedPermitVersionsRow, _ int) api.PermitVersion {
+		return api.PermitVersion{ID: row.ID, Version: row.Version}
+	}), nil
+}
+
+// SumVersions returns a number that increases with every change to any permit.
+func SumVersions(ctx context.Context, queries *store.Queries) (int64, error) {
+	return queries.SumPermitVersions(ctx)
+}
+
+// LoadSnapshots returns those of permitIDs that the caller can read, each with all of its points.
+// queries must belong to a snapshot transaction.
+func LoadSnapshots(ctx context.Context, queries *store.Queries, permitIDs []uuid.UUID) ([]api.PermitSnapshot, error) {
+	rows, err := listReadablePermits(ctx, queries, permitIDs)
+	if err != nil {
+		return nil, err
+	}
+	points, err := loadPoints(ctx, queries, lo.Map(rows, func(row store.Permit, _ int) uuid.UUID { return row.ID }), 0)
+	if err != nil {
+		return nil, err
+	}
+	pointsByPermitID := lo.GroupBy(points, func(point api.PermitPoint) uuid.UUID { return point.PermitID })
+	return lo.Map(rows, func(row store.Permit, _ int) api.PermitSnapshot {
+		return api.PermitSnapshot{Permit: toAPIPermit(row), Points: pointsByPermitID[row.ID]}
+	}), nil
+}
+
+// loadPoints returns the points whose last change came after permit version afterVersion.
+func loadPoints(ctx context.Context, queries *store.Queries, permitIDs []uuid.UUID, afterVersion int) ([]api.PermitPoint, error) {
+	rows, err := queries.ListPermitPoints(ctx, store.ListPermitPointsParams{PermitIds: permitIDs, AfterVersion: afterVersion})
+	if err != nil {
+		return nil, fmt.Errorf("list points of permits %v: %w", permitIDs, err)
+	}
+	lockParams := store.ListPermitLocksParams{PermitIds: permitIDs}
+	if afterVersion > 0 {
+		lockParams.PointIds = lo.Map(rows, func(row store.ListPermitPointsRow, _ int) uuid.UUID { return row.PermitPoint.PointID })
+	}
+	locks, err := queries.ListPermitLocks(ctx, lockParams)
+	if err != nil {
+		return nil, fmt.Errorf("list locks of permits %v: %w", permitIDs, err)
+	}
+
+	locksByStepID := lo.GroupBy(locks, func(lock store.ListPermitLocksRow) uuid.UUID {
+		return getPermitPointID(lock.PermitID, lock.PointID)
+	})
+	return lo.Map(rows, func(row store.ListPermitPointsRow, _ int) api.PermitPoint {
+		return toAPIPoint(row, locksByStepID)
+	}), nil
+}
