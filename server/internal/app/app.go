@@ -12,6 +12,7 @@ import (
 	"hasp/server/internal/catalogue"
 	"hasp/server/internal/httpapi"
 	"hasp/server/internal/password"
+	"hasp/server/internal/permit"
 	"hasp/server/internal/store"
 	"hasp/server/internal/user"
 )
@@ -53,6 +54,7 @@ func New(ctx context.Context, config Config, dependencies Dependencies) (*App, e
 		DB:        db,
 		Auth:      auth.NewService(db, now, dependencies.Hasher, config.JWTSecret),
 		Users:     user.NewService(db, now, dependencies.Hasher),
+		Permits:   permit.NewService(db, now),
 		Catalogue: catalogue.NewService(db, now),
 	}
 

@@ -9,6 +9,7 @@ import (
 	"hasp/server/api"
 	"hasp/server/internal/auth"
 	"hasp/server/internal/catalogue"
+	"hasp/server/internal/permit"
 	"hasp/server/internal/store"
 	"hasp/server/internal/user"
 )
@@ -20,6 +21,7 @@ type Handler struct {
 	DB        *store.DB
 	Auth      *auth.Service
 	Users     *user.Service
+	Permits   *permit.Service
 	Catalogue *catalogue.Service
 }
 

@@ -3,7 +3,6 @@ package isolation
 import (
 	"cmp"
 	"fmt"
-	"slices"
 	"time"
 )
 
@@ -62,52 +61,25 @@ func checkTestPermission(qualifications Qualifications) *Refusal {
 }
 
 func checkTraining(trainings []Training, energyType EnergyType, today time.Time) *Refusal {
-	hasExpiredTraining := false
-	for _, training := range trainings {
-		if !slices.Contains(training.EnergyTypes, energyType) || training.IssuedAt.After(today) {
-			continue
-		}
-		if !training.ExpiresAt.Before(today) {
-			return nil
-		}
-		hasExpiredTraining = true
-	}
-	if hasExpiredTraining {
+	switch GetTrainingCheck(trainings, energyType, today).Status {
+	case QualificationValid:
+		return nil
+	case QualificationExpired:
 		return newRefusal(CodeTrainingExpired, fmt.Sprintf("training for %s energy expired", energyType))
+	default:
+		return newRefusal(CodeTrainingMissing, fmt.Sprintf("no training for %s energy", energyType))
 	}
-	return newRefusal(CodeTrainingMissing, fmt.Sprintf("no training for %s energy", energyType))
 }
 
 func checkHealthCertificate(certificates []HealthCertificate, today time.Time) *Refusal {
-	var governing *HealthCertificate
-	hasExpiredCertificate := false
-	for _, certificate := range certificates {
-		switch {
-		case certificate.ValidTo.Before(today):
-			hasExpiredCertificate = true
-		case certificate.ValidFrom.After(today):
-			continue
-		case governing == nil || certificate.hasPrecedenceOver(*governing):
-			governing = &certificate
-		}
-	}
-
-	switch {
-	case governing == nil && hasExpiredCertificate:
+	switch GetHealthCheck(certificates, today).Status {
+	case QualificationValid:
+		return nil
+	case QualificationExpired:
 		return newRefusal(CodeHealthCertificateExpired, "health certificate expired")
-	case governing == nil:
-		return newRefusal(CodeHealthCertificateMissing, "no valid health certificate")
-	case !governing.FitForLockout:
+	case QualificationUnfit:
 		return newRefusal(CodeHealthCertificateUnfit, "health certificate does not allow lockout")
 	default:
-		return nil
+		return newRefusal(CodeHealthCertificateMissing, "no valid health certificate")
 	}
-}
-
-// hasPrecedenceOver prefers the later ValidFrom, and "unfit" when the dates are equal.
-func (c HealthCertificate) hasPrecedenceOver(other HealthCertificate) bool {
-	if c.ValidFrom.Equal(other.ValidFrom) {
-		return !c.FitForLockout
-	}
-	return c.ValidFrom.After(other.ValidFrom)
 }

@@ -53,7 +53,7 @@ func lockPermit(ctx context.Context, queries *store.Queries, permitID uuid.UUID,
 		stored:  stored,
 		row:     stored.Permit,
 		rules:   toIsolationPermit(stored),
-		request: isolation.Request{Actor: actor, Now: toStoredTime(now), Today: today},
+		request: isolation.Request{Actor: actor, Now: now, Today: today},
 	}, nil
 }
 

@@ -21,6 +21,8 @@ const NotificationChannel = "permit_changed"
 type Notification struct {
 	PermitID uuid.UUID `json:"permitId"`
 	Version  int       `json:"version"`
+	// IsStateChanged is true if the change altered the permit's state or isOpen.
+	IsStateChanged bool `json:"isStateChanged"`
 	// FormerUserIDs were assignees or lock owners until this change.
 	FormerUserIDs []uuid.UUID `json:"formerUserIds,omitempty"`
 }
@@ -53,9 +55,10 @@ func LoadChange(ctx context.Context, db *store.DB, notification Notification) (C
 
 func (p *lockedPermit) queueNotification(ctx context.Context, batch *store.Queries) error {
 	payload, err := json.Marshal(Notification{
-		PermitID:      p.row.ID,
-		Version:       p.row.Version,
-		FormerUserIDs: lo.Without(listInvolvedUserIDs(p.stored.Permit), listInvolvedUserIDs(p.row)...),
+		PermitID:       p.row.ID,
+		Version:        p.row.Version,
+		IsStateChanged: p.row.State != p.stored.Permit.State || p.row.IsOpen != p.stored.Permit.IsOpen,
+		FormerUserIDs:  lo.Without(listInvolvedUserIDs(p.stored.Permit), listInvolvedUserIDs(p.row)...),
 	})
 	if err != nil {
 		return fmt.Errorf("encode notification for permit %s: %w", p.row.ID, err)
