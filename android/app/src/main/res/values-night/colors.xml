@@ -1,0 +1,3 @@
+<resources>
+    <color name="primary">#8FB0FF</color>
+</resources>

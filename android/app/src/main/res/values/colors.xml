@@ -1,0 +1,4 @@
+<resources>
+    <color name="navy">#12233F</color>
+    <color name="primary">#1D4ED8</color>
+</resources>
