@@ -28,7 +28,10 @@ const processes = [
     command: 'go -C server run ./dev',
     env: { LISTEN_ADDRESS: listenAddress },
   },
-  { name: 'preview', command: 'vite dev/ --logLevel warn' },
+  {
+    name: 'preview',
+    command: 'vite serve dev --configLoader bundle --logLevel warn',
+  },
 ];
 if (options.metro) {
   processes.push({

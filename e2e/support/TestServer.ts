@@ -1,13 +1,13 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
+import { userInfo } from 'node:os';
 import { Client } from 'pg';
 import waitOn from 'wait-on';
 import { SERVER_EXECUTABLE } from './buildArtifacts';
 
 const ADMIN_DATABASE_URL =
-  process.env.TEST_DATABASE_URL ??
-  'postgres://postgres@localhost:5432/postgres';
+  process.env.TEST_DATABASE_URL ?? 'postgres://localhost:5432/postgres';
 
 /** The Go server's dev entry point, which creates its own database and administrator. */
 export class TestServer {
@@ -63,7 +63,10 @@ export class TestServer {
   }
 
   async dropDatabase(): Promise<void> {
-    const client = new Client(ADMIN_DATABASE_URL);
+    const adminUrl = new URL(ADMIN_DATABASE_URL);
+    // pg defaults to $USER, which containers leave unset; pgx uses the process's user.
+    adminUrl.username ||= process.env.PGUSER ?? userInfo().username;
+    const client = new Client(adminUrl.href);
     await client.connect();
     await client.query(`DROP DATABASE ${this.databaseName} WITH (FORCE)`);
     await client.end();
