@@ -5,6 +5,7 @@ import (
 	"strings"
 
 	"github.com/google/uuid"
+	"github.com/samber/lo"
 
 	"hasp/server/api"
 	"hasp/server/internal/apperror"
@@ -27,7 +28,7 @@ func (s *Service) CreateProfile(ctx context.Context, input api.ProfileInput) (ap
 	var created api.Profile
 	err := s.db.RunLockedTransaction(ctx, func(queries *store.Queries) error {
 		id, err := queries.InsertProfile(ctx, store.InsertProfileParams{
-			Name: strings.TrimSpace(input.Name), Permissions: removeDuplicates(input.Permissions),
+			Name: strings.TrimSpace(input.Name), Permissions: lo.Uniq(input.Permissions),
 		})
 		if err != nil {
 			return mapConstraintError(err)
@@ -52,7 +53,7 @@ func (s *Service) UpdateProfile(ctx context.Context, id uuid.UUID, input api.Pro
 		}
 		updated = previous
 		updated.Name = strings.TrimSpace(input.Name)
-		updated.Permissions = removeDuplicates(input.Permissions)
+		updated.Permissions = lo.Uniq(input.Permissions)
 		err = queries.UpdateProfile(ctx, store.UpdateProfileParams{ID: id, Name: updated.Name, Permissions: updated.Permissions})
 		if err != nil {
 			return mapConstraintError(err)

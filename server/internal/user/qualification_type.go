@@ -5,6 +5,7 @@ import (
 	"strings"
 
 	"github.com/google/uuid"
+	"github.com/samber/lo"
 
 	"hasp/server/api"
 	"hasp/server/internal/apperror"
@@ -33,7 +34,7 @@ func (s *Service) CreateQualificationType(ctx context.Context, input api.Qualifi
 	err := s.db.RunLockedTransaction(ctx, func(queries *store.Queries) error {
 		row, err := queries.InsertQualificationType(ctx, store.InsertQualificationTypeParams{
 			Name:         strings.TrimSpace(input.Name),
-			EnergyTypes:  removeDuplicates(input.EnergyTypes),
+			EnergyTypes:  lo.Uniq(input.EnergyTypes),
 			ValidityDays: int32(input.ValidityDays),
 		})
 		if err != nil {
@@ -62,7 +63,7 @@ func (s *Service) UpdateQualificationType(ctx context.Context, id uuid.UUID, inp
 		row, err := queries.UpdateQualificationType(ctx, store.UpdateQualificationTypeParams{
 			ID:           id,
 			Name:         strings.TrimSpace(input.Name),
-			EnergyTypes:  removeDuplicates(input.EnergyTypes),
+			EnergyTypes:  lo.Uniq(input.EnergyTypes),
 			ValidityDays: int32(input.ValidityDays),
 		})
 		if err != nil {

@@ -3,7 +3,6 @@ package user
 
 import (
 	"context"
-	"slices"
 	"time"
 
 	"hasp/server/api"
@@ -63,15 +62,4 @@ func mapConstraintError(err error) error {
 	default:
 		return err
 	}
-}
-
-// removeDuplicates keeps the first occurrence of each value, in order.
-func removeDuplicates[T comparable](values []T) []T {
-	unique := make([]T, 0, len(values))
-	for _, value := range values {
-		if !slices.Contains(unique, value) {
-			unique = append(unique, value)
-		}
-	}
-	return unique
 }
