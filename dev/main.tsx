@@ -5,7 +5,7 @@ import { createHttpApiClient } from '../src/services/httpApiClient';
 import { createSocketRealtimeClient } from '../src/services/socketRealtimeClient';
 import { SimulatedTagIO } from './nfc/SimulatedTagIO';
 import { TagSimulatorPanel } from './nfc/TagSimulatorPanel';
-import { API_PREFIX } from './preview/apiProxy';
+import { API_PREFIX } from './preview/apiProxy.mts';
 import { DevicePanel, type DeviceSimulator } from './preview/DevicePanel';
 import { LoginPanel } from './preview/LoginPanel';
 import { SystemBars } from './preview/SystemBars';

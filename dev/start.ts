@@ -1,9 +1,13 @@
-import concurrently from 'concurrently';
+import concurrently, { type ConcurrentlyCommandInput } from 'concurrently';
 import { parseArgs } from 'node:util';
 import waitOn from 'wait-on';
 import { demoLogins } from './demo/logins';
 import { seedDemoPlant } from './demo/seedDemoPlant';
-import { listenAddress, metroPort, previewPort, serverUrl } from './settings';
+
+const listenAddress = process.env.LISTEN_ADDRESS ?? '127.0.0.1:8080';
+const serverUrl = `http://${listenAddress.replace(/^(0\.0\.0\.0)?:/, '127.0.0.1:')}`;
+const previewPort = Number(process.env.PREVIEW_PORT ?? 5173);
+const metroPort = Number(process.env.METRO_PORT ?? 8081);
 
 const { values: options } = parseArgs({
   options: { metro: { type: 'boolean', default: true } },
@@ -22,7 +26,7 @@ async function seedWhenReady(): Promise<void> {
   console.log(`Preview: http://localhost:${previewPort}`);
 }
 
-const processes = [
+const processes: ConcurrentlyCommandInput[] = [
   {
     name: 'server',
     command: 'go -C server run ./dev',
@@ -30,7 +34,8 @@ const processes = [
   },
   {
     name: 'preview',
-    command: 'vite serve dev --configLoader bundle --logLevel warn',
+    command: `vite serve dev --port ${previewPort} --strictPort --logLevel warn`,
+    env: { SERVER_URL: serverUrl },
   },
 ];
 if (options.metro) {

@@ -1,7 +1,8 @@
 import { transformAsync } from '@babel/core';
 import { defineConfig, type Plugin } from 'vite';
-import { createApiProxy } from './preview/apiProxy';
-import { previewPort, serverUrl } from './settings';
+import { createApiProxy } from './preview/apiProxy.mts';
+
+const serverUrl = process.env.SERVER_URL ?? 'http://127.0.0.1:8080';
 
 // Libraries ship their browser implementations as .web.js files.
 const extensions = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
@@ -35,8 +36,6 @@ export default defineConfig(({ mode }) => ({
   resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
   optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
   server: {
-    port: previewPort,
-    strictPort: true,
     proxy: createApiProxy(serverUrl),
   },
   build: {
@@ -46,6 +45,7 @@ export default defineConfig(({ mode }) => ({
     reportCompressedSize: false,
     chunkSizeWarningLimit: Infinity,
     rolldownOptions: {
+      checks: { moduleLevelDirective: false },
       input: ['index.html', 'phone.html'].map(
         name => `${import.meta.dirname}/${name}`,
       ),

@@ -3,7 +3,7 @@ import { writeFile } from 'node:fs/promises';
 import { createApiSession, type ApiSession } from '../../dev/demo/ApiSession';
 import { demoLogins } from '../../dev/demo/logins';
 import { seedPeople, type DemoCrew } from '../../dev/demo/seedPeople';
-import { createApiProxy } from '../../dev/preview/apiProxy';
+import { createApiProxy } from '../../dev/preview/apiProxy.mts';
 import { PREVIEW_DIRECTORY } from './buildArtifacts';
 import { createDemoPlant, type DemoPlant } from './createDemoPlant';
 import { createPlant, type Plant } from './createPlant';
