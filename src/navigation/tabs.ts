@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { IconName } from '../components/Icon';
+import { MoreScreen } from '../screens/More/MoreScreen';
 import type { Permission } from '../services/api';
 import type { TabParams } from './types';
 
@@ -13,4 +14,11 @@ interface TabDefinition {
   permissions?: Permission[];
 }
 
-export const tabs: TabDefinition[] = [];
+export const tabs: TabDefinition[] = [
+  {
+    name: 'More',
+    component: MoreScreen,
+    icon: 'grid-outline',
+    activeIcon: 'grid',
+  },
+];

@@ -2,6 +2,7 @@ import { common } from './common';
 import { components } from './components';
 import { errors } from './errors';
 import { format } from './format';
+import { more } from './more';
 import { navigation } from './navigation';
 import { nfc } from './nfc';
 import { permitDetail } from './permitDetail';
@@ -9,12 +10,14 @@ import { permitForm } from './permitForm';
 import { permitHistory } from './permitHistory';
 import { permitLifecycle } from './permitLifecycle';
 import { permits } from './permits';
+import { signIn } from './signIn';
 
 export const en = {
   common,
   components,
   errors,
   format,
+  more,
   navigation,
   nfc,
   permitDetail,
@@ -22,4 +25,5 @@ export const en = {
   permitHistory,
   permitLifecycle,
   permits,
+  signIn,
 } as const;

@@ -1,7 +1,12 @@
+import { SignInScreen } from '../../screens/SignIn/SignInScreen';
 import { AuthStack } from '../stacks';
 
 export type AuthRouteParams = {
   SignIn: undefined;
 };
 
-export const authRoutes = <AuthStack.Group>{null}</AuthStack.Group>;
+export const authRoutes = (
+  <AuthStack.Group>
+    <AuthStack.Screen name="SignIn" component={SignInScreen} />
+  </AuthStack.Group>
+);

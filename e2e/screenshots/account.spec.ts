@@ -1,0 +1,56 @@
+import { demoLogins } from '../../dev/demo/logins';
+import { captureScreen } from '../support/captureScreen';
+import {
+  openApp,
+  openTab,
+  setOffline,
+  signIn,
+  submitCredentials,
+} from '../support/device';
+import { test } from '../support/fixtures';
+
+test('sign-in', async ({ page }) => {
+  await openApp(page);
+  await page.getByRole('heading', { name: 'Sign in' }).waitFor();
+  await captureScreen(page, 'sign-in');
+
+  await page.getByRole('button', { name: 'Sign in' }).click();
+  await page.getByText('Enter your password.').waitFor();
+  await captureScreen(page, 'sign-in-invalid');
+
+  await submitCredentials(page, {
+    ...demoLogins.locker,
+    password: 'incorrect',
+  });
+  await page.getByText('Wrong e-mail or password').waitFor();
+  await captureScreen(page, 'sign-in-refused');
+
+  await setOffline(page, true);
+  await page.getByRole('button', { name: 'Sign in' }).click();
+  await page.getByText('Can’t reach the server').waitFor();
+  await captureScreen(page, 'sign-in-unreachable');
+});
+
+test('server address', async ({ page }) => {
+  await openApp(page);
+  await page.getByRole('button', { name: 'Change' }).click();
+  await page.getByLabel('Server address').clear();
+  await captureScreen(page, 'server');
+
+  await page.getByLabel('Server address').fill('hasp,example.com');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await page.getByText('Enter an address like').waitFor();
+  await captureScreen(page, 'server-invalid');
+});
+
+test('more', async ({ page, plant }) => {
+  await plant.createPermit(await plant.createMachine(), { state: 'ready' });
+  await signIn(page, demoLogins.locker);
+  await openTab(page, 'More');
+  await page.getByText('4 padlocks on equipment').waitFor();
+  await captureScreen(page, 'more');
+
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByText('Sign out of Hasp?').waitFor();
+  await captureScreen(page, 'sign-out');
+});
