@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import type { Changes, EnergyPoint, TestPoint } from '../../src/services/api';
 import type { ApiClient } from '../../src/services/ApiClient';
-import { API_PREFIX } from '../preview/apiProxy';
+import { API_PREFIX } from '../preview/apiProxy.mts';
 
 const POLL_INTERVAL_MS = 2_000;
 
