@@ -140,15 +140,6 @@ export const nfc = {
       message: 'Write a tag for this point first.',
     },
   },
-  launch: {
-    blank: 'That tag is blank.',
-    foreign: 'That isn’t a Hasp tag.',
-    malformed: 'That tag is damaged. Tell a safety planner.',
-    unregistered: 'Tag not registered. Tell a safety planner.',
-    catalogue_missing:
-      'The catalogue is still downloading. Tap the tag again shortly.',
-    uid_mismatch: 'That tag is a copy or has been retired. Don’t rely on it.',
-  },
   errors: {
     nfc_unsupported: {
       title: 'This phone has no NFC',
