@@ -135,7 +135,7 @@ func describeContents(counts store.CountLocationContentsRow) []string {
 	var contents []string
 	for _, group := range groups {
 		if group.count == 1 {
-			contents = append(contents, "1 "+group.noun)
+			contents = append(contents, "one "+group.noun)
 		} else if group.count > 1 {
 			contents = append(contents, fmt.Sprintf("%d %ss", group.count, group.noun))
 		}

@@ -3,6 +3,7 @@ package catalogue
 import (
 	"context"
 	"fmt"
+	"slices"
 
 	"github.com/google/uuid"
 
@@ -51,7 +52,7 @@ func (s *Service) PublishTree(ctx context.Context, equipmentID uuid.UUID, readRe
 			return apperror.NewConflict(api.ErrorCodeTreeMissing, fmt.Sprintf("%s has no draft to publish.", equipment.Code))
 		}
 		if len(draft.ValidationErrors) > 0 {
-			reason := fmt.Sprintf("This tree cannot be published yet. %s.", draft.ValidationErrors[0].Reason)
+			reason := fmt.Sprintf("This tree cannot be published yet. %s.", describeFirstError(*draft))
 			return apperror.NewRefusal(api.ErrorCodeInvalidTree, reason)
 		}
 		if err := tx.queries.RetirePublishedTree(ctx, equipmentID); err != nil {
@@ -129,4 +130,13 @@ func (tx transaction) finishTreeChange(ctx context.Context, oldTree *api.LotoTre
 		oldValue = oldTree
 	}
 	return tree, tx.recordChange(ctx, entityTree, row.ID, equipment.Code, oldValue, tree)
+}
+
+func describeFirstError(tree api.LotoTree) string {
+	firstError := tree.ValidationErrors[0]
+	if firstError.StepID == nil {
+		return firstError.Reason
+	}
+	stepIndex := slices.IndexFunc(tree.Steps, func(step api.TreeStep) bool { return step.ID == *firstError.StepID })
+	return fmt.Sprintf("Step %d: %s", stepIndex+1, firstError.Reason)
 }
