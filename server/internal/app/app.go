@@ -10,6 +10,7 @@ import (
 
 	"hasp/server/internal/auth"
 	"hasp/server/internal/catalogue"
+	"hasp/server/internal/devicesync"
 	"hasp/server/internal/httpapi"
 	"hasp/server/internal/password"
 	"hasp/server/internal/permit"
@@ -56,6 +57,7 @@ func New(ctx context.Context, config Config, dependencies Dependencies) (*App, e
 		Users:     user.NewService(db, now, dependencies.Hasher),
 		Permits:   permit.NewService(db, now),
 		Catalogue: catalogue.NewService(db, now),
+		Sync:      devicesync.NewService(db, now),
 	}
 
 	router, err := httpapi.NewRouter(handler, config.TrustedProxies)

@@ -9,6 +9,7 @@ import (
 	"hasp/server/api"
 	"hasp/server/internal/auth"
 	"hasp/server/internal/catalogue"
+	"hasp/server/internal/devicesync"
 	"hasp/server/internal/permit"
 	"hasp/server/internal/store"
 	"hasp/server/internal/user"
@@ -23,6 +24,7 @@ type Handler struct {
 	Users     *user.Service
 	Permits   *permit.Service
 	Catalogue *catalogue.Service
+	Sync      *devicesync.Service
 }
 
 func (h *Handler) GetHealth(ctx context.Context, _ api.GetHealthRequestObject) (api.GetHealthResponseObject, error) {
