@@ -14,6 +14,7 @@ import (
 	"hasp/server/internal/httpapi"
 	"hasp/server/internal/password"
 	"hasp/server/internal/permit"
+	"hasp/server/internal/realtime"
 	"hasp/server/internal/store"
 	"hasp/server/internal/user"
 )
@@ -38,6 +39,7 @@ type App struct {
 	DB     *store.DB
 	Users  *user.Service
 	router http.Handler
+	hub    *realtime.Hub
 }
 
 // New builds an App on a database that is already migrated. The caller must Close it.
@@ -65,7 +67,9 @@ func New(ctx context.Context, config Config, dependencies Dependencies) (*App, e
 		db.Close()
 		return nil, err
 	}
-	return &App{DB: db, Users: handler.Users, router: router}, nil
+	hub := realtime.NewHub(db, now, handler.Auth, handler.Permits)
+	router.Handle("/socket.io/*", hub)
+	return &App{DB: db, Users: handler.Users, router: router, hub: hub}, nil
 }
 
 // Close releases the database connections.

@@ -38,6 +38,9 @@ type Error struct {
 	IsRecorded bool
 }
 
+// ErrPermissionDenied reports that the caller's profile lacks a required permission.
+var ErrPermissionDenied = NewForbidden(api.ErrorCodePermissionDenied, "Your profile does not allow this.")
+
 func (e *Error) Error() string {
 	return fmt.Sprintf("%s: %s", e.Code, e.Reason)
 }

@@ -37,7 +37,7 @@ func authorizeRequests(spec *openapi3.T, authService *auth.Service) func(http.Ha
 				return
 			}
 			if !isPermitted(caller, operation) {
-				writeError(w, r, errPermissionDenied)
+				writeError(w, r, apperror.ErrPermissionDenied)
 				return
 			}
 			next.ServeHTTP(w, r.WithContext(identity.WithCaller(r.Context(), caller)))

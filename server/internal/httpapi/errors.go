@@ -23,9 +23,8 @@ var statusByKind = map[apperror.Kind]int{
 }
 
 var (
-	errUnknownRoute     = apperror.NewNotFound("address")
-	errPermissionDenied = apperror.NewForbidden(api.ErrorCodePermissionDenied, "Your profile does not allow this.")
-	errTooManyRequests  = &apperror.Error{
+	errUnknownRoute    = apperror.NewNotFound("address")
+	errTooManyRequests = &apperror.Error{
 		Kind: apperror.KindRateLimited, Code: api.ErrorCodeTooManyRequests, Reason: "Too many requests. Try again in a minute.",
 	}
 	errUnavailable = &apperror.Error{

@@ -17,8 +17,6 @@ import (
 
 // Handler implements api.StrictServerInterface. When a method returns an error, its response is ignored.
 type Handler struct {
-	api.StrictServerInterface
-
 	DB        *store.DB
 	Auth      *auth.Service
 	Users     *user.Service

@@ -1,0 +1,39 @@
+version: '2'
+
+linters:
+  default: standard
+  enable:
+    - bodyclose
+    - depguard
+    - errorlint
+    - gocritic
+    - nilerr
+    - noctx
+    - nolintlint
+    - testifylint
+    - unconvert
+    - usestdlibvars
+    - usetesting
+  settings:
+    depguard:
+      rules:
+        isolation:
+          files: ['**/internal/isolation/*.go', '!$test']
+          deny:
+            - pkg: hasp/server
+              desc: the isolation rules depend on no other package of the server
+            - pkg: net/http
+              desc: the isolation rules are pure functions
+            - pkg: github.com/jackc/pgx
+              desc: the isolation rules are pure functions
+    nolintlint:
+      require-explanation: true
+      require-specific: true
+  exclusions:
+    presets: [std-error-handling]
+
+formatters:
+  enable: [goimports]
+  settings:
+    goimports:
+      local-prefixes: [hasp/server]

@@ -1,0 +1,59 @@
+package realtime
+
+import (
+	"context"
+	"errors"
+	"log/slog"
+	"time"
+
+	"github.com/zishang520/socket.io/servers/socket/v3"
+
+	"hasp/server/api"
+	"hasp/server/internal/apperror"
+	"hasp/server/internal/identity"
+)
+
+// authorizeConnection gives a refused client a connect_error whose message is an api.ErrorCode.
+func (h *Hub) authorizeConnection(client *socket.Socket, next func(*socket.ExtendedError)) {
+	caller, err := h.authenticateSocket(client)
+	if err != nil {
+		next(socket.NewExtendedError(string(getErrorCode(err)), nil))
+		return
+	}
+	client.SetData(caller)
+	next(nil)
+}
+
+func (h *Hub) handleConnection(client *socket.Socket) {
+	// The socket was not in listSockets until now, so it would have survived a session change or
+	// a listener outage since the first checks.
+	caller, err := h.authenticateSocket(client)
+	if err != nil || !h.isListening() {
+		closeSocket(client)
+		return
+	}
+
+	expiryTimer := time.AfterFunc(caller.ExpiresAt.Sub(h.now()), func() { closeSocket(client) })
+	_ = client.On("disconnect", func(...any) { expiryTimer.Stop() })
+
+	client.Join(getUserRoom(caller.UserID))
+	h.handleSubscriptions(client, caller)
+	// A join sent on the client's connect event could arrive before the handlers above exist.
+	_ = client.Emit("session:ready")
+}
+
+func (h *Hub) authenticateSocket(client *socket.Socket) (identity.Caller, error) {
+	ctx, cancel := context.WithTimeout(context.Background(), queryTimeout)
+	defer cancel()
+	accessToken, _ := client.Handshake().Auth["token"].(string)
+	return h.auth.AuthenticateToken(ctx, accessToken)
+}
+
+// getErrorCode logs err unless it is an *apperror.Error.
+func getErrorCode(err error) api.ErrorCode {
+	if appError, ok := errors.AsType[*apperror.Error](err); ok {
+		return appError.Code
+	}
+	slog.Error("socket request failed", "error", err)
+	return api.ErrorCodeInternalError
+}
