@@ -28,7 +28,7 @@ export interface ApiClient {
    * cancelled, so none is retried with another user's token.
    */
   configure(serverUrl: string | undefined, session?: Session): void;
-  getAccessToken(): string | undefined;
+  getSession(): Session | undefined;
   /** Rotates the tokens. Concurrent callers share one request. Never rejects. */
   refreshSession(): Promise<ApiResult>;
   setListener(listener: ApiClientListener): void;

@@ -119,7 +119,7 @@ export function createHttpApiClient({
         ? { serverUrl, session, abortController: new AbortController() }
         : undefined;
     },
-    getAccessToken: () => currentConnection?.session?.accessToken,
+    getSession: () => currentConnection?.session,
     setListener(newListener) {
       listener = newListener;
     },

@@ -8,7 +8,7 @@ const RECONNECTION_DELAY_MS = 1_000;
 const MAX_RECONNECTION_DELAY_MS = 10_000;
 
 export function createSocketRealtimeClient(
-  apiClient: Pick<ApiClient, 'getAccessToken' | 'refreshSession'>,
+  apiClient: Pick<ApiClient, 'getSession' | 'refreshSession'>,
 ): RealtimeClient {
   let currentSocket: Socket | undefined;
   let reconnectionTimer: ReturnType<typeof setTimeout> | undefined;
@@ -41,7 +41,8 @@ export function createSocketRealtimeClient(
       forceNew: true,
       reconnectionDelay: RECONNECTION_DELAY_MS,
       reconnectionDelayMax: MAX_RECONNECTION_DELAY_MS,
-      auth: sendAuth => sendAuth({ token: apiClient.getAccessToken() }),
+      auth: sendAuth =>
+        sendAuth({ token: apiClient.getSession()?.accessToken }),
     });
     socket.on('session:ready', () => {
       rejectionCount = 0;

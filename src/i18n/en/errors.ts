@@ -7,4 +7,5 @@ export const errors = {
   storage_failed:
     'This phone could not save it. Free some storage and try again.',
   unknown: 'Something went wrong. Try again.',
+  permitMissing: 'This permit was deleted, or you no longer have access to it.',
 } as const;

@@ -1,0 +1,116 @@
+import { v7 as createUuid } from 'uuid';
+import { isPassingReading, type PointView } from '../../domain/permitView';
+import {
+  isQueueable,
+  type QueuedAction,
+  type QueueEntry,
+} from '../../domain/queuedAction';
+import type { Action } from '../../services/api';
+import { selectPermitView } from '../permits/selectors';
+import { selectSessionGeneration } from '../session/selectors';
+import { selectIsOnline } from '../sync/selectors';
+import type { AppThunk } from '../types';
+import { replayQueue, sendAction, type SendOutcome } from './replayQueue';
+import { selectPendingEntries } from './selectors';
+import { entryAppended, submissionSettled } from './slice';
+import { acknowledgeConflict, getQueueStore } from './thunks';
+
+export type ActionInput = { permitId: string } & Omit<
+  QueuedAction,
+  'actionId' | 'deviceTime'
+> &
+  Pick<Action, 'overrideReason' | 'confirmationReason'>;
+
+export type ActionOutcome = SendOutcome | { status: 'queued' };
+
+function isFailingReading({ test }: PointView, action: QueuedAction): boolean {
+  return (
+    test !== undefined &&
+    action.measuredValue !== undefined &&
+    !isPassingReading(test, action.measuredValue)
+  );
+}
+
+/** Sends `action` after the permit's queued actions, which precede it. */
+function sendDirectly(
+  permitId: string,
+  action: Action,
+): AppThunk<Promise<ActionOutcome>> {
+  return async (dispatch, getState) => {
+    if (getState().sync.isNetworkConnected) {
+      await dispatch(replayQueue());
+      const pendingEntries = selectPendingEntries(getState());
+      if (!pendingEntries.some(entry => entry.permitId === permitId)) {
+        return dispatch(sendAction(permitId, action));
+      }
+    }
+    return { status: 'notRecorded', error: { code: 'unreachable' } };
+  };
+}
+
+function sendStoredEntry(
+  entry: QueueEntry,
+  signal: AbortSignal | undefined,
+): AppThunk<Promise<ActionOutcome>> {
+  return async (dispatch, getState) => {
+    const { actionId } = entry.action;
+    dispatch(entryAppended(entry));
+    const outcome = selectIsOnline(getState())
+      ? (await dispatch(replayQueue())).get(actionId)
+      : undefined;
+    if (outcome?.status === 'refused' && !signal?.aborted) {
+      await dispatch(acknowledgeConflict(entry));
+    }
+    dispatch(submissionSettled(actionId));
+    return outcome ?? { status: 'queued' };
+  };
+}
+
+/**
+ * Records a lock, test, removal or confirmation. A queueable action is written
+ * to disk first, online too. The caller shows a refusal, unless it has aborted
+ * `signal`; the refusal is then kept as a conflict. Never rejects.
+ */
+export function submitAction(
+  { permitId, ...input }: ActionInput,
+  signal?: AbortSignal,
+): AppThunk<Promise<ActionOutcome>> {
+  return async (dispatch, getState) => {
+    const generation = selectSessionGeneration(getState());
+    const view = selectPermitView(getState(), permitId);
+    const point = view?.points?.find(row => row.pointId === input.pointId);
+    if (!view || !point) {
+      return { status: 'notRecorded', error: { code: 'unknown' } };
+    }
+    const lock = point.locks?.find(({ id }) => id === input.lockId);
+    const action = {
+      ...input,
+      // The server has not assigned an id to a lock that is still queued.
+      lockId: lock?.isPendingSync ? undefined : input.lockId,
+      actionId: createUuid(),
+      deviceTime: new Date().toISOString(),
+    };
+    if (!isQueueable(action, view.permit.state)) {
+      return dispatch(sendDirectly(permitId, action));
+    }
+
+    let entry: QueueEntry;
+    try {
+      entry = await dispatch(getQueueStore()).appendEntry({
+        action,
+        permitId,
+        permitNumber: view.permit.number,
+        energyPointId: point.energyPointId,
+        pointCode: point.code,
+        unit: point.test?.unit,
+        isFailure: isFailingReading(point, action),
+      });
+    } catch {
+      return { status: 'notRecorded', error: { code: 'storage_failed' } };
+    }
+    const isSignedOut = selectSessionGeneration(getState()) !== generation;
+    return isSignedOut
+      ? { status: 'queued' }
+      : dispatch(sendStoredEntry(entry, signal));
+  };
+}

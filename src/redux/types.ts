@@ -1,0 +1,30 @@
+import type {
+  ThunkAction,
+  ThunkDispatch,
+  UnknownAction,
+} from '@reduxjs/toolkit';
+import type { Dependencies } from '../device/Dependencies';
+import type { ApiError } from '../services/apiError';
+import type { CacheStore } from '../services/CacheStore';
+import type { ReplayOutcomes } from './queue/replayQueue';
+import type { rootReducer } from './rootReducer';
+import type { SerialRunner } from './serialRunner';
+
+export interface ThunkExtra extends Dependencies {
+  cacheStore: CacheStore;
+  runSync: SerialRunner<ApiError | undefined>;
+  runReplay: SerialRunner<ReplayOutcomes>;
+  runSnapshotFetch: SerialRunner<ApiError | undefined>;
+  runCacheSave: SerialRunner<void>;
+}
+
+export type RootState = ReturnType<typeof rootReducer>;
+
+export type AppDispatch = ThunkDispatch<RootState, ThunkExtra, UnknownAction>;
+
+export type AppThunk<Result = void> = ThunkAction<
+  Result,
+  RootState,
+  ThunkExtra,
+  UnknownAction
+>;
