@@ -2,8 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useConnection } from '../hooks/useConnection';
 import { formatTimestamp } from '../i18n/format';
+import { useAppSelector } from '../redux/hooks';
+import {
+  selectConnectionStatus,
+  selectSyncedAt,
+} from '../redux/sync/selectors';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { radius, spacing } from '../theme/tokens';
 import { Icon } from './Icon';
@@ -13,9 +17,11 @@ import { Text } from './Text';
 export function ConnectionBanner(): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isOnline, isLive, lastSyncedAt } = useConnection();
+  const status = useAppSelector(selectConnectionStatus);
+  const lastSyncedAt = useAppSelector(selectSyncedAt);
+  const isOnline = status !== 'offline';
 
-  if (isLive) {
+  if (status === 'live' || status === 'connecting') {
     return null;
   }
   return (
