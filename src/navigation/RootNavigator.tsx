@@ -12,6 +12,7 @@ import { useConnectionLifecycle } from '../hooks/useConnectionLifecycle';
 import { useAppSelector } from '../redux/hooks';
 import { selectSessionStatus } from '../redux/session/selectors';
 import { LaunchScreen } from '../screens/Launch/LaunchScreen';
+import { StopWorkAlarms } from '../screens/StopWorkAlarm/StopWorkAlarms';
 import { darkColors, lightColors } from '../theme/colors';
 import { AppNavigator } from './AppNavigator';
 import { AuthNavigator } from './AuthNavigator';
@@ -40,6 +41,7 @@ export function RootNavigator(): ReactElement {
     <NavigationContainer ref={navigationRef} theme={theme}>
       <OverlayProvider>
         {sessionStatus === 'signedIn' ? <AppNavigator /> : <AuthNavigator />}
+        {sessionStatus === 'signedIn' && <StopWorkAlarms />}
       </OverlayProvider>
     </NavigationContainer>
   );

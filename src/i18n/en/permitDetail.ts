@@ -38,8 +38,9 @@ export const permitDetail = {
     inProgressTitle: 'Work started {{time}}',
     inProgressMessage:
       'Every point stays locked until an issuer ends the work.',
+    inProgressNotLive:
+      'Without live updates, this phone cannot warn you if the work is stopped.',
     stoppedTitle: 'Work is stopped. Keep clear.',
-    stoppedBlockers: 'Before it can resume: {{blockers}}',
     stoppedResumable:
       'Every test has passed again. Wait until an issuer resumes the work.',
     restoringTitle: 'Work ended {{time}}',
@@ -59,9 +60,9 @@ export const permitDetail = {
   },
   ready: {
     title: 'Ready to start',
-    live: 'Live from the server · ready since {{time}}',
+    live: 'Isolation completed {{time}}',
     staleTitle: 'Last seen ready',
-    stale: 'This may have changed. Reconnect to check.',
+    stale: 'This may have changed since the last sync.',
     locked_one: '{{count}} of {{count}} point locked',
     locked_other: '{{count}} of {{count}} points locked',
     tested_one: '{{count}} of {{count}} zero-energy test passed',
@@ -74,8 +75,6 @@ export const permitDetail = {
     lock: 'Lock {{lockNumber}}',
     unnumberedLock: 'Lock',
     rejectedLock: 'Not accepted',
-    moreLocks_one: 'and {{count}} more lock',
-    moreLocks_other: 'and {{count}} more locks',
     reading: '{{code}} read {{reading}}',
     failedReading: '{{code}} failed at {{reading}}',
     passed: '{{code}} passed',
@@ -95,9 +94,8 @@ export const permitDetail = {
   },
   about: {
     title: 'About this permit',
-    description: 'Work',
-    shutdown: 'Shut down first',
-    shutdownDone: 'Shutdown',
+    shutdownFirst: 'Shut down first',
+    shutdown: 'Shutdown instructions',
     restore: 'Return to service',
     treeVersion: 'LOTO tree version {{version}}',
     otherPermits: 'Other permits with locks here',

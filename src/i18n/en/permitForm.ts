@@ -7,11 +7,13 @@ export const permitForm = {
   equipment: 'Equipment',
   equipmentPlaceholder: 'Choose equipment',
   noTree: 'No published LOTO tree',
+  noEquipment:
+    'The catalogue has no equipment yet. Ask a safety planner to add it.',
   plannedStart: 'Planned start',
   plannedEnd: 'Planned end',
   save: 'Save draft',
   notSaved: 'The draft was not saved',
-  notDraft: 'This permit is no longer a draft, so it cannot be edited.',
+  checkFields: 'Check the marked fields.',
   points: {
     summary: '{{points}} and {{tests}}',
     source: 'From version {{version}} of the LOTO tree',
@@ -30,5 +32,7 @@ export const permitForm = {
     noTree:
       'This equipment has no published LOTO tree. Ask a safety planner to publish one.',
     endBeforeStart: 'The end must be after the start.',
+    versionConflict:
+      'Someone else changed this draft while you were editing. Save again to replace their changes, or go back to see them.',
   },
 } as const;

@@ -1,3 +1,5 @@
+import { PermitDetailScreen } from '../../screens/PermitDetail/PermitDetailScreen';
+import { PermitFormScreen } from '../../screens/PermitForm/PermitFormScreen';
 import { AppStack } from '../stacks';
 
 export type PermitRouteParams = {
@@ -6,4 +8,9 @@ export type PermitRouteParams = {
   PermitForm: { permitId?: string; equipmentId?: string } | undefined;
 };
 
-export const permitRoutes = <AppStack.Group>{null}</AppStack.Group>;
+export const permitRoutes = (
+  <AppStack.Group>
+    <AppStack.Screen name="PermitDetail" component={PermitDetailScreen} />
+    <AppStack.Screen name="PermitForm" component={PermitFormScreen} />
+  </AppStack.Group>
+);

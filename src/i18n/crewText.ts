@@ -1,0 +1,58 @@
+import { i18n } from '.';
+import type { EnergyType, UserEligibility } from '../services/api';
+import { formatList } from './format';
+
+function formatEnergyTypes(energyTypes: EnergyType[]): string {
+  return formatList(
+    energyTypes.map(type => i18n.t(`common.energyTypes.${type}`).toLowerCase()),
+  );
+}
+
+/** States which of `energyTypes` one user may lock. Undefined if `energyTypes` is empty. */
+export function describeLockEligibility(
+  eligibility: UserEligibility,
+  energyTypes: EnergyType[],
+): string | undefined {
+  if (energyTypes.length === 0) {
+    return undefined;
+  }
+  const lockableTypes = energyTypes.filter(type =>
+    eligibility.lockableEnergyTypes.includes(type),
+  );
+  if (lockableTypes.length === 0) {
+    return i18n.t('permits.crew.mayLockNone');
+  }
+  return lockableTypes.length === energyTypes.length
+    ? i18n.t('permits.crew.mayLockAll')
+    : i18n.t('permits.crew.mayLock', {
+        energyTypes: formatEnergyTypes(lockableTypes),
+      });
+}
+
+/** Names the `energyTypes` that no member of `crew` may lock or test. Empty if all are covered. */
+export function describeCoverageGaps(
+  crew: UserEligibility[],
+  energyTypes: EnergyType[],
+): string {
+  const unlockableTypes = energyTypes.filter(
+    type => !crew.some(member => member.lockableEnergyTypes.includes(type)),
+  );
+  const untestableTypes = energyTypes.filter(
+    type =>
+      !unlockableTypes.includes(type) &&
+      !crew.some(member => member.testableEnergyTypes.includes(type)),
+  );
+
+  return [
+    unlockableTypes.length > 0 &&
+      i18n.t('permits.crew.noLocker', {
+        energyTypes: formatEnergyTypes(unlockableTypes),
+      }),
+    untestableTypes.length > 0 &&
+      i18n.t('permits.crew.noTester', {
+        energyTypes: formatEnergyTypes(untestableTypes),
+      }),
+  ]
+    .filter(Boolean)
+    .join(' ');
+}

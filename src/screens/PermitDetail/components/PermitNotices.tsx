@@ -1,0 +1,62 @@
+import { isAfter } from 'date-fns';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '../../../components/Notice';
+import { isPermitActive } from '../../../domain/permitView';
+import { useIssuerCall } from '../../../hooks/useIssuerCall';
+import { useNow } from '../../../hooks/useNow';
+import { formatAge, formatList } from '../../../i18n/format';
+import { useOverlappingPermits } from '../hooks/useOverlappingPermits';
+import type { PermitProps } from '../types';
+import { StateSummary } from './StateSummary';
+
+/** What the permit's state means for the crew, followed by any warnings. */
+export function PermitNotices(permitProps: PermitProps): ReactElement {
+  const { t } = useTranslation();
+  const { permit } = permitProps;
+  const now = useNow();
+  const issuerCall = useIssuerCall(permit);
+  const overlappingNumbers = useOverlappingPermits(permit).map(
+    ({ number }) => number,
+  );
+
+  return (
+    <>
+      {permit.hasPendingFailure ? (
+        <Notice
+          tone="danger"
+          icon="warning"
+          title={t('permitDetail.status.queuedFailureTitle')}
+          message={t('permitDetail.status.queuedFailureMessage')}
+          action={issuerCall}
+        />
+      ) : (
+        <StateSummary {...permitProps} />
+      )}
+      {isPermitActive(permit) && isAfter(now, permit.plannedEnd) && (
+        <Notice
+          tone="warning"
+          icon="time"
+          message={t('permitDetail.status.overdue', {
+            age: formatAge(permit.plannedEnd, now),
+          })}
+        />
+      )}
+      {overlappingNumbers.length > 0 && (
+        <Notice
+          tone={
+            isPermitActive(permit) || permit.state === 'draft'
+              ? 'primary'
+              : 'warning'
+          }
+          icon="layers"
+          title={t('permitDetail.status.otherPermitsTitle', {
+            numbers: formatList(overlappingNumbers),
+          })}
+          message={t('permitDetail.status.otherPermitsMessage')}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,21 @@
+import { isPermitActive } from '../../../domain/permitView';
+import { useHasPermission } from '../../../hooks/useHasPermission';
+import { useAppSelector } from '../../../redux/hooks';
+import { selectUserId } from '../../../redux/session/selectors';
+import { countLocksByOwner } from '../pointGroups';
+import type { PermitProps } from '../types';
+
+/** Whether the user can lock, test, confirm or remove something by scanning a tag. */
+export function useCanScan({ permit, points }: PermitProps): boolean {
+  const userId = useAppSelector(selectUserId) ?? '';
+  const canIssue = useHasPermission('issue_permit');
+  const canConfirm =
+    canIssue &&
+    permit.startBlockers.some(({ code }) => code === 'scan_required');
+
+  return (
+    countLocksByOwner(points).has(userId) ||
+    (isPermitActive(permit) &&
+      (permit.assignedUserIds.includes(userId) || canConfirm))
+  );
+}

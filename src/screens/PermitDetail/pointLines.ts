@@ -1,0 +1,108 @@
+import type { PermitView, PointView } from '../../domain/permitView';
+import { i18n } from '../../i18n';
+import { formatReading, formatTimestamp, joinDetails } from '../../i18n/format';
+import type { PermitLock } from '../../services/api';
+import type { Tone } from '../../theme/colors';
+import { findNextTest, isRemovingLocks, type PointGroup } from './pointGroups';
+
+export interface PointLine {
+  text: string;
+  /** Emphasises the line. */
+  tone?: Tone;
+}
+
+function describeLock({
+  lockNumber,
+  ownerName,
+  appliedAt,
+  isRejected,
+}: PermitLock): PointLine {
+  const name = lockNumber
+    ? i18n.t('permitDetail.points.lock', { lockNumber })
+    : i18n.t('permitDetail.points.unnumberedLock');
+  return isRejected
+    ? {
+        text: joinDetails(
+          name,
+          ownerName,
+          i18n.t('permitDetail.points.rejectedLock'),
+        ),
+        tone: 'danger',
+      }
+    : { text: joinDetails(name, ownerName, formatTimestamp(appliedAt)) };
+}
+
+function describeTestResult(step: PointView): PointLine | undefined {
+  const { code, test } = step;
+  const value = step.pendingValue ?? step.measuredValue;
+  const reading =
+    test?.kind === 'measurement' && value !== undefined
+      ? formatReading(value, test.unit)
+      : undefined;
+
+  if (step.state === 'tested' || step.hasPendingPass) {
+    return {
+      text: reading
+        ? i18n.t('permitDetail.points.reading', { code, reading })
+        : i18n.t('permitDetail.points.passed', { code }),
+    };
+  }
+  if (step.state === 'failed') {
+    return {
+      text: reading
+        ? i18n.t('permitDetail.points.failedReading', { code, reading })
+        : i18n.t('permitDetail.points.failed', { code }),
+      tone: 'danger',
+    };
+  }
+  return undefined;
+}
+
+function describeRestoration({
+  state,
+  normalState,
+}: PointView): (PointLine | undefined)[] {
+  return [
+    state === 'removed'
+      ? { text: i18n.t('permitDetail.points.removed') }
+      : undefined,
+    normalState
+      ? {
+          text: i18n.t('permitDetail.points.normalState', { normalState }),
+          tone: state === 'locked' ? 'primary' : undefined,
+        }
+      : undefined,
+  ];
+}
+
+function describeIsolation(
+  permit: PermitView,
+  group: PointGroup,
+): (PointLine | undefined)[] {
+  const { point, tests } = group;
+  const isLockDue =
+    point.state !== 'locked' && (permit.isOpen || permit.state === 'draft');
+  const nextTest = findNextTest(permit, group);
+  return [
+    isLockDue ? { text: point.method } : undefined,
+    ...tests.map(describeTestResult),
+    nextTest?.state === 'pending'
+      ? {
+          text: i18n.t('permitDetail.points.nextTest', { code: nextTest.code }),
+          tone: 'warning',
+        }
+      : undefined,
+  ];
+}
+
+/** Returns the lines below an energy point's name: its locks, then its results or next step. */
+export function listPointLines(
+  permit: PermitView,
+  group: PointGroup,
+): PointLine[] {
+  const lockLines = group.point.locks?.map(describeLock) ?? [];
+  const stepLines = isRemovingLocks(permit)
+    ? describeRestoration(group.point)
+    : describeIsolation(permit, group);
+  return [...lockLines, ...stepLines.filter(line => line !== undefined)];
+}

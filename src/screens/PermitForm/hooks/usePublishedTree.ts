@@ -1,0 +1,39 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+
+import { selectCatalogue } from '../../../redux/catalogue/selectors';
+import { useAppSelector } from '../../../redux/hooks';
+import {
+  useGetTreeQuery,
+  type EnergyPoint,
+  type Equipment,
+} from '../../../services/api';
+import { getErrorMessage } from '../../../services/errorMessages';
+
+export interface PublishedTree {
+  /** In step order. Empty until the tree has loaded. */
+  energyPoints: EnergyPoint[];
+  testCount: number;
+  isLoading: boolean;
+  errorMessage?: string;
+  refetch: () => unknown;
+}
+
+export function usePublishedTree(
+  equipment: Equipment | undefined,
+): PublishedTree {
+  const energyPointsById = useAppSelector(
+    state => selectCatalogue(state).energyPoints,
+  );
+  const { currentData, isFetching, error, refetch } = useGetTreeQuery(
+    equipment?.treeVersion ? { id: equipment.id } : skipToken,
+  );
+  const steps = currentData?.published?.steps ?? [];
+
+  return {
+    energyPoints: steps.flatMap(step => energyPointsById[step.pointId] ?? []),
+    testCount: steps.filter(step => step.kind === 'test').length,
+    isLoading: isFetching,
+    errorMessage: error && getErrorMessage(error),
+    refetch,
+  };
+}
