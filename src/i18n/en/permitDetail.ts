@@ -62,6 +62,7 @@ export const permitDetail = {
     title: 'Ready to start',
     live: 'Isolation completed {{time}}',
     staleTitle: 'Last seen ready',
+    checking: 'Checking with the server…',
     stale: 'This may have changed since the last sync.',
     locked_one: '{{count}} of {{count}} point locked',
     locked_other: '{{count}} of {{count}} points locked',

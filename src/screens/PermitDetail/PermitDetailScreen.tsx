@@ -5,7 +5,7 @@ import { AsyncContent } from '../../components/AsyncContent';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
-import { usePermitWatch } from '../../hooks/useLiveWatch';
+import { usePermitListWatch, usePermitWatch } from '../../hooks/useLiveWatch';
 import type { AppScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../redux/hooks';
 import {
@@ -22,6 +22,8 @@ export function PermitDetailScreen({
   const { t } = useTranslation();
   const { permitId } = route.params;
   const { isLive, error, refetch } = usePermitWatch(permitId);
+  // Keeps the warning about other permits' locks on this equipment current.
+  usePermitListWatch();
   const permit = useAppSelector(state => selectPermit(state, permitId));
   const points = useAppSelector(state => selectPermitPoints(state, permitId));
 

@@ -30,14 +30,14 @@ export function PointRow({
 }: PointRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { point, tests } = group;
+  const { point } = group;
   const { markerState = 'unlocked' } = point;
   const title = joinDetails(point.code, point.name);
   const lines = listPointLines(permit, group);
   const unconfirmedStep = findUnconfirmedStep(permit, group);
 
   const badges: ComponentProps<typeof Badge>[] = [];
-  if ([point, ...tests].some(step => step.isPendingSync)) {
+  if (point.isPendingSync) {
     badges.push({
       label: t('common.pendingSync'),
       icon: 'cloud-upload-outline',

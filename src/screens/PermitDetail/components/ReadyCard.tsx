@@ -7,6 +7,8 @@ import { ChecklistRow } from '../../../components/ChecklistRow';
 import { IconCircle } from '../../../components/IconCircle';
 import { Text } from '../../../components/Text';
 import { formatTimePhrase } from '../../../i18n/format';
+import { useAppSelector } from '../../../redux/hooks';
+import { selectIsConnectionLive } from '../../../redux/live/selectors';
 import { listUntaggedPoints } from '../pointGroups';
 import { styles } from '../styles';
 import type { PermitProps } from '../types';
@@ -20,6 +22,8 @@ export function ReadyCard({
   const { t } = useTranslation(undefined, { keyPrefix: 'permitDetail.ready' });
   const lockCount = points.filter(point => point.kind === 'lock').length;
   const untaggedCount = listUntaggedPoints(points).length;
+  const isConnected = useAppSelector(selectIsConnectionLive);
+  const status = isLive ? 'done' : 'pending';
 
   return (
     <Card>
@@ -36,18 +40,19 @@ export function ReadyCard({
           <Text variant="detail" color="textSecondary">
             {isLive
               ? t('live', { time: formatTimePhrase(permit.stateChangedAt) })
-              : t('stale')}
+              : t(isConnected ? 'checking' : 'stale')}
           </Text>
         </View>
       </View>
-      {isLive && (
+
+      {points.length > 0 && (
         <>
           <ChecklistRow
-            status="done"
+            status={status}
             label={t('locked', { count: lockCount })}
           />
           <ChecklistRow
-            status="done"
+            status={status}
             label={t('tested', { count: points.length - lockCount })}
           />
           {untaggedCount > 0 ? (
@@ -56,7 +61,7 @@ export function ReadyCard({
               label={t('untagged', { count: untaggedCount })}
             />
           ) : (
-            <ChecklistRow status="done" label={t('confirmed')} />
+            <ChecklistRow status={status} label={t('confirmed')} />
           )}
         </>
       )}

@@ -1,8 +1,7 @@
-import { isPermitActive } from '../../../domain/permitView';
+import { hasOwnLock, isPermitActive } from '../../../domain/permitView';
 import { useHasPermission } from '../../../hooks/useHasPermission';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectUserId } from '../../../redux/session/selectors';
-import { countLocksByOwner } from '../pointGroups';
 import type { PermitProps } from '../types';
 
 /** Whether the user can lock, test, confirm or remove something by scanning a tag. */
@@ -14,7 +13,7 @@ export function useCanScan({ permit, points }: PermitProps): boolean {
     permit.startBlockers.some(({ code }) => code === 'scan_required');
 
   return (
-    countLocksByOwner(points).has(userId) ||
+    points.some(point => hasOwnLock(point, userId)) ||
     (isPermitActive(permit) &&
       (permit.assignedUserIds.includes(userId) || canConfirm))
   );
