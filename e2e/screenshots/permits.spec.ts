@@ -1,11 +1,19 @@
 import type { Page } from '@playwright/test';
 
 import { demoLogins } from '../../dev/demo/logins';
-import { isolatePoints, recordAction, recordTests } from '../../dev/demo/permitActions';
+import {
+  isolatePoints,
+  recordAction,
+  recordTests,
+} from '../../dev/demo/permitActions';
 import { captureScreen } from '../support/captureScreen';
 import { openTab, setOffline, signIn } from '../support/device';
 import { expect, test } from '../support/fixtures';
-import { choosePermitAction, openPermit, pressSheetButton } from '../support/permits';
+import {
+  choosePermitAction,
+  openPermit,
+  pressSheetButton,
+} from '../support/permits';
 
 async function captureWithText(page: Page, name: string, text: string) {
   await expect(page.getByText(text).last()).toBeVisible();
@@ -67,9 +75,15 @@ test('isolation', async ({ page, crew, plant }) => {
   await openPermit(page, permit.title);
   await captureWithText(page, 'detail-shutdown', 'Shut down first');
   await isolatePoints(crew.locker, permit, pump.points.slice(0, 2), 417);
-  await recordAction(crew.locker, permit, { type: 'lock', pointId: pump.points[2].id, lockNumber: '0419' });
+  await recordAction(crew.locker, permit, {
+    type: 'lock',
+    pointId: pump.points[2].id,
+    lockNumber: '0419',
+  });
   await captureWithText(page, 'detail-isolating', 'Scan to confirm');
-  const otherPermit = await plant.createPermit(pump, { title: 'Rewire the motor' });
+  const otherPermit = await plant.createPermit(pump, {
+    title: 'Rewire the motor',
+  });
   await isolatePoints(crew.locker, otherPermit, pump.points.slice(0, 1), 288);
   await recordTests(crew.locker, permit, pump.points[0], 12);
   await captureWithText(page, 'detail-failed', 'Energy is still present');
@@ -78,7 +92,9 @@ test('isolation', async ({ page, crew, plant }) => {
 });
 
 test('start', async ({ page, plant }) => {
-  const permit = await plant.createPermit(await plant.createMachine(), { state: 'ready' });
+  const permit = await plant.createPermit(await plant.createMachine(), {
+    state: 'ready',
+  });
   await signIn(page, demoLogins.issuer);
   await openPermit(page, permit.title);
   await captureWithText(page, 'detail-ready', 'Every point confirmed');
@@ -109,11 +125,17 @@ test('work', async ({ page, crew, plant }) => {
     await checkbox.click();
   }
   await pressSheetButton(page, 'End work');
-  await captureWithText(page, 'detail-restoring', 'Treat the equipment as live');
+  await captureWithText(
+    page,
+    'detail-restoring',
+    'Treat the equipment as live',
+  );
 });
 
 test('menu', async ({ page, plant }) => {
-  const permit = await plant.createPermit(await plant.createMachine(), { state: 'ready' });
+  const permit = await plant.createPermit(await plant.createMachine(), {
+    state: 'ready',
+  });
   await signIn(page, demoLogins.issuer);
   await openPermit(page, permit.title);
   await pressButton(page, 'Permit actions');
