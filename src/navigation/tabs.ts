@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import type { IconName } from '../components/Icon';
 import { MoreScreen } from '../screens/More/MoreScreen';
+import { PermitListScreen } from '../screens/PermitList/PermitListScreen';
 import type { Permission } from '../services/api';
 import type { TabParams } from './types';
 
@@ -15,6 +16,13 @@ interface TabDefinition {
 }
 
 export const tabs: TabDefinition[] = [
+  {
+    name: 'Permits',
+    component: PermitListScreen,
+    icon: 'document-text-outline',
+    activeIcon: 'document-text',
+    permissions: ['view', 'issue_permit', 'manage_users', 'lock', 'test'],
+  },
   {
     name: 'More',
     component: MoreScreen,
