@@ -49,7 +49,7 @@ func TestArchivePointAllowsCancelledPermit(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	permit := f.createOpenPermit(f.pump)
-	f.Admin.Post("/permits/"+permit.ID.String()+"/cancel", nil).RequireStatus(http.StatusOK)
+	f.Admin.Post(apitest.BuildPermitPath(permit, "/cancel"), nil).RequireStatus(http.StatusOK)
 
 	f.Admin.Post(getPointPath(f.breaker.ID)+"/archive", nil).RequireStatus(http.StatusOK)
 }

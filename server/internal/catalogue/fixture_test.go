@@ -2,7 +2,6 @@ package catalogue_test
 
 import (
 	"testing"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
@@ -73,14 +72,7 @@ func (f *fixture) listLocationPaths() []string {
 // createOpenPermit publishes a tree of Q-101 and T-101 for equipment, and releases a permit on it.
 func (f *fixture) createOpenPermit(equipment api.Equipment) api.Permit {
 	f.PublishTree(equipment, f.voltage)
-	draft := apitest.Decode[api.Permit](f.Admin.Post("/permits", apitest.Object{
-		"title":           "Replace the seal",
-		"equipmentId":     equipment.ID,
-		"plannedStart":    apitest.StartTime,
-		"plannedEnd":      apitest.StartTime.Add(8 * time.Hour),
-		"assignedUserIds": []uuid.UUID{f.Admin.User.ID},
-	}))
-	return apitest.Decode[api.Permit](f.Admin.Post("/permits/"+draft.ID.String()+"/release", nil))
+	return f.Admin.CreateReleasedPermit(equipment, f.Admin)
 }
 
 func (f *fixture) insertFloorPlan(location api.Location) (id uuid.UUID) {
