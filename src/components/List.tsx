@@ -6,7 +6,7 @@ import { useBottomInset } from '../hooks/useBottomInset';
 import { spacing } from '../theme/tokens';
 import { useRefreshControl } from './useRefreshControl';
 
-interface ListProps<Item> extends Omit<
+export interface ListProps<Item> extends Omit<
   FlashListProps<Item>,
   'onRefresh' | 'refreshing'
 > {

@@ -2,7 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { matchesQuery } from '../domain/search';
+import { useSearchResults } from '../hooks/useSearchResults';
 import { spacing } from '../theme/tokens';
 import { Button } from './Button';
 import type { Choice } from './choices';
@@ -69,6 +69,10 @@ export function OptionSheet<Value extends string>({
   );
 }
 
+function getSearchFields(option: Option): (string | undefined)[] {
+  return [option.label, option.description];
+}
+
 function OptionList<Value extends string>({
   options,
   selectedValues = [],
@@ -77,6 +81,7 @@ function OptionList<Value extends string>({
 }: OptionListProps<Value>): ReactElement {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
+  const matches = useSearchResults(options, getSearchFields, query);
 
   if (options.length === 0) {
     return (
@@ -99,9 +104,7 @@ function OptionList<Value extends string>({
         />
       </View>
       <List
-        data={options.filter(option =>
-          matchesQuery(query, [option.label, option.description]),
-        )}
+        data={matches}
         keyExtractor={option => option.value}
         ListEmptyComponent={<NoResultsState onClear={() => setQuery('')} />}
         renderItem={({ item }) => {

@@ -1,24 +1,28 @@
-function normalizeText(text: string): string {
-  return text
+/** Joins `fields` and removes letter case, accents and code separators, so "p101" matches "P-101". */
+export function buildSearchText(
+  fields: readonly (string | undefined)[],
+): string {
+  return fields
+    .join(' ')
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/[-\u2010-\u2015_./]/g, '')
     .toLowerCase();
 }
 
-/**
- * Reports whether every word of `query` occurs in `fields`. Letter case, accents
- * and code separators are ignored, so "p101" matches "P-101".
- */
+/** Returns a predicate over results of buildSearchText that requires every word of `query`. */
+export function createSearchPredicate(
+  query: string,
+): (searchText: string) => boolean {
+  const words = buildSearchText([query]).split(/\s+/);
+  return searchText => words.every(word => searchText.includes(word));
+}
+
 export function matchesQuery(
   query: string,
   fields: readonly (string | undefined)[],
 ): boolean {
-  if (query.trim() === '') {
-    return true;
-  }
-  const text = normalizeText(fields.join(' '));
-  return normalizeText(query)
-    .split(/\s+/)
-    .every(word => text.includes(word));
+  return (
+    query.trim() === '' || createSearchPredicate(query)(buildSearchText(fields))
+  );
 }

@@ -1,8 +1,10 @@
 import type { ComponentType } from 'react';
 
 import type { IconName } from '../components/Icon';
+import { EquipmentListScreen } from '../screens/EquipmentList/EquipmentListScreen';
 import { MoreScreen } from '../screens/More/MoreScreen';
 import { PermitListScreen } from '../screens/PermitList/PermitListScreen';
+import { ScanScreen } from '../screens/Scan/ScanScreen';
 import type { Permission } from '../services/api';
 import type { TabParams } from './types';
 
@@ -22,6 +24,20 @@ export const tabs: TabDefinition[] = [
     icon: 'document-text-outline',
     activeIcon: 'document-text',
     permissions: ['view', 'issue_permit', 'manage_users', 'lock', 'test'],
+  },
+  {
+    name: 'Scan',
+    component: ScanScreen,
+    icon: 'radio-outline',
+    activeIcon: 'radio',
+    permissions: ['lock', 'test', 'issue_permit', 'manage_catalogue', 'view'],
+  },
+  {
+    name: 'Plant',
+    component: EquipmentListScreen,
+    icon: 'business-outline',
+    activeIcon: 'business',
+    permissions: ['view', 'manage_catalogue', 'manage_users'],
   },
   {
     name: 'More',

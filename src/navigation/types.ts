@@ -8,6 +8,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type { ScannedTag } from '../domain/tagRecord';
 import type { AuthRouteParams } from './routes/authRoutes';
 import type { CatalogueRouteParams } from './routes/catalogueRoutes';
 import type { HomeRouteParams } from './routes/homeRoutes';
@@ -19,7 +20,8 @@ import type { ScanRouteParams } from './routes/scanRoutes';
 export type TabParams = {
   Home: undefined;
   Permits: undefined;
-  Scan: undefined;
+  /** `tag` is the tag that launched the app. */
+  Scan: { tag: ScannedTag } | undefined;
   Plant: undefined;
   More: undefined;
 };

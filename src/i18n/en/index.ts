@@ -1,3 +1,4 @@
+import { catalogue } from './catalogue';
 import { common } from './common';
 import { components } from './components';
 import { errors } from './errors';
@@ -10,9 +11,11 @@ import { permitForm } from './permitForm';
 import { permitHistory } from './permitHistory';
 import { permitLifecycle } from './permitLifecycle';
 import { permits } from './permits';
+import { scan } from './scan';
 import { signIn } from './signIn';
 
 export const en = {
+  catalogue,
   common,
   components,
   errors,
@@ -25,5 +28,6 @@ export const en = {
   permitHistory,
   permitLifecycle,
   permits,
+  scan,
   signIn,
 } as const;

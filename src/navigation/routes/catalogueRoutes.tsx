@@ -1,3 +1,6 @@
+import { EquipmentDetailScreen } from '../../screens/EquipmentDetail/EquipmentDetailScreen';
+import { EquipmentListScreen } from '../../screens/EquipmentList/EquipmentListScreen';
+import { PointDetailScreen } from '../../screens/PointDetail/PointDetailScreen';
 import { AppStack } from '../stacks';
 
 export type CatalogueRouteParams = {
@@ -6,4 +9,10 @@ export type CatalogueRouteParams = {
   PointDetail: { pointId: string };
 };
 
-export const catalogueRoutes = <AppStack.Group>{null}</AppStack.Group>;
+export const catalogueRoutes = (
+  <AppStack.Group>
+    <AppStack.Screen name="EquipmentDetail" component={EquipmentDetailScreen} />
+    <AppStack.Screen name="EquipmentList" component={EquipmentListScreen} />
+    <AppStack.Screen name="PointDetail" component={PointDetailScreen} />
+  </AppStack.Group>
+);

@@ -1,3 +1,4 @@
+import { PermitScanScreen } from '../../screens/PermitScan/PermitScanScreen';
 import { AppStack } from '../stacks';
 
 export type ScanRouteParams = {
@@ -5,4 +6,8 @@ export type ScanRouteParams = {
   PermitScan: { permitId: string; pointId?: string };
 };
 
-export const scanRoutes = <AppStack.Group>{null}</AppStack.Group>;
+export const scanRoutes = (
+  <AppStack.Group>
+    <AppStack.Screen name="PermitScan" component={PermitScanScreen} />
+  </AppStack.Group>
+);

@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  formatEnergy,
+  formatPointName,
+  formatTestLimits,
+} from '../i18n/formatPoint';
+import type { AppNavigation } from '../navigation/types';
+import { selectEnergyPoint } from '../redux/catalogue/selectors';
+import { useAppSelector } from '../redux/hooks';
+import type { EnergyPoint, TestPoint } from '../services/api';
+import { Badge } from './Badge';
+import { ListRow } from './ListRow';
+import { PointIcon } from './PointIcon';
+import { Text } from './Text';
+
+interface CataloguePointRowProps {
+  point: EnergyPoint | TestPoint;
+}
+
+/** A point with the status of its tag. Opens the point's detail. */
+export function CataloguePointRow({
+  point,
+}: CataloguePointRowProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation<AppNavigation>();
+  const isTestPoint = 'energyPointId' in point;
+  const testedPoint = useAppSelector(state =>
+    isTestPoint ? selectEnergyPoint(state, point.energyPointId) : undefined,
+  );
+  const subtitle = testedPoint
+    ? t('catalogue.testFor', { code: testedPoint.code })
+    : formatPointName(point);
+  const tagStatus = t(
+    point.tagUid ? 'catalogue.tagInstalled' : 'catalogue.noTag',
+  );
+  const status = point.archived ? t('catalogue.archived') : tagStatus;
+
+  return (
+    <ListRow
+      title={point.code}
+      subtitle={subtitle}
+      label={[point.code, subtitle, status].join(', ')}
+      leading={<PointIcon point={point} />}
+      trailing={
+        point.tagUid && !point.archived ? (
+          <Badge label={status} tone="primary" icon="radio-outline" />
+        ) : (
+          <Badge label={status} />
+        )
+      }
+      onPress={() => navigation.push('PointDetail', { pointId: point.id })}
+    >
+      <Text variant="detail" color="textSecondary">
+        {isTestPoint ? formatTestLimits(point) : formatEnergy(point)}
+      </Text>
+    </ListRow>
+  );
+}

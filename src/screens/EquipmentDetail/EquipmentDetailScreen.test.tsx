@@ -1,0 +1,158 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  buildAccount,
+  buildEnergyPoint,
+  buildEquipment,
+  buildId,
+  buildLocation,
+  buildSnapshot,
+  buildTestPoint,
+  ids,
+} from '../../../test/builders';
+import { renderScreen } from '../../../test/renderScreen';
+import { EquipmentDetailScreen } from './EquipmentDetailScreen';
+
+const planner = buildAccount({ permissions: ['view', 'manage_catalogue'] });
+const breaker = buildEnergyPoint({ tagUid: '04000000000001' });
+const valve = buildEnergyPoint({
+  id: buildId(900),
+  code: 'V-101A',
+  name: 'Suction valve',
+  tagUid: undefined,
+});
+const archivedValve = buildEnergyPoint({
+  id: buildId(901),
+  code: 'V-101X',
+  tagUid: undefined,
+  archived: true,
+});
+
+function renderDetail({
+  equipment = buildEquipment(),
+  energyPoints = [breaker, valve, archivedValve],
+  ...options
+} = {}) {
+  return renderScreen(EquipmentDetailScreen, {
+    params: { equipmentId: ids.equipment },
+    catalogue: {
+      locations: [buildLocation()],
+      equipment: [equipment],
+      energyPoints,
+      testPoints: [buildTestPoint({ tagUid: undefined })],
+    },
+    ...options,
+  });
+}
+
+it.each([
+  'Q-101, Motor breaker, Tag installed',
+  'V-101A, Suction valve, No tag',
+  'TP-101, Test for Q-101, No tag',
+])('lists the point "%s"', async name => {
+  await renderDetail();
+
+  expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+});
+
+it('opens the pressed point', async () => {
+  const { getCurrentRoute } = await renderDetail();
+
+  fireEvent.press(screen.getByRole('button', { name: /^V-101A/ }));
+
+  expect(getCurrentRoute()).toEqual({
+    name: 'PointDetail',
+    params: { pointId: valve.id },
+  });
+});
+
+it('finds one point among 500', async () => {
+  const energyPoints = Array.from({ length: 500 }, (_, index) =>
+    buildEnergyPoint({ id: buildId(1000 + index), code: `V-${1000 + index}` }),
+  );
+  await renderDetail({ energyPoints });
+
+  fireEvent.changeText(screen.getByRole('searchbox'), 'v1499');
+
+  expect(screen.getByRole('button', { name: /^V-/ })).toHaveAccessibleName(
+    /^V-1499/,
+  );
+});
+
+it('summarises the published tree', async () => {
+  await renderDetail({
+    equipment: buildEquipment({ treeVersion: 2, treeStepCount: 8 }),
+  });
+
+  expect(screen.getByText('Version 2 · 8 steps')).toBeOnTheScreen();
+});
+
+it('opens the equipment’s open permit', async () => {
+  const { getCurrentRoute } = await renderDetail({
+    permits: [buildSnapshot({ lockCount: 3 })],
+  });
+
+  fireEvent.press(
+    screen.getByRole('button', {
+      name: 'Being isolated, WP-2027-0142 · 3 locks on',
+    }),
+  );
+
+  expect(getCurrentRoute()).toEqual({
+    name: 'PermitDetail',
+    params: { permitId: ids.permit },
+  });
+});
+
+it('does not describe stopped work as in progress', async () => {
+  await renderDetail({
+    permits: [
+      buildSnapshot({ state: 'in_progress', stopWorkReason: 'TP-101 failed.' }),
+    ],
+  });
+
+  expect(screen.getByText('Work stopped')).toBeOnTheScreen();
+});
+
+describe('writing missing tags', () => {
+  it('passes the untagged points that are not archived to the tag writer', async () => {
+    const { getCurrentRoute } = await renderDetail({ account: planner });
+
+    fireEvent.press(
+      screen.getByRole('button', { name: 'Write 2 missing tags' }),
+    );
+
+    expect(getCurrentRoute()).toEqual({
+      name: 'TagWriter',
+      params: { pointIds: [ids.testPoint, valve.id] },
+    });
+  });
+
+  it('is absent without manage_catalogue', async () => {
+    await renderDetail();
+
+    expect(
+      screen.queryByRole('button', { name: /missing tag/ }),
+    ).not.toBeOnTheScreen();
+  });
+
+  it('is disabled while offline', async () => {
+    await renderDetail({ account: planner, isOnline: false });
+
+    expect(
+      screen.getByRole('button', { name: 'Write 2 missing tags' }),
+    ).toBeDisabled();
+  });
+});
+
+it('explains equipment without points', async () => {
+  await renderDetail({ energyPoints: [] });
+
+  expect(screen.getByText('No energy points yet')).toBeOnTheScreen();
+});
+
+it('reports equipment that is not in the catalogue', async () => {
+  await renderDetail({ params: { equipmentId: buildId(999) } });
+
+  expect(screen.getByText('Equipment not found')).toBeOnTheScreen();
+});

@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '../../../components/Badge';
+import { IconCircle } from '../../../components/IconCircle';
+import { ListRow } from '../../../components/ListRow';
+import { useAppSelector } from '../../../redux/hooks';
+import { selectOpenPermitsForEquipment } from '../../../redux/permits/selectors';
+import type { Equipment } from '../../../services/api';
+
+interface EquipmentRowProps {
+  equipment: Equipment;
+  isLive: boolean;
+}
+
+export function EquipmentRow({
+  equipment,
+  isLive,
+}: EquipmentRowProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const lockCount = useAppSelector(state =>
+    selectOpenPermitsForEquipment(state, equipment.id).reduce(
+      (sum, permit) => sum + permit.lockCount,
+      0,
+    ),
+  );
+  const lockSummary =
+    lockCount > 0 ? t('catalogue.locksOn', { count: lockCount }) : undefined;
+
+  return (
+    <ListRow
+      title={equipment.code}
+      subtitle={equipment.name}
+      label={[equipment.code, equipment.name, lockSummary]
+        .filter(Boolean)
+        .join(', ')}
+      leading={
+        equipment.archived ? (
+          <IconCircle icon="archive-outline" tone="neutral" />
+        ) : (
+          <IconCircle icon="cube-outline" />
+        )
+      }
+      trailing={
+        lockSummary && (
+          <Badge
+            label={lockSummary}
+            tone="warning"
+            icon="lock-closed"
+            isOutlined={!isLive}
+          />
+        )
+      }
+      onPress={() =>
+        navigation.navigate('EquipmentDetail', { equipmentId: equipment.id })
+      }
+    />
+  );
+}

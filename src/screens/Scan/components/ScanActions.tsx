@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../../components/Button';
+import type { ScanFlow } from '../useScanFlow';
+
+interface ScanActionsProps {
+  flow: ScanFlow;
+  onChooseManually: () => void;
+}
+
+export function ScanActions({
+  flow,
+  onChooseManually,
+}: ScanActionsProps): ReactElement {
+  const { t } = useTranslation();
+  const { availability, isScanning, openSettings } = flow.scanner;
+
+  return (
+    <>
+      {availability === 'enabled' && (flow.failure || !isScanning) && (
+        <Button
+          icon="radio-outline"
+          label={t(flow.failure ? 'scan.scanAgain' : 'scan.scanTag')}
+          onPress={flow.restartScan}
+        />
+      )}
+      {availability === 'disabled' && (
+        <Button
+          icon="settings-outline"
+          label={t('scan.openSettings')}
+          onPress={openSettings}
+        />
+      )}
+      <Button
+        variant={availability === 'unsupported' ? 'primary' : 'secondary'}
+        label={t('scan.chooseManually')}
+        onPress={onChooseManually}
+      />
+    </>
+  );
+}

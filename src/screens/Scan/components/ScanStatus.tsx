@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Notice } from '../../../components/Notice';
+import { ResultPanel } from '../../../components/ResultPanel';
+import { ScanPulse } from '../../../components/ScanPulse';
+import { Text } from '../../../components/Text';
+import { styles } from '../styles';
+import type { ScanFlow } from '../useScanFlow';
+import { TagFailurePanel } from './TagFailurePanel';
+
+/** The last tag's failure, the reason that NFC is unavailable, or the prompt to scan. */
+export function ScanStatus({ flow }: { flow: ScanFlow }): ReactElement {
+  const { t } = useTranslation();
+  const { failure, scanner } = flow;
+  const { availability, isScanning, errorCode } = scanner;
+
+  if (availability === 'disabled' || availability === 'unsupported') {
+    return (
+      <View style={styles.status}>
+        <ResultPanel
+          icon={
+            availability === 'disabled'
+              ? 'radio-outline'
+              : 'phone-portrait-outline'
+          }
+          tone="warning"
+          title={t(`nfc.errors.nfc_${availability}.title`)}
+          message={t(`nfc.errors.nfc_${availability}.message`)}
+        />
+        <Notice tone="primary" message={t('scan.manualHint')} />
+      </View>
+    );
+  }
+
+  if (failure && failure.outcome !== 'not_in_permit') {
+    return (
+      <View style={styles.status}>
+        <TagFailurePanel failure={failure} onSync={flow.syncAndRetry} />
+      </View>
+    );
+  }
+
+  const prompt =
+    isScanning || availability === 'checking' ? 'listening' : 'idle';
+  return (
+    <View style={styles.status}>
+      <ScanPulse isActive={isScanning} />
+      <View style={styles.promptText}>
+        <Text role="heading" variant="title" isCentered>
+          {t(`scan.${prompt}.title`)}
+        </Text>
+        <Text color="textSecondary" isCentered>
+          {t(`scan.${prompt}.message`)}
+        </Text>
+      </View>
+      {errorCode && (
+        <Notice
+          tone="warning"
+          title={t(`nfc.errors.${errorCode}.title`)}
+          message={t(`nfc.errors.${errorCode}.message`)}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,13 @@
+import type { selectCatalogue } from '../../redux/catalogue/selectors';
+import type { EnergyPoint, Equipment, TestPoint } from '../../services/api';
+
+export function findPointEquipment(
+  catalogue: ReturnType<typeof selectCatalogue>,
+  point: EnergyPoint | TestPoint,
+): Equipment | undefined {
+  const energyPoint =
+    'energyPointId' in point
+      ? catalogue.energyPoints[point.energyPointId]
+      : point;
+  return energyPoint && catalogue.equipment[energyPoint.equipmentId];
+}
