@@ -3,6 +3,8 @@ import type { Dependencies } from '../../src/device/Dependencies';
 import { restoreSession, signIn } from '../../src/redux/session/thunks';
 import { createStore } from '../../src/redux/store';
 import { getErrorMessage } from '../../src/services/errorMessages';
+import { createHttpApiClient } from '../../src/services/httpApiClient';
+import { createSocketRealtimeClient } from '../../src/services/socketRealtimeClient';
 import { demoLogins, type DemoLogin } from '../demo/logins';
 
 interface LoginPanelProps {
@@ -14,7 +16,13 @@ export function LoginPanel({ dependencies }: LoginPanelProps): ReactElement {
 
   // App owns its store, so a temporary store saves the session and the reloaded app restores it.
   async function switchUser({ email, password }: DemoLogin): Promise<void> {
-    const store = createStore(dependencies);
+    // Separate clients keep the running app's queue from replaying as the new user.
+    const apiClient = createHttpApiClient({
+      tokenStorage: dependencies.tokenStorage,
+      getDeviceId: dependencies.deviceInfo.getDeviceId,
+    });
+    const realtimeClient = createSocketRealtimeClient(apiClient);
+    const store = createStore({ ...dependencies, apiClient, realtimeClient });
     await store.dispatch(restoreSession());
     const error = await store.dispatch(signIn({ email, password }));
     if (error) {
