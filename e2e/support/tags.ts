@@ -82,3 +82,12 @@ export async function setNfcAvailability(
     availability,
   );
 }
+
+/** Taps while no screen is listening, which on Android opens the app at the point. */
+export async function tapLaunchTag(
+  page: Page,
+  point: TaggedPoint,
+): Promise<void> {
+  const tag = buildPointTag(toPointReference(point), point.tagUid);
+  await page.evaluate(tappedTag => window.tagSimulator.tapTag(tappedTag), tag);
+}

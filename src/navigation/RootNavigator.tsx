@@ -17,6 +17,7 @@ import { darkColors, lightColors } from '../theme/colors';
 import { AppNavigator } from './AppNavigator';
 import { AuthNavigator } from './AuthNavigator';
 import { navigationRef } from './navigationRef';
+import { useLaunchTag } from './useLaunchTag';
 
 const lightTheme: Theme = {
   ...DefaultTheme,
@@ -32,6 +33,7 @@ export function RootNavigator(): ReactElement {
   const sessionStatus = useAppSelector(selectSessionStatus);
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
   useConnectionLifecycle();
+  useLaunchTag();
 
   if (sessionStatus === 'restoring') {
     return <LaunchScreen />;

@@ -23,8 +23,13 @@ export async function flushPromises() {
 export function createNativeFixture(platform: 'ios' | 'android') {
   const nativeModule =
     platform === 'ios' ? new FakeIosNfcModule() : new FakeAndroidNfcModule();
+  const appState = {
+    currentState: 'active',
+    addEventListener: jest.fn(() => ({ remove: jest.fn() })),
+  };
   jest.resetModules();
   jest.doMock('react-native', () => ({
+    AppState: appState,
     Platform: { OS: platform },
     TurboModuleRegistry: { get: () => nativeModule },
   }));
@@ -52,6 +57,7 @@ export function createNativeFixture(platform: 'ios' | 'android') {
   }
 
   return {
+    appState,
     nativeModule,
     tagIO,
     startSession,

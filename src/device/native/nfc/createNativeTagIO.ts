@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import NfcManager from 'react-native-nfc-manager';
 import type { ScannedTag } from '../../../domain/tagRecord';
 import { TagError } from '../../TagError';
@@ -21,6 +21,21 @@ async function assertEnabled(): Promise<void> {
   if (availability !== 'enabled') {
     throw new TagError(`nfc_${availability}`);
   }
+}
+
+/** On Android, NfcManager.start rejects until the activity has been resumed. */
+function waitForForeground(): Promise<void> {
+  if (AppState.currentState !== 'background') {
+    return Promise.resolve();
+  }
+  return new Promise(resolve => {
+    const subscription = AppState.addEventListener('change', state => {
+      if (state === 'active') {
+        subscription.remove();
+        resolve();
+      }
+    });
+  });
 }
 
 /** Create one instance: the library keeps a single listener per event. */
@@ -60,7 +75,9 @@ export function createNativeTagIO(): TagIO {
     start(onLaunchTag) {
       // Exclusive because Android would hand the launch intent's tag to a pending request, which
       // would turn an old tap into a scan.
-      void runExclusively(() => startManager(onLaunchTag));
+      void waitForForeground().then(() =>
+        runExclusively(() => startManager(onLaunchTag)),
+      );
       return driver.addBackgroundTagListener(onLaunchTag);
     },
 

@@ -304,6 +304,20 @@ describe('Android tag dispatch', () => {
     expect(onLaunchTag.mock.calls).toEqual([[SCANNED_TAG]]);
   });
 
+  it('reads the launch tag only once the activity is in the foreground', async () => {
+    fixture.nativeModule.launchChip = buildPointChip();
+    fixture.appState.currentState = 'background';
+    fixture.tagIO.start(onLaunchTag);
+    await flushPromises();
+    expect(onLaunchTag).not.toHaveBeenCalled();
+
+    const [, notifyAppState] = fixture.appState.addEventListener.mock.lastCall;
+    notifyAppState('active');
+    await flushPromises();
+
+    expect(onLaunchTag).toHaveBeenCalledWith(SCANNED_TAG);
+  });
+
   it('never delivers the launch tag to a session', async () => {
     fixture.nativeModule.launchChip = buildPointChip();
     const { outcome } = fixture.startSession();
