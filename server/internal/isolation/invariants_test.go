@@ -33,7 +33,6 @@ func TestInvariantsHoldOverRandomSequences(t *testing.T) {
 	})
 
 	// Sequences that never reached these outcomes would satisfy the invariants trivially.
-	t.Log(observed)
 	assert.Subset(t, lo.Keys(observed), []string{
 		"started", "work_stopped", "resumed", "withdrawn", "closed", "lock_rejected", "lock_overridden",
 		"point_confirmed", "stale_test", "last_lock_required", "permit_state_changed",
