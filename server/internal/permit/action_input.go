@@ -23,7 +23,7 @@ func checkAction(action api.Action) error {
 	case action.TagUID != nil && isolation.NormalizeTagUID(*action.TagUID) == "":
 		return apperror.NewInvalidField("tagUid", "The tag could not be identified. Scan it again.")
 	default:
-		return checkTimestamp("deviceTime", action.DeviceTime)
+		return nil
 	}
 }
 
