@@ -6,7 +6,7 @@ export interface PermitStep {
   point: PointView;
 }
 
-function isRecorded(point: PointView): boolean {
+export function isRecorded(point: PointView): boolean {
   return point.kind === 'lock'
     ? point.state === 'locked'
     : point.state === 'tested' || point.hasPendingPass === true;

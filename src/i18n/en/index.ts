@@ -11,6 +11,8 @@ import { permitForm } from './permitForm';
 import { permitHistory } from './permitHistory';
 import { permitLifecycle } from './permitLifecycle';
 import { permits } from './permits';
+import { pointAction } from './pointAction';
+import { reading } from './reading';
 import { scan } from './scan';
 import { signIn } from './signIn';
 
@@ -28,6 +30,8 @@ export const en = {
   permitHistory,
   permitLifecycle,
   permits,
+  pointAction,
+  reading,
   scan,
   signIn,
 } as const;

@@ -1,3 +1,5 @@
+import { sheetRouteOptions } from '../../components/SheetFrame';
+import { PointActionScreen } from '../../screens/PointAction/PointActionScreen';
 import { AppStack } from '../stacks';
 
 export type PointActionRouteParams = {
@@ -5,4 +7,10 @@ export type PointActionRouteParams = {
   PointAction: { permitId: string; pointId: string; tagUid?: string };
 };
 
-export const pointActionRoutes = <AppStack.Group>{null}</AppStack.Group>;
+export const pointActionRoutes = (
+  <AppStack.Screen
+    name="PointAction"
+    component={PointActionScreen}
+    options={sheetRouteOptions}
+  />
+);

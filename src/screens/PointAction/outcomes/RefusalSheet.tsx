@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../../components/Button';
+import { ResultPanel } from '../../../components/ResultPanel';
+import { SheetFrame } from '../../../components/SheetFrame';
+import { Text } from '../../../components/Text';
+import type { PermitStep } from '../../../domain/permitSteps';
+import { EligibilityChecklist } from '../components/EligibilityChecklist';
+import type { Refusal } from '../hooks/useLocalRefusal';
+import { useSheetNavigation } from '../hooks/useSheetNavigation';
+
+const qualificationsByCode: Partial<
+  Record<Refusal['code'], 'training' | 'health'>
+> = {
+  training_missing: 'training',
+  training_expired: 'training',
+  health_certificate_missing: 'health',
+  health_certificate_expired: 'health',
+  health_certificate_unfit: 'health',
+};
+
+interface RefusalSheetProps {
+  step: PermitStep;
+  refusal: Refusal;
+  /** Replaces "You can't ...". */
+  title?: string;
+  /** Replaces the statement that nothing was recorded. */
+  consequence?: string;
+  /** Buttons above "Back to permit". */
+  actions?: ReactNode;
+  children?: ReactNode;
+}
+
+export function RefusalSheet({
+  step: { type, point },
+  refusal,
+  title,
+  consequence,
+  actions,
+  children,
+}: RefusalSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { openPermit } = useSheetNavigation();
+  const heading =
+    title ?? t(`pointAction.refusal.titles.${type}`, { code: point.code });
+  const qualification = qualificationsByCode[refusal.code];
+  const advice = qualification
+    ? t(`pointAction.refusal.advice.${qualification}`)
+    : refusal.advice;
+
+  return (
+    <SheetFrame
+      label={heading}
+      onClose={navigation.goBack}
+      footer={
+        <>
+          {actions}
+          <Button
+            variant="secondary"
+            label={t('pointAction.refusal.backToPermit')}
+            onPress={openPermit}
+          />
+        </>
+      }
+    >
+      <ResultPanel
+        icon="hand-left"
+        tone="danger"
+        title={heading}
+        subtitle={
+          refusal.reason.charAt(0).toUpperCase() + refusal.reason.slice(1)
+        }
+      >
+        {qualification && <EligibilityChecklist type={point.kind} />}
+        {children}
+        <Text variant="detail" color="textSecondary" isCentered>
+          {[
+            consequence ?? t(`pointAction.refusal.consequences.${type}`),
+            advice,
+          ]
+            .join(' ')
+            .trim()}
+        </Text>
+      </ResultPanel>
+    </SheetFrame>
+  );
+}
