@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import type { IconName } from '../components/Icon';
 import { EquipmentListScreen } from '../screens/EquipmentList/EquipmentListScreen';
+import { HomeScreen } from '../screens/Home/HomeScreen';
 import { MoreScreen } from '../screens/More/MoreScreen';
 import { PermitListScreen } from '../screens/PermitList/PermitListScreen';
 import { ScanScreen } from '../screens/Scan/ScanScreen';
@@ -18,6 +19,12 @@ interface TabDefinition {
 }
 
 export const tabs: TabDefinition[] = [
+  {
+    name: 'Home',
+    component: HomeScreen,
+    icon: 'home-outline',
+    activeIcon: 'home',
+  },
   {
     name: 'Permits',
     component: PermitListScreen,

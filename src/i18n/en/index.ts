@@ -4,6 +4,8 @@ import { components } from './components';
 import { errors } from './errors';
 import { format } from './format';
 import { more } from './more';
+import { home } from './home';
+import { myLocks } from './myLocks';
 import { navigation } from './navigation';
 import { nfc } from './nfc';
 import { permitDetail } from './permitDetail';
@@ -23,6 +25,8 @@ export const en = {
   errors,
   format,
   more,
+  home,
+  myLocks,
   navigation,
   nfc,
   permitDetail,

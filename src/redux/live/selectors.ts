@@ -75,3 +75,10 @@ export function selectIsPermitLive(
     isUserInvolved(view, state.session.account?.user.id)
   );
 }
+
+/** Whether the points are current in a permit that involves the user. */
+export const selectAreOwnPointsLive = (
+  state: RootState,
+  permitId: string,
+): boolean =>
+  selectIsConnectionLive(state) && selectHasValidSnapshot(state, permitId);

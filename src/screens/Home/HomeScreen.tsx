@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { AsyncContent } from '../../components/AsyncContent';
+import { Screen } from '../../components/Screen';
+import { CardsSkeleton } from '../../components/Skeleton';
+import { useFirstSync } from '../../hooks/useFirstSync';
+import { AttentionSection } from './components/AttentionSection';
+import { HomeEmptyState } from './components/HomeEmptyState';
+import { HomeHeader } from './components/HomeHeader';
+import { PermitListWatcher, PermitSection } from './components/PermitSection';
+import { Shortcuts } from './components/Shortcuts';
+import { StatusNotices } from './components/StatusNotices';
+import { TaskSection } from './components/TaskSection';
+import { useHomeData } from './hooks/useHomeData';
+
+export function HomeScreen(): ReactElement {
+  const data = useHomeData();
+  const firstSync = useFirstSync();
+  const hasCounts = !firstSync.isLoading && !firstSync.errorMessage;
+
+  return (
+    <Screen
+      header={<HomeHeader data={data} hasCounts={hasCounts} />}
+      onRefresh={firstSync.onRetry}
+    >
+      {data.isOverview && <PermitListWatcher />}
+      <StatusNotices />
+      <AttentionSection />
+      <Shortcuts />
+      <AsyncContent
+        {...firstSync}
+        hasData={data.permits.length > 0}
+        skeleton={<CardsSkeleton />}
+        empty={<HomeEmptyState isOverview={data.isOverview} />}
+      >
+        <TaskSection tasks={data.tasks} />
+        <PermitSection permits={data.permits} isOverview={data.isOverview} />
+      </AsyncContent>
+    </Screen>
+  );
+}

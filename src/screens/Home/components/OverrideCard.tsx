@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useToast } from '../../../hooks/useToast';
+import { formatTimestamp, joinDetails } from '../../../i18n/format';
+import { useAppSelector } from '../../../redux/hooks';
+import { selectIsOnline } from '../../../redux/sync/selectors';
+import {
+  useAcknowledgeNoticeMutation,
+  type OverrideNotice,
+} from '../../../services/api';
+import { getErrorMessage } from '../../../services/errorMessages';
+import { AttentionCard } from './AttentionCard';
+
+export function OverrideCard({
+  notice,
+}: {
+  notice: OverrideNotice;
+}): ReactElement {
+  const { id, lockNumber, pointCode, reason } = notice;
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const isOnline = useAppSelector(selectIsOnline);
+  const [acknowledgeNotice] = useAcknowledgeNoticeMutation();
+
+  async function sendAcknowledgement(): Promise<void> {
+    const { error } = await acknowledgeNotice({ id });
+    if (error) {
+      showToast({ tone: 'danger', message: getErrorMessage(error) });
+    }
+  }
+
+  return (
+    <AttentionCard
+      icon="lock-open"
+      title={t('home.override.title', { pointCode })}
+      subtitle={joinDetails(
+        lockNumber && t('myLocks.lockNumber', { lockNumber }),
+        notice.permitNumber,
+        formatTimestamp(notice.at),
+      )}
+      message={t('home.override.message', {
+        name: notice.removedByName,
+        reason,
+      })}
+      instruction={t('home.override.instruction')}
+      disabledReason={isOnline ? undefined : t('common.needsConnection')}
+      onAcknowledge={sendAcknowledgement}
+    />
+  );
+}

@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { IconName } from '../../../components/Icon';
+import { IconCircle } from '../../../components/IconCircle';
+import { PressableScale } from '../../../components/PressableScale';
+import { Text } from '../../../components/Text';
+import type { home } from '../../../i18n/en/home';
+import type { AppNavigation } from '../../../navigation/types';
+import { useAppSelector } from '../../../redux/hooks';
+import { selectPermissions } from '../../../redux/session/selectors';
+import type { Permission } from '../../../services/api';
+import { useStyles } from '../styles';
+
+interface Shortcut {
+  name: keyof typeof home.shortcuts;
+  icon: IconName;
+  /** The shortcut is absent unless the user has one of these. */
+  permissions: Permission[];
+  openScreen(navigation: AppNavigation): void;
+}
+
+const shortcuts: Shortcut[] = [
+  {
+    name: 'scan',
+    icon: 'radio-outline',
+    permissions: ['lock', 'test', 'issue_permit', 'manage_catalogue', 'view'],
+    openScreen: navigation => navigation.navigate('Tabs', { screen: 'Scan' }),
+  },
+  {
+    name: 'newPermit',
+    icon: 'add',
+    permissions: ['issue_permit'],
+    openScreen: navigation => navigation.navigate('PermitForm', {}),
+  },
+  {
+    name: 'myLocks',
+    icon: 'lock-closed-outline',
+    permissions: ['lock'],
+    openScreen: navigation => navigation.navigate('MyLocks'),
+  },
+  {
+    name: 'catalogue',
+    icon: 'cube-outline',
+    permissions: ['view', 'manage_catalogue'],
+    openScreen: navigation => navigation.navigate('EquipmentList', {}),
+  },
+];
+
+export function Shortcuts(): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation<AppNavigation>();
+  const grantedPermissions = useAppSelector(selectPermissions);
+  const allowedShortcuts = shortcuts.filter(({ permissions }) =>
+    permissions.some(permission => grantedPermissions.includes(permission)),
+  );
+
+  return (
+    <View style={styles.shortcuts}>
+      {allowedShortcuts.map(({ name, icon, openScreen }) => (
+        <PressableScale
+          key={name}
+          label={t(`home.shortcuts.${name}`)}
+          onPress={() => openScreen(navigation)}
+          style={styles.shortcut}
+        >
+          <IconCircle icon={icon} size={60} />
+          <Text variant="detail">{t(`home.shortcuts.${name}`)}</Text>
+        </PressableScale>
+      ))}
+    </View>
+  );
+}

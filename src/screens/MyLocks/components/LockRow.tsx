@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Badge } from '../../../components/Badge';
+import { GroupedRow } from '../../../components/GroupedRow';
+import { IconCircle } from '../../../components/IconCircle';
+import { ListRow } from '../../../components/ListRow';
+import { StateMarker } from '../../../components/StateMarker';
+import { isPermitActive, type LockView } from '../../../domain/permitView';
+import { i18n } from '../../../i18n';
+import { formatTimestamp, joinDetails } from '../../../i18n/format';
+import { useAppSelector } from '../../../redux/hooks';
+import { selectAreOwnPointsLive } from '../../../redux/live/selectors';
+import type { PlacedLock } from '../../../redux/permits/lockSelectors';
+import type { Tone } from '../../../theme/colors';
+import { styles } from '../styles';
+
+interface LockRowProps {
+  placedLock: PlacedLock;
+  isLast: boolean;
+}
+
+function getBadge(lock: LockView): { label: string; tone: Tone } | undefined {
+  if (lock.isRejected) {
+    return { label: i18n.t('myLocks.rejected'), tone: 'danger' };
+  }
+  if (lock.isPendingSync) {
+    return { label: i18n.t('common.pendingSync'), tone: 'neutral' };
+  }
+  return lock.isConfirmed
+    ? undefined
+    : { label: i18n.t('myLocks.unconfirmed'), tone: 'warning' };
+}
+
+export function LockRow({ placedLock, isLast }: LockRowProps): ReactElement {
+  const { permit, point, lock } = placedLock;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isLive = useAppSelector(state =>
+    selectAreOwnPointsLive(state, permit.id),
+  );
+  const badge = getBadge(lock);
+  const title = joinDetails(point.code, point.name);
+  const subtitle = joinDetails(
+    lock.lockNumber && t('myLocks.lockNumber', { lockNumber: lock.lockNumber }),
+    formatTimestamp(lock.appliedAt),
+  );
+  const isScanDue =
+    point.isScanRequired && (!isPermitActive(permit) || !lock.isConfirmed);
+
+  return (
+    <View style={isLast && styles.lastRow}>
+      <GroupedRow isFirst={false} isLast={isLast}>
+        <ListRow
+          title={title}
+          subtitle={subtitle}
+          label={joinDetails(title, subtitle, badge?.label)}
+          leading={
+            point.markerState && !lock.isRejected ? (
+              <StateMarker state={point.markerState} isLive={isLive} />
+            ) : (
+              <IconCircle icon="close" tone="danger" size={36} />
+            )
+          }
+          onPress={() =>
+            navigation.navigate(isScanDue ? 'PermitScan' : 'PointAction', {
+              permitId: permit.id,
+              pointId: point.pointId,
+            })
+          }
+        >
+          {badge && (
+            <View style={styles.badges}>
+              <Badge {...badge} />
+            </View>
+          )}
+        </ListRow>
+      </GroupedRow>
+    </View>
+  );
+}

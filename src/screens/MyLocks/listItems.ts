@@ -1,0 +1,40 @@
+import { isPermitActive, type PermitView } from '../../domain/permitView';
+import { matchesQuery } from '../../domain/search';
+import type { PlacedLock } from '../../redux/permits/lockSelectors';
+
+export type ListItem =
+  | { type: 'permit'; key: string; permit: PermitView }
+  | { type: 'lock'; key: string; placedLock: PlacedLock; isLast: boolean };
+
+/** Groups the locks that match `query` by permit, those due for removal first. */
+export function buildListItems(locks: PlacedLock[], query: string): ListItem[] {
+  const matchingLocks = locks.filter(({ permit, point, lock }) =>
+    matchesQuery(query, [
+      lock.lockNumber,
+      point.code,
+      point.name,
+      permit.number,
+      permit.title,
+      permit.equipmentCode,
+    ]),
+  );
+  const permits = [...new Set(matchingLocks.map(({ permit }) => permit))].sort(
+    (a, b) => Number(isPermitActive(a)) - Number(isPermitActive(b)),
+  );
+
+  return permits.flatMap((permit): ListItem[] => {
+    const permitLocks = matchingLocks.filter(lock => lock.permit === permit);
+    if (!isPermitActive(permit)) {
+      permitLocks.reverse();
+    }
+    return [
+      { type: 'permit', key: permit.id, permit },
+      ...permitLocks.map((placedLock, index): ListItem => ({
+        type: 'lock',
+        key: placedLock.lock.id,
+        placedLock,
+        isLast: index === permitLocks.length - 1,
+      })),
+    ];
+  });
+}
