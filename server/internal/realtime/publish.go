@@ -87,7 +87,8 @@ func buildPointEvents(change permit.Change) []api.PointStateEvent {
 			if point.MarkerState != nil {
 				markerState = *point.MarkerState
 			}
-			if !lo.FromPtr(point.At).Before(lo.FromPtr(latest.At)) {
+			// A test becomes pending only as a side effect, such as that of removing the last lock.
+			if point.State != api.PointStatePending && !lo.FromPtr(point.At).Before(lo.FromPtr(latest.At)) {
 				latest = point
 			}
 		}
