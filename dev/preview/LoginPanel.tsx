@@ -49,7 +49,9 @@ export function LoginPanel({ dependencies }: LoginPanelProps): ReactElement {
         ))}
       </div>
       <p>
-        Or type {demoLogins.locker.email} and {demoLogins.locker.password}
+        Or type {demoLogins.locker.email}
+        <br />
+        with the password {demoLogins.locker.password}
       </p>
       {errorMessage && <strong role="alert">{errorMessage}</strong>}
     </section>

@@ -1,7 +1,7 @@
 @import './fonts.css';
 
 :root {
-  --inset-top: 47px;
+  --inset-top: 48px;
   --inset-bottom: 24px;
   color-scheme: light dark;
   font-family: '-apple-system', sans-serif;

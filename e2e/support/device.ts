@@ -24,7 +24,7 @@ export async function signIn(
 ): Promise<void> {
   await openApp(page);
   await submitCredentials(page, credentials);
-  await expect(page.getByRole('heading', { name: 'Sign in' })).toBeHidden();
+  await expect(page.getByLabel('Password', { exact: true })).not.toBeAttached();
 }
 
 export async function openTab(page: Page, name: string): Promise<void> {

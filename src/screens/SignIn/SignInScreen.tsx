@@ -22,26 +22,29 @@ export function SignInScreen(): ReactElement {
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <View style={[styles.statusBar, { height: insets.top }]} />
-      <ScrollView
-        bounces={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      >
-        <BrandPanel />
-        <View
-          style={[styles.card, { paddingBottom: insets.bottom + spacing.md }]}
+      <View style={[styles.backdrop, { paddingTop: insets.top }]}>
+        <ScrollView
+          bounces={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
         >
-          <Text role="heading" variant="title">
-            {t('signIn.title')}
-          </Text>
-          <CredentialsForm onServerMissing={() => setIsServerSheetOpen(true)} />
-          <ServerRow
-            serverUrl={serverUrl}
-            onChange={() => setIsServerSheetOpen(true)}
-          />
-        </View>
-      </ScrollView>
+          <BrandPanel />
+          <View
+            style={[styles.card, { paddingBottom: insets.bottom + spacing.md }]}
+          >
+            <Text role="heading" variant="title">
+              {t('signIn.title')}
+            </Text>
+            <CredentialsForm
+              onServerMissing={() => setIsServerSheetOpen(true)}
+            />
+            <ServerRow
+              serverUrl={serverUrl}
+              onChange={() => setIsServerSheetOpen(true)}
+            />
+          </View>
+        </ScrollView>
+      </View>
       {isServerSheetOpen && (
         <ServerSheet
           serverUrl={serverUrl}

@@ -3,8 +3,8 @@ import { radius, spacing } from '../../theme/tokens';
 
 export const useStyles = createThemedStyles(colors => ({
   screen: { flex: 1, backgroundColor: colors.surface },
-  statusBar: { backgroundColor: colors.header },
-  content: { flexGrow: 1, backgroundColor: colors.header },
+  backdrop: { flex: 1, backgroundColor: colors.header },
+  content: { flexGrow: 1 },
   brand: {
     gap: spacing.xs,
     paddingHorizontal: spacing.gutter,
