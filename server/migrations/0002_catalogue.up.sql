@@ -128,21 +128,30 @@ CREATE INDEX test_points_energy_point_id_idx ON test_points (energy_point_id);
 
 -- Points of both types. For an energy point, energy_point_id is its own id. is_parent_archived
 -- refers to the point's equipment and, for a test point, its energy point.
+-- The branches use subqueries, because PostgreSQL cannot push a join condition into a branch that
+-- has a join of its own: every join with this view would scan all points.
 CREATE VIEW points AS
 SELECT
-    point.id, true AS is_energy_point, point.id AS energy_point_id, point.equipment_id,
-    equipment.code AS equipment_code, equipment.site_id, point.code, point.tag_uid, point.archived,
-    equipment.archived AS is_parent_archived, point.created_by
+    id, true AS is_energy_point, id AS energy_point_id, equipment_id,
+    (SELECT equipment.code FROM equipment WHERE equipment.id = point.equipment_id) AS equipment_code,
+    (SELECT equipment.site_id FROM equipment WHERE equipment.id = point.equipment_id) AS site_id,
+    code, tag_uid, archived,
+    (SELECT equipment.archived FROM equipment WHERE equipment.id = point.equipment_id) AS is_parent_archived,
+    created_by
 FROM energy_points point
-JOIN equipment ON equipment.id = point.equipment_id
 UNION ALL
 SELECT
-    point.id, false, point.energy_point_id, point.equipment_id,
-    equipment.code, equipment.site_id, point.code, point.tag_uid, point.archived,
-    equipment.archived OR energy_point.archived, point.created_by
-FROM test_points point
-JOIN energy_points energy_point ON energy_point.id = point.energy_point_id
-JOIN equipment ON equipment.id = point.equipment_id;
+    id, false, energy_point_id, equipment_id,
+    (SELECT equipment.code FROM equipment WHERE equipment.id = point.equipment_id),
+    (SELECT equipment.site_id FROM equipment WHERE equipment.id = point.equipment_id),
+    code, tag_uid, archived,
+    (
+        SELECT parent.archived OR equipment.archived
+        FROM energy_points parent JOIN equipment ON equipment.id = parent.equipment_id
+        WHERE parent.id = point.energy_point_id
+    ),
+    created_by
+FROM test_points point;
 
 -- A unique index cannot span two tables. This check has no race, because every write to either
 -- table holds the global lock.
