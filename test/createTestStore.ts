@@ -9,6 +9,7 @@ import {
   signedIn,
   signedOut,
 } from '../src/redux/session/slice';
+import { restoreSession } from '../src/redux/session/thunks';
 import { createStore, type AppStore } from '../src/redux/store';
 import {
   checkpointReached,
@@ -21,6 +22,7 @@ import {
   type Changes,
   type PermitSnapshot,
 } from '../src/services/api';
+import { writeSession } from '../src/services/sessionStorage';
 import { buildAccount, buildChanges, buildSession } from './builders';
 import { createFakeDevice } from './device/createFakeDevice';
 import { FakeApiClient } from './FakeApiClient';
@@ -51,11 +53,8 @@ afterEach(() => {
   }
 });
 
-/**
- * Creates the store of an app that has just started. Pass an earlier fixture's
- * `device` to simulate a restart. By default, the server reports no changes.
- */
-export function createEmptyStore(device = createFakeDevice()) {
+/** Creates the store of an app that has just started. The server reports no changes. */
+function createEmptyStore(device = createFakeDevice()) {
   const dependencies = {
     ...device,
     apiClient: new FakeApiClient(),
@@ -104,10 +103,12 @@ export async function createTestStore({
   networkStatus.setConnected(isOnline);
   dispatch(serverUrlChanged(config.defaultServerUrl));
   dispatch(queueLoaded({ entries: queue, unreadableFileNames: [] }));
-  apiClient.configure(
-    config.defaultServerUrl,
-    account ? buildSession({ user: account.user }) : undefined,
-  );
+  const serverUrl = config.defaultServerUrl;
+  const session = account ? buildSession({ user: account.user }) : undefined;
+  apiClient.configure(serverUrl, session);
+  if (session) {
+    await writeSession(fixture.tokenStorage, { serverUrl, session });
+  }
   if (isSynced) {
     const now = Date.now();
     const pages = [buildChanges(catalogue)];
@@ -123,4 +124,21 @@ export async function createTestStore({
   dispatch(account ? signedIn(account) : signedOut());
   await flushPromises();
   return fixture;
+}
+
+/** Kills the app of `fixture`, and starts it again on the same device. */
+export async function restartStore(
+  fixture: TestFixture,
+  {
+    isOnline = true,
+    arrange,
+  }: Pick<TestStoreOptions, 'isOnline' | 'arrange'> = {},
+) {
+  fixture.terminate();
+  fixture.networkStatus.setConnected(isOnline);
+  const restarted = createEmptyStore(fixture.device);
+  await arrange?.(restarted);
+  await restarted.store.dispatch(restoreSession());
+  await flushPromises();
+  return restarted;
 }
