@@ -28,7 +28,7 @@ export function useInstalledTags(apiClient: ApiClient): TaggedPoint[] {
     let cursor: string | undefined;
 
     const interval = setInterval(async () => {
-      const accessToken = apiClient.getAccessToken();
+      const accessToken = apiClient.getSession()?.accessToken;
       const changes = accessToken && (await fetchChanges(accessToken, cursor));
       if (!changes || changes.cursor === cursor) {
         return;

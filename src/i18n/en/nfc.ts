@@ -9,9 +9,6 @@ export const nfc = {
   },
   openSettings: 'Open NFC settings',
   tryAgain: 'Try again',
-  tagInstalled: 'Tag installed',
-  noTag: 'No tag',
-  testPoint: 'Zero-energy test',
   holdPhone: {
     title: 'Hold the phone to the tag',
     message:

@@ -356,6 +356,6 @@ describe('several points', () => {
     await pressButton('Write the skipped tag');
 
     expect(await screen.findByText('1 of 1')).toBeOnTheScreen();
-    expect(screen.getByText('TP-101')).toBeOnTheScreen();
+    expect(screen.getByText(/^TP-101/)).toBeOnTheScreen();
   });
 });

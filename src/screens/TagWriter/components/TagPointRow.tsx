@@ -1,16 +1,17 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { EnergyTypeIcon } from '../../../components/EnergyTypeIcon';
-import { IconCircle } from '../../../components/IconCircle';
 import { ListRow } from '../../../components/ListRow';
+import { PointIcon } from '../../../components/PointIcon';
 import { joinDetails } from '../../../i18n/format';
 import {
-  selectEnergyPoint,
-  selectEquipment,
-} from '../../../redux/catalogue/selectors';
+  formatEnergy,
+  formatPointName,
+  formatTestLimits,
+} from '../../../i18n/formatPoint';
+import { selectCatalogue } from '../../../redux/catalogue/selectors';
 import { useAppSelector } from '../../../redux/hooks';
 import type { EnergyPoint, TestPoint } from '../../../services/api';
+import { findPointEquipment } from '../../Scan/findPointEquipment';
 
 interface TagPointRowProps {
   point: EnergyPoint | TestPoint;
@@ -21,30 +22,17 @@ export function TagPointRow({
   point,
   trailing,
 }: TagPointRowProps): ReactElement {
-  const { t } = useTranslation();
-  const equipmentCode = useAppSelector(state => {
-    const energyPoint =
-      'energyPointId' in point
-        ? selectEnergyPoint(state, point.energyPointId)
-        : point;
-    return energyPoint && selectEquipment(state, energyPoint.equipmentId)?.code;
-  });
+  const equipment = useAppSelector(state =>
+    findPointEquipment(selectCatalogue(state), point),
+  );
+  const details =
+    'energyPointId' in point ? formatTestLimits(point) : formatEnergy(point);
 
-  return 'energyPointId' in point ? (
+  return (
     <ListRow
-      title={point.code}
-      subtitle={joinDetails(equipmentCode, t('nfc.testPoint'))}
-      leading={<IconCircle icon="speedometer-outline" tone="primary" />}
-      trailing={trailing}
-    />
-  ) : (
-    <ListRow
-      title={joinDetails(point.code, point.name || point.device)}
-      subtitle={joinDetails(
-        equipmentCode,
-        t(`common.energyTypes.${point.energyType}`),
-      )}
-      leading={<EnergyTypeIcon energyType={point.energyType} />}
+      title={joinDetails(point.code, formatPointName(point))}
+      subtitle={joinDetails(equipment?.code, details)}
+      leading={<PointIcon point={point} />}
       trailing={trailing}
     />
   );

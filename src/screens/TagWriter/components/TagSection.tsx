@@ -65,7 +65,7 @@ export function TagSection({
       <RowGroup>
         {hasTag ? (
           <ListRow
-            title={t('nfc.tagInstalled')}
+            title={t('catalogue.tagInstalled')}
             subtitle={
               point.tagInstalledAt &&
               t('nfc.section.installedOn', {
@@ -76,7 +76,7 @@ export function TagSection({
           />
         ) : (
           <ListRow
-            title={t('nfc.noTag')}
+            title={t('catalogue.noTag')}
             subtitle={t('nfc.section.noTagHint')}
             leading={<IconCircle icon="radio-outline" tone="neutral" />}
           />

@@ -82,7 +82,7 @@ export function WriteSummary({
                   <Badge
                     tone="primary"
                     icon="radio-outline"
-                    label={t('nfc.tagInstalled')}
+                    label={t('catalogue.tagInstalled')}
                   />
                 ) : (
                   <Badge tone="neutral" label={t('nfc.summary.skipped')} />
