@@ -46,8 +46,6 @@ sql:
           - column: qualification_types.energy_types
             go_type: hasp/server/api.EnergyTypes
 
-          # Catalogue
-
           # Permits
           - { column: permit_counters.year, go_type: int }
           - { column: permits.version, go_type: int }

@@ -118,10 +118,19 @@ func TestListEquipmentSearchesCodeAndNameAsPlainText(t *testing.T) {
 	f := newFixture(t)
 	f.postEquipment(f.area, "B-50%").RequireStatus(http.StatusCreated)
 
-	for search, expected := range map[string][]string{" p-1 ": {"P-101"}, "BOILER": {"B-50%"}, "%": {"B-50%"}, "_": nil} {
-		actual, _ := f.listEquipmentCodes(url.Values{"search": {search}})
+	testCases := []struct {
+		search   string
+		expected []string
+	}{
+		{" p-1 ", []string{"P-101"}},
+		{"BOILER", []string{"B-50%"}},
+		{"%", []string{"B-50%"}},
+		{"_", nil},
+	}
+	for _, testCase := range testCases {
+		actual, _ := f.listEquipmentCodes(url.Values{"search": {testCase.search}})
 
-		assert.Equal(t, expected, actual, search)
+		assert.Equal(t, testCase.expected, actual, testCase.search)
 	}
 }
 
