@@ -43,7 +43,7 @@ func (s *Service) RecordAction(ctx context.Context, permitID uuid.UUID, action a
 		if outcome.RefusalCode == "" {
 			result.Permit = toAPIPermit(permit.row)
 			result.OtherPermitNumbers = permit.details.payload.OtherPermitNumbers
-			result.Points, err = loadPoints(ctx, queries, []uuid.UUID{permitID}, outcome.PreviousVersion)
+			result.Points, err = loadPoints(ctx, queries, permitID, outcome.PreviousVersion)
 		}
 		return err
 	})

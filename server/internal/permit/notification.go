@@ -47,7 +47,7 @@ func LoadChange(ctx context.Context, db *store.DB, notification Notification) (C
 		}
 		change.Permit = toAPIPermit(row)
 		change.UserIDs = lo.Union(listInvolvedUserIDs(row), notification.FormerUserIDs)
-		change.Points, err = loadPoints(ctx, queries, []uuid.UUID{row.ID}, notification.Version-1)
+		change.Points, err = loadPoints(ctx, queries, row.ID, notification.Version-1)
 		return err
 	})
 	return change, err

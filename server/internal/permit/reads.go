@@ -59,7 +59,7 @@ func (s *Service) ListPoints(ctx context.Context, permitID uuid.UUID) (api.Permi
 		if err != nil {
 			return err
 		}
-		list.Items, err = loadPoints(ctx, queries, []uuid.UUID{row.ID}, 0)
+		list.Items, err = loadPoints(ctx, queries, row.ID, 0)
 		return err
 	})
 	return list, err

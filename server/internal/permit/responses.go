@@ -43,8 +43,7 @@ func getPermitPointID(permitID, pointID uuid.UUID) uuid.UUID {
 	return uuid.NewSHA1(permitID, pointID[:])
 }
 
-// toAPIPoint takes the padlocks of all steps, keyed by getPermitPointID.
-func toAPIPoint(row store.ListPermitPointsRow, locksByStepID map[uuid.UUID][]store.ListPermitLocksRow) api.PermitPoint {
+func toAPIPoint(row store.ListPermitPointsRow, lockRows []store.ListPermitLocksRow) api.PermitPoint {
 	step := row.PermitPoint
 	point := api.PermitPoint{
 		ID:              getPermitPointID(step.PermitID, step.PointID),
@@ -78,7 +77,7 @@ func toAPIPoint(row store.ListPermitPointsRow, locksByStepID map[uuid.UUID][]sto
 	}
 
 	locks := []api.PermitLock{}
-	for _, lock := range locksByStepID[point.ID] {
+	for _, lock := range lockRows {
 		locks = append(locks, toAPILock(lock))
 		if lock.AppliedVersion == step.ActedVersion {
 			point.LockNumber = lo.EmptyableToPtr(lock.LockNumber)

@@ -39,35 +39,29 @@ func LoadSnapshots(ctx context.Context, queries *store.Queries, permitIDs []uuid
 	if err != nil {
 		return nil, err
 	}
-	points, err := loadPoints(ctx, queries, lo.Map(rows, func(row store.Permit, _ int) uuid.UUID { return row.ID }), 0)
-	if err != nil {
-		return nil, err
+	snapshots := make([]api.PermitSnapshot, len(rows))
+	for index, row := range rows {
+		points, err := loadPoints(ctx, queries, row.ID, 0)
+		if err != nil {
+			return nil, err
+		}
+		snapshots[index] = api.PermitSnapshot{Permit: toAPIPermit(row), Points: points}
 	}
-	pointsByPermitID := lo.GroupBy(points, func(point api.PermitPoint) uuid.UUID { return point.PermitID })
-	return lo.Map(rows, func(row store.Permit, _ int) api.PermitSnapshot {
-		return api.PermitSnapshot{Permit: toAPIPermit(row), Points: pointsByPermitID[row.ID]}
-	}), nil
+	return snapshots, nil
 }
 
 // loadPoints returns the points whose last change came after permit version afterVersion.
-func loadPoints(ctx context.Context, queries *store.Queries, permitIDs []uuid.UUID, afterVersion int) ([]api.PermitPoint, error) {
-	rows, err := queries.ListPermitPoints(ctx, store.ListPermitPointsParams{PermitIds: permitIDs, AfterVersion: afterVersion})
+func loadPoints(ctx context.Context, queries *store.Queries, permitID uuid.UUID, afterVersion int) ([]api.PermitPoint, error) {
+	rows, err := queries.ListPermitPoints(ctx, store.ListPermitPointsParams{PermitID: permitID, AfterVersion: afterVersion})
 	if err != nil {
-		return nil, fmt.Errorf("list points of permits %v: %w", permitIDs, err)
+		return nil, fmt.Errorf("list points of permit %s: %w", permitID, err)
 	}
-	lockParams := store.ListPermitLocksParams{PermitIds: permitIDs}
-	if afterVersion > 0 {
-		lockParams.PointIds = lo.Map(rows, func(row store.ListPermitPointsRow, _ int) uuid.UUID { return row.PermitPoint.PointID })
-	}
-	locks, err := queries.ListPermitLocks(ctx, lockParams)
+	locks, err := queries.ListPermitLocks(ctx, permitID)
 	if err != nil {
-		return nil, fmt.Errorf("list locks of permits %v: %w", permitIDs, err)
+		return nil, fmt.Errorf("list locks of permit %s: %w", permitID, err)
 	}
-
-	locksByStepID := lo.GroupBy(locks, func(lock store.ListPermitLocksRow) uuid.UUID {
-		return getPermitPointID(lock.PermitID, lock.PointID)
-	})
+	locksByPointID := lo.GroupBy(locks, func(lock store.ListPermitLocksRow) uuid.UUID { return lock.PointID })
 	return lo.Map(rows, func(row store.ListPermitPointsRow, _ int) api.PermitPoint {
-		return toAPIPoint(row, locksByStepID)
+		return toAPIPoint(row, locksByPointID[row.PermitPoint.PointID])
 	}), nil
 }

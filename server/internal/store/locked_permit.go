@@ -31,7 +31,7 @@ func (q *Queries) LockAndLoadPermit(ctx context.Context, id uuid.UUID) (LockedPe
 		locked.Points, err = pgx.CollectRows(rows, pgx.RowToStructByPos[ListPermitPointStatesRow])
 		return err
 	})
-	batch.Queue(listPermitLocks, []uuid.UUID{id}, nil).Query(func(rows pgx.Rows) (err error) {
+	batch.Queue(listPermitLocks, id).Query(func(rows pgx.Rows) (err error) {
 		locked.Locks, err = pgx.CollectRows(rows, pgx.RowToStructByPos[ListPermitLocksRow])
 		return err
 	})

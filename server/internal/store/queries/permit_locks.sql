@@ -16,14 +16,12 @@ ON CONFLICT (id) DO UPDATE SET
 UPDATE permit_locks SET removed_at = @removed_at, removed_by = @removed_by WHERE id = @id;
 
 -- name: ListPermitLocks :many
--- The padlocks that have not been removed, oldest first. NULL point_ids selects every point.
+-- The padlocks that have not been removed, oldest first.
 SELECT
-    locks.id, locks.permit_id, locks.point_id, locks.owner_id, users.name AS owner_name,
+    locks.id, locks.point_id, locks.owner_id, users.name AS owner_name,
     locks.lock_number, locks.device_id, locks.applied_at, locks.applied_version,
     locks.is_confirmed, locks.is_rejected
 FROM permit_locks AS locks
 JOIN users ON users.id = locks.owner_id
-WHERE locks.permit_id = ANY(@permit_ids::uuid[])
-    AND (sqlc.narg(point_ids)::uuid[] IS NULL OR locks.point_id = ANY(sqlc.narg(point_ids)::uuid[]))
-    AND locks.removed_at IS NULL
+WHERE locks.permit_id = $1 AND locks.removed_at IS NULL
 ORDER BY locks.applied_version;

@@ -99,5 +99,5 @@ WHERE permit_id = @permit_id AND point_id = @point_id;
 SELECT sqlc.embed(permit_points), users.name AS actor_name
 FROM permit_points
 LEFT JOIN users ON users.id = permit_points.actor_id
-WHERE permit_points.permit_id = ANY(@permit_ids::uuid[]) AND permit_points.version > @after_version
-ORDER BY permit_points.permit_id, permit_points.step_index;
+WHERE permit_points.permit_id = @permit_id AND permit_points.version > @after_version
+ORDER BY permit_points.step_index;

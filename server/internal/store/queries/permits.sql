@@ -74,14 +74,14 @@ SELECT * FROM permits WHERE id = $1;
 SELECT * FROM permits
 WHERE id = ANY(@ids::uuid[])
     AND NOT is_deleted
-    AND (@can_read_all::boolean OR id IN (SELECT list_related_permit_ids(@user_id::uuid)))
+    AND (@can_read_all::boolean OR id = ANY(ARRAY(SELECT list_related_permit_ids(@user_id::uuid))))
 ORDER BY sequence_number DESC;
 
 -- name: ListReadablePermits :many
 SELECT * FROM permits
 WHERE NOT is_deleted
     AND sequence_number < @before_sequence_number
-    AND (@can_read_all::boolean OR id IN (SELECT list_related_permit_ids(@user_id::uuid)))
+    AND (@can_read_all::boolean OR id = ANY(ARRAY(SELECT list_related_permit_ids(@user_id::uuid))))
     AND (sqlc.narg(state)::text IS NULL OR state = sqlc.narg(state)::text)
     AND (sqlc.narg(is_open)::boolean IS NULL OR is_open = sqlc.narg(is_open))
     AND (sqlc.narg(equipment_id)::uuid IS NULL OR equipment_id = sqlc.narg(equipment_id))
@@ -93,7 +93,7 @@ LIMIT @row_limit;
 -- name: ListSyncedPermitVersions :many
 SELECT id, version FROM permits
 WHERE (is_open OR state = 'draft')
-    AND (@can_read_all::boolean OR id IN (SELECT list_related_permit_ids(@user_id::uuid)))
+    AND (@can_read_all::boolean OR id = ANY(ARRAY(SELECT list_related_permit_ids(@user_id::uuid))))
 ORDER BY id;
 
 -- name: SumPermitVersions :one
