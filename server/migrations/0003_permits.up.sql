@@ -33,7 +33,7 @@ CREATE TABLE permits (
     state_changed_at timestamptz NOT NULL,
     stop_work_reason text NOT NULL DEFAULT '',
     version integer NOT NULL DEFAULT 0,
-    -- A deleted draft keeps its row: its events are append-only, and sync relies on sum(version).
+    -- A deleted draft keeps its row, because its events are append-only.
     is_deleted boolean NOT NULL DEFAULT false,
 
     -- Summaries of permit_points and permit_locks, so that lists read neither table.
@@ -52,6 +52,26 @@ CREATE INDEX permits_equipment_id_idx ON permits (equipment_id, sequence_number)
 CREATE INDEX permits_assigned_user_ids_idx ON permits USING gin (assigned_user_ids);
 CREATE INDEX permits_search_idx ON permits
 USING gin ((number || ' ' || title || ' ' || equipment_code || ' ' || equipment_name) gin_trgm_ops);
+
+-- One row, which counts the changes that can take a permit off a user's list of open and draft
+-- permits. Locks and tests leave it alone, so they do not contend for it.
+CREATE TABLE permit_list_revision (revision bigint NOT NULL);
+
+INSERT INTO permit_list_revision (revision) VALUES (0);
+
+CREATE FUNCTION increment_permit_list_revision() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    UPDATE permit_list_revision SET revision = revision + 1;
+    RETURN NULL;
+END $$;
+
+CREATE TRIGGER increment_list_revision AFTER UPDATE ON permits
+FOR EACH ROW WHEN (
+    OLD.state = 'draft'
+    OR OLD.is_open <> NEW.is_open
+    OR OLD.assigned_user_ids <> NEW.assigned_user_ids
+)
+EXECUTE FUNCTION increment_permit_list_revision();
 
 -- The steps of a permit: a row for each energy point (kind lock) and each test point (kind test).
 CREATE TABLE permit_points (

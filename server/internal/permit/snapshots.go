@@ -27,9 +27,9 @@ func ListVisibleVersions(ctx context.Context, queries *store.Queries) ([]api.Per
 	}), nil
 }
 
-// SumVersions returns a number that increases with every change to any permit.
+// SumVersions returns a number that increases whenever a permit may have left a user's list.
 func SumVersions(ctx context.Context, queries *store.Queries) (int64, error) {
-	return queries.SumPermitVersions(ctx)
+	return queries.GetPermitListRevision(ctx)
 }
 
 // LoadSnapshots returns those of permitIDs that the caller can read, each with all of its points.

@@ -96,8 +96,8 @@ WHERE (is_open OR state = 'draft')
     AND (@can_read_all::boolean OR id = ANY(ARRAY(SELECT list_related_permit_ids(@user_id::uuid))))
 ORDER BY id;
 
--- name: SumPermitVersions :one
-SELECT coalesce(sum(version), 0)::bigint FROM permits;
+-- name: GetPermitListRevision :one
+SELECT revision FROM permit_list_revision;
 
 -- name: ListOtherLockedPermitNumbers :many
 -- The other permits that have a padlock on the point, or any padlock for the same equipment.
