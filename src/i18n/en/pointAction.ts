@@ -22,7 +22,7 @@ export const pointAction = {
   },
   identification: {
     scanned: 'Tag scanned',
-    scannedAndEligible: 'Tag scanned · training and health certificate valid',
+    scannedAndEligible: 'Tag scanned · your qualifications are valid',
     notScannedTitle: 'Tag not scanned',
     notScannedMessage: 'Work cannot start until a scan confirms this point.',
     scan: 'Scan the tag',
@@ -106,7 +106,7 @@ export const pointAction = {
     failed: '{{code}} failed',
     confirmed: '{{code}} is confirmed',
     confirmationSaved: 'Scan saved',
-    removed: 'Take the padlock off {{code}}',
+    removed: 'Take the padlock off',
     queuedMessage:
       'Saved on this phone. It counts once the server has accepted it.',
     failedMessage: 'Keep everyone clear. Warn the crew and call the issuer.',

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isPermitActive } from '../../../domain/permitView';
+import { joinDetails } from '../../../i18n/format';
 import type { ActionOutcome } from '../../../redux/queue/submitAction';
 import { ReenergiseWarning } from '../components/ReenergiseWarning';
 import { useOtherPermitNumbers } from '../hooks/useOtherPermitNumbers';
@@ -47,7 +48,8 @@ export function RemovalOutcomeSheet({
     <ResultSheet
       icon="lock-open"
       tone="neutral"
-      title={t('pointAction.result.removed', { code: lockStep.code })}
+      title={t('pointAction.result.removed')}
+      subtitle={joinDetails(lockStep.code, lockStep.name)}
       message={
         mustStayIsolated
           ? t('pointAction.result.leaveIsolated')
