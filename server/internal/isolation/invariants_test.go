@@ -111,7 +111,7 @@ func (s *memorySystem) checkOperation(permit *Permit, run func() Outcome) Outcom
 	if len(outcome.Events) > 0 {
 		require.Equal(s.t, previousVersion+1, permit.Version)
 	} else {
-		require.Equal(s.t, previousJSON, lo.Must(json.Marshal(permit)))
+		require.True(s.t, slices.Equal(previousJSON, lo.Must(json.Marshal(permit))), "an operation without events changed the permit")
 	}
 
 	s.observed[string(getRefusalCode(outcome.Refusal))]++
