@@ -29,8 +29,15 @@ linters:
     nolintlint:
       require-explanation: true
       require-specific: true
+    testifylint:
+      # Some tests compare JSON byte for byte.
+      disable: [encoded-compare]
   exclusions:
     presets: [std-error-handling]
+    rules:
+      # Table tests use input with surrounding spaces as map keys.
+      - path: _test\.go
+        text: '^mapKey:'
 
 formatters:
   enable: [goimports]

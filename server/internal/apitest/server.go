@@ -22,9 +22,8 @@ import (
 
 const (
 	// Password is the password of every user that the builders create.
-	Password = "correct horse battery"
-	// JWTSecret signs every Server's access tokens.
-	JWTSecret = "test-only-secret-of-at-least-32-bytes"
+	Password  = "correct horse battery"
+	jwtSecret = "test-only-secret-of-at-least-32-bytes"
 )
 
 // Server is a running server. Its Create and Add methods build test data through the API.
@@ -50,7 +49,7 @@ func NewServer(t testing.TB) *Server {
 	slog.SetLogLoggerLevel(slog.LevelWarn)
 
 	clock := &Clock{now: StartTime}
-	config := app.Config{JWTSecret: JWTSecret}
+	config := app.Config{JWTSecret: jwtSecret}
 	// A small pool keeps parallel tests within PostgreSQL's default limit of 100 connections.
 	config.DatabaseURL = CreateDatabase(t) + "&pool_max_conns=4"
 	application, err := app.New(t.Context(), config, app.Dependencies{Now: clock.Now, Hasher: password.Hasher{Cost: bcrypt.MinCost}})
