@@ -2,6 +2,11 @@ import type { Page } from '@playwright/test';
 
 import { demoLogins } from '../../dev/demo/logins';
 import {
+  buildBreaker,
+  buildVoltageTest,
+} from '../../dev/demo/machines/definition';
+import { waxInjector } from '../../dev/demo/machines/production';
+import {
   isolatePoints,
   recordAction,
   recordTests,
@@ -146,4 +151,62 @@ test('menu', async ({ page, plant }) => {
   await pressSheetButton(page, 'Save crew');
   await choosePermitAction(page, 'Extend permit');
   await captureWithText(page, 'extend', 'New end');
+});
+
+test('offline records', async ({ page, plant }) => {
+  const permit = await plant.createPermit(await plant.createMachine());
+  await signIn(page, demoLogins.locker);
+  await openPermit(page, permit.title);
+  await expect(page.getByText('Q-101 · Motor breaker')).toBeVisible();
+  await setOffline(page, true);
+  await pressButton(page, 'Q-101');
+  await page.getByRole('textbox', { name: 'Your lock number' }).fill('0417');
+  await pressSheetButton(page, 'Apply lock');
+  await expect(page.getByRole('dialog')).toContainText(/pending sync/i);
+  await pressButton(page, 'Dismiss');
+  await captureWithText(page, 'detail-pending-sync', 'Pending sync');
+  await openTab(page, 'History');
+  await captureWithText(page, 'detail-history-offline', 'Retry');
+});
+
+test('cancellation', async ({ page, crew, plant }) => {
+  const permit = await plant.createPermit(
+    await plant.createMachine(waxInjector),
+    { state: 'ready', title: 'Replace injection nozzle' },
+  );
+  await signIn(page, demoLogins.issuer);
+  await openPermit(page, permit.title);
+  await pressButton(page, 'Start work');
+  await captureWithText(page, 'start-untagged', 'without a tag');
+  await crew.issuer.post(`/permits/${permit.id}/withdraw`);
+  await captureWithText(page, 'start-no-longer-ready', 'no longer ready');
+  await pressSheetButton(page, 'Back to permit');
+  await choosePermitAction(page, 'Cancel permit');
+  await captureWithText(page, 'cancel', 'Keep permit');
+  await pressSheetButton(page, 'Cancel permit');
+  await captureWithText(page, 'detail-cancelled', 'No work is allowed');
+});
+
+test('500 steps and long names', async ({ page, plant }) => {
+  const machine = await plant.createMachine({
+    code: 'PAPER-MACHINE-2-DRYER-SECTION-DRIVE-0001',
+    name: 'Dryer section sectional drives and steam supply',
+    points: Array.from({ length: 250 }, (_, index) =>
+      buildBreaker({
+        code: `PM2-DRYER-SECTION-DRIVE-ISOLATOR-Q-${10000 + index}`,
+        name: 'Drive isolator',
+        tests: [buildVoltageTest(`TP-${index}`)],
+        isUntagged: true,
+      }),
+    ),
+  });
+  const permit = await plant.createPermit(machine, {
+    title:
+      'Annual shutdown: inspect every dryer drive, gearbox and steam joint',
+  });
+  await signIn(page, demoLogins.locker);
+  await openTab(page, 'Permits');
+  await captureWithText(page, 'list-large', '0 of 250 isolated');
+  await openPermit(page, permit.title);
+  await captureWithText(page, 'detail-large', '250 points to lock');
 });

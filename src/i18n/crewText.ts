@@ -2,9 +2,13 @@ import { i18n } from '.';
 import type { EnergyType, UserEligibility } from '../services/api';
 import { formatList } from './format';
 
-function formatEnergyTypes(energyTypes: EnergyType[]): string {
+function formatEnergyTypes(
+  energyTypes: EnergyType[],
+  conjunction: 'and' | 'or',
+): string {
   return formatList(
     energyTypes.map(type => i18n.t(`common.energyTypes.${type}`).toLowerCase()),
+    conjunction,
   );
 }
 
@@ -25,7 +29,7 @@ export function describeLockEligibility(
   return lockableTypes.length === energyTypes.length
     ? i18n.t('permits.crew.mayLockAll')
     : i18n.t('permits.crew.mayLock', {
-        energyTypes: formatEnergyTypes(lockableTypes),
+        energyTypes: formatEnergyTypes(lockableTypes, 'and'),
       });
 }
 
@@ -46,11 +50,11 @@ export function describeCoverageGaps(
   return [
     unlockableTypes.length > 0 &&
       i18n.t('permits.crew.noLocker', {
-        energyTypes: formatEnergyTypes(unlockableTypes),
+        energyTypes: formatEnergyTypes(unlockableTypes, 'or'),
       }),
     untestableTypes.length > 0 &&
       i18n.t('permits.crew.noTester', {
-        energyTypes: formatEnergyTypes(untestableTypes),
+        energyTypes: formatEnergyTypes(untestableTypes, 'or'),
       }),
   ]
     .filter(Boolean)

@@ -114,11 +114,14 @@ export function formatReading(value: number, unit = ''): string {
 }
 
 /** "Ana, Marcus and Priya" */
-export function formatList(items: readonly string[]): string {
+export function formatList(
+  items: readonly string[],
+  conjunction: 'and' | 'or' = 'and',
+): string {
   const lastItem = items.at(-1) ?? '';
   return items.length < 2
     ? lastItem
-    : i18n.t('format.list', {
+    : i18n.t(`format.list.${conjunction}`, {
         leadingItems: items.slice(0, -1).join(', '),
         lastItem,
       });

@@ -8,5 +8,8 @@ export const format = {
     otherDay: 'on {{day}} at {{time}}',
   },
   justNow: 'just now',
-  list: '{{leadingItems}} and {{lastItem}}',
+  list: {
+    and: '{{leadingItems}} and {{lastItem}}',
+    or: '{{leadingItems}} or {{lastItem}}',
+  },
 } as const;

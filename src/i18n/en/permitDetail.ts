@@ -63,7 +63,7 @@ export const permitDetail = {
     live: 'Isolation completed {{time}}',
     staleTitle: 'Last seen ready',
     checking: 'Checking with the server…',
-    stale: 'This may have changed since the last sync.',
+    stale: 'This may no longer be true.',
     locked_one: '{{count}} of {{count}} point locked',
     locked_other: '{{count}} of {{count}} points locked',
     tested_one: '{{count}} of {{count}} zero-energy test passed',
@@ -83,7 +83,7 @@ export const permitDetail = {
     nextTest: 'Next: test {{code}}',
     unconfirmed: 'Scan to confirm',
     normalState: 'Normal state: {{normalState}}',
-    removed: 'Lock removed',
+    removed: 'Unlocked',
   },
   people: {
     issuer: 'Issuer',

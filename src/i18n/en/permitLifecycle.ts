@@ -45,7 +45,7 @@ export const permitLifecycle = {
   reassign: {
     action: 'Change crew',
     save: 'Save crew',
-    locksStay: 'The locks of {{names}} stay on until they remove them.',
+    locksStay: 'The locks of {{names}} stay on until removed.',
     done: 'Crew changed',
   },
   extend: {
@@ -59,8 +59,7 @@ export const permitLifecycle = {
   start: {
     action: 'Start work',
     title: 'Start work on {{equipmentCode}}?',
-    offline:
-      'Work cannot start offline. The server must check every point first.',
+    offline: 'Work cannot start offline. Reconnect first.',
     notLive: 'Waiting for live status from the server.',
     pendingSync: 'Wait until the records on this phone have synced.',
     back: 'Back to permit',

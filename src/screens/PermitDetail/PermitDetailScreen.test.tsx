@@ -208,6 +208,13 @@ describe('points', () => {
     expect(second).toHaveTextContent('Normal state: On');
   });
 
+  it('omits earlier passes once the work has ended', async () => {
+    await renderPermit(buildReadySnapshot({ state: 'restoring' }));
+
+    expect(screen.getByText('Q-101 · Motor breaker')).toBeOnTheScreen();
+    expect(screen.queryByText(/TP-101 read/)).toBeNull();
+  });
+
   it('renders only the first rows of 500 points', async () => {
     const points = Array.from({ length: 500 }, (_, stepIndex) =>
       buildLockRow({

@@ -1,9 +1,13 @@
-import type { PermitView, PointView } from '../../domain/permitView';
+import {
+  isPermitActive,
+  type PermitView,
+  type PointView,
+} from '../../domain/permitView';
 import { i18n } from '../../i18n';
 import { formatReading, formatTimestamp, joinDetails } from '../../i18n/format';
 import type { PermitLock } from '../../services/api';
 import type { Tone } from '../../theme/colors';
-import { findNextTest, isRemovingLocks, type PointGroup } from './pointGroups';
+import { findNextTest, type PointGroup } from './pointGroups';
 
 export interface PointLine {
   text: string;
@@ -59,13 +63,21 @@ function describeTestResult(step: PointView): PointLine | undefined {
 }
 
 function describeRestoration({
-  state,
-  normalState,
-}: PointView): (PointLine | undefined)[] {
+  point,
+  tests,
+}: PointGroup): (PointLine | undefined)[] {
+  const { state, normalState, actorName, at } = point;
   return [
     state === 'removed'
-      ? { text: i18n.t('permitDetail.points.removed') }
+      ? {
+          text: joinDetails(
+            i18n.t('permitDetail.points.removed'),
+            actorName,
+            at && formatTimestamp(at),
+          ),
+        }
       : undefined,
+    ...tests.filter(test => test.state === 'failed').map(describeTestResult),
     normalState
       ? {
           text: i18n.t('permitDetail.points.normalState', { normalState }),
@@ -80,11 +92,9 @@ function describeIsolation(
   group: PointGroup,
 ): (PointLine | undefined)[] {
   const { point, tests } = group;
-  const isLockDue =
-    point.state !== 'locked' && (permit.isOpen || permit.state === 'draft');
   const nextTest = findNextTest(permit, group);
   return [
-    isLockDue ? { text: point.method } : undefined,
+    point.state === 'locked' ? undefined : { text: point.method },
     ...tests.map(describeTestResult),
     nextTest?.state === 'pending'
       ? {
@@ -101,8 +111,10 @@ export function listPointLines(
   group: PointGroup,
 ): PointLine[] {
   const lockLines = group.point.locks?.map(describeLock) ?? [];
-  const stepLines = isRemovingLocks(permit)
-    ? describeRestoration(group.point)
-    : describeIsolation(permit, group);
+  // After the work, an earlier pass no longer says that the point is safe.
+  const stepLines =
+    isPermitActive(permit) || permit.state === 'draft'
+      ? describeIsolation(permit, group)
+      : describeRestoration(group);
   return [...lockLines, ...stepLines.filter(line => line !== undefined)];
 }

@@ -104,6 +104,22 @@ it('pages through closed permits on the server', async () => {
   ).toEqual([{ state: 'closed' }, { state: 'closed', cursor: 'page-2' }]);
 });
 
+it('lists a permit that closes while the Closed filter is shown', async () => {
+  const { apiClient, realtimeClient } = await renderList();
+  apiClient.respondWith('listPermitPages', { items: [], nextCursor: null });
+  fireEvent.press(screen.getByRole('radio', { name: 'Closed' }));
+  await screen.findByText('No closed permits');
+  const permit = buildPermit({ state: 'closed', version: 2 });
+  apiClient.respondWith('listPermitPages', {
+    items: [permit],
+    nextCursor: null,
+  });
+
+  await act(async () => realtimeClient.emitPermit(permit));
+
+  expect(await screen.findByText('Replace mechanical seal')).toBeOnTheScreen();
+});
+
 it('retries closed permits after a failed request', async () => {
   const { apiClient } = await renderList();
   apiClient.failWith('listPermitPages', {

@@ -26,15 +26,12 @@ export function PermitListScreen(): ReactElement {
   const [filter, setFilter] = useState<PermitFilter>('open');
   const [query, setQuery] = useState('');
   const {
-    permits,
+    items: permits,
     filterOptions,
-    isLoading,
-    errorMessage,
-    refetch,
+    requestState,
     fetchNextPage,
   } = usePermitList(filter, query);
 
-  const requestState = { isLoading, errorMessage, onRetry: refetch };
   const createAction = {
     icon: 'add',
     label: t('permits.list.create'),
@@ -87,7 +84,7 @@ export function PermitListScreen(): ReactElement {
         data={permits}
         keyExtractor={permit => permit.id}
         renderItem={({ item }) => <PermitCard permit={item} />}
-        onRefresh={refetch}
+        onRefresh={requestState.onRetry}
         onEndReached={fetchNextPage}
         ListEmptyComponent={
           <AsyncContent

@@ -3,11 +3,11 @@ import type { Permit } from '../../services/api';
 
 export const PERMIT_FILTERS = [
   'open',
+  'draft',
   'isolating',
   'ready',
   'in_progress',
   'restoring',
-  'draft',
   'closed',
   'cancelled',
 ] as const;

@@ -71,7 +71,7 @@ export function PermitSections({
         };
       case 'history':
         return {
-          rows: history.events.map(event => ({ id: event.id, event })),
+          rows: history.items.map(event => ({ id: event.id, event })),
           placeholder: (
             <AsyncContent hasData={false} {...history.requestState} />
           ),

@@ -6,12 +6,14 @@ import { useDebounce } from 'use-debounce';
 import type { Choice } from '../../../components/choices';
 import type { PermitView } from '../../../domain/permitView';
 import { usePermitListWatch } from '../../../hooks/useLiveWatch';
+import { useRefetchOnChange } from '../../../hooks/useRefetchOnChange';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
 import { selectPermits } from '../../../redux/permits/selectors';
 import { selectSyncedAt, selectSyncError } from '../../../redux/sync/selectors';
 import { syncNow } from '../../../redux/sync/thunks';
 import { getErrorMessage } from '../../../services/errorMessages';
 import { useListPermitPagesInfiniteQuery } from '../../../services/pagedEndpoints';
+import { toPagedList, type PagedList } from '../../../services/pagedList';
 import {
   filterPermits,
   isServerFilter,
@@ -22,13 +24,8 @@ import {
 
 const SEARCH_DELAY_MS = 300;
 
-interface PermitListState {
-  permits: PermitView[];
+interface PermitListState extends PagedList<PermitView> {
   filterOptions: Choice<PermitFilter>[];
-  isLoading: boolean;
-  errorMessage?: string;
-  refetch: () => unknown;
-  fetchNextPage?: () => unknown;
 }
 
 export function usePermitList(
@@ -48,6 +45,8 @@ export function usePermitList(
       ? { state: filter, search: search || undefined }
       : skipToken,
   );
+  // A permit leaves `cachedPermits` when it is closed or cancelled.
+  useRefetchOnChange(pages, cachedPermits.length);
 
   const matchingPermits = useMemo(
     () => searchPermits(cachedPermits, query),
@@ -65,23 +64,16 @@ export function usePermitList(
   });
 
   if (isServerFilter(filter)) {
-    return {
-      permits: pages.currentData?.pages.flatMap(page => page.items) ?? [],
-      filterOptions,
-      isLoading: pages.isFetching,
-      errorMessage: pages.error && getErrorMessage(pages.error),
-      refetch: () =>
-        pages.isFetchNextPageError ? pages.fetchNextPage() : pages.refetch(),
-      fetchNextPage:
-        pages.hasNextPage && !pages.isError ? pages.fetchNextPage : undefined,
-    };
+    return { ...toPagedList(pages), filterOptions };
   }
   return {
-    permits: filterPermits(matchingPermits, filter),
+    items: filterPermits(matchingPermits, filter),
     filterOptions,
-    isLoading: !isSynced && !syncError,
-    errorMessage:
-      !isSynced && syncError ? getErrorMessage(syncError) : undefined,
-    refetch: () => dispatch(syncNow()),
+    requestState: {
+      isLoading: !isSynced && !syncError,
+      errorMessage:
+        !isSynced && syncError ? getErrorMessage(syncError) : undefined,
+      onRetry: () => dispatch(syncNow()),
+    },
   };
 }

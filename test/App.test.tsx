@@ -1,0 +1,67 @@
+import { act, render, screen } from '@testing-library/react-native';
+
+import { App } from '../App';
+import { writeSession } from '../src/services/sessionStorage';
+import { SimulatedTagIO } from '../dev/nfc/SimulatedTagIO';
+import { buildSession } from './builders';
+import { createFakeDevice } from './device/createFakeDevice';
+import { FakeApiClient } from './FakeApiClient';
+import { FakeRealtimeClient } from './FakeRealtimeClient';
+import { flushPromises } from './flushPromises';
+import { pressButton } from './pressButton';
+
+// App owns its store, so a test cannot cancel the store's timers.
+jest.useFakeTimers({ advanceTimers: true });
+
+async function renderApp(device) {
+  const apiClient = new FakeApiClient();
+  apiClient.leavePending('getChanges');
+  const dependencies = {
+    ...device,
+    apiClient,
+    realtimeClient: new FakeRealtimeClient(),
+    tagIO: new SimulatedTagIO(),
+  };
+  render(<App dependencies={dependencies} />);
+  await act(flushPromises);
+}
+
+it('opens on the sign-in screen without a stored session', async () => {
+  await renderApp(createFakeDevice());
+
+  expect(
+    await screen.findByRole('button', { name: 'Sign in' }),
+  ).toBeOnTheScreen();
+});
+
+it.each([
+  [['view'], ['Home', 'Permits', 'Scan', 'Plant', 'More']],
+  [['lock'], ['Home', 'Permits', 'Scan', 'More']],
+  [[], ['Home', 'More']],
+])('gives the permissions %j the tabs %j', async (permissions, expected) => {
+  const device = createFakeDevice();
+  await writeSession(device.tokenStorage, {
+    serverUrl: device.config.defaultServerUrl,
+    session: buildSession({ permissions }),
+  });
+
+  await renderApp(device);
+
+  const tabs = await screen.findAllByRole('tab');
+  expect(tabs.map(tab => tab.props.accessibilityLabel)).toEqual(expected);
+});
+
+it('offers a restart after an unhandled error', async () => {
+  const device = createFakeDevice();
+  jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+  jest.spyOn(device.networkStatus, 'subscribe').mockImplementationOnce(() => {
+    throw new Error('subscribe failed');
+  });
+  await renderApp(device);
+
+  await pressButton('Restart Hasp');
+
+  expect(
+    await screen.findByRole('button', { name: 'Sign in' }),
+  ).toBeOnTheScreen();
+});
