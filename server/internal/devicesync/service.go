@@ -72,12 +72,12 @@ func addPermits(ctx context.Context, queries *store.Queries, changes *api.Change
 		return err
 	}
 	// A permit can reach the device live and close between two syncs, leaving the list as it was.
-	// The sum of all versions still changes, so the device gets the list and drops that permit.
-	versionSum, err := permit.SumVersions(ctx, queries)
+	// The list revision still changes, so the device gets the list and drops that permit.
+	listRevision, err := queries.GetPermitListRevision(ctx)
 	if err != nil {
 		return err
 	}
-	hash, err := hashValues(versions, versionSum)
+	hash, err := hashValues(versions, listRevision)
 	if err != nil {
 		return err
 	}

@@ -27,11 +27,6 @@ func ListVisibleVersions(ctx context.Context, queries *store.Queries) ([]api.Per
 	}), nil
 }
 
-// SumVersions returns a number that increases whenever a permit may have left a user's list.
-func SumVersions(ctx context.Context, queries *store.Queries) (int64, error) {
-	return queries.GetPermitListRevision(ctx)
-}
-
 // LoadSnapshots returns those of permitIDs that the caller can read, each with all of its points.
 // queries must belong to a snapshot transaction.
 func LoadSnapshots(ctx context.Context, queries *store.Queries, permitIDs []uuid.UUID) ([]api.PermitSnapshot, error) {
