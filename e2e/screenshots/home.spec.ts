@@ -2,8 +2,10 @@ import type { Page } from '@playwright/test';
 import { demoLogins } from '../../dev/demo/logins';
 import { recordAction } from '../../dev/demo/permitActions';
 import { captureScreen } from '../support/captureScreen';
-import { setOffline, signIn } from '../support/device';
+import { restartApp, setOffline, signIn } from '../support/device';
 import { test } from '../support/fixtures';
+import { pressSheetButton } from '../support/permits';
+import { tapPointTag } from '../support/tags';
 
 async function openMyLocks(page: Page) {
   await page.getByRole('button', { name: 'My locks' }).click();
@@ -74,4 +76,28 @@ test('override notice', async ({ page, administrator, crew, plant }) => {
   await signIn(page, demoLogins.locker);
   await page.getByText('Needs your attention').waitFor();
   await captureScreen(page, 'override-notice');
+});
+
+test('conflict', async ({ page, crew, plant }) => {
+  const pump = await plant.createMachine();
+  const permit = await plant.createPermit(pump);
+  await signIn(page, demoLogins.locker);
+  await page.getByRole('button', { name: /^Lock Q-101/ }).click();
+  await setOffline(page, true);
+  await tapPointTag(page, pump.points[0]);
+  await page.getByLabel('Your lock number').fill('0422');
+  await pressSheetButton(page, 'Apply lock');
+  await page.getByRole('dialog').getByText('Pending sync').waitFor();
+  await restartApp(page);
+  await page.getByText('1 action is waiting to be sent').waitFor();
+  await page.getByText('Test TP-101').waitFor();
+  await captureScreen(page, 'pending-sync');
+
+  await crew.issuer.post(`/permits/${permit.id}/cancel`);
+  await setOffline(page, false);
+  await page.getByText('Your lock was not accepted').waitFor();
+  await captureScreen(page, 'conflict');
+
+  await openMyLocks(page);
+  await captureScreen(page, 'my-locks-rejected');
 });

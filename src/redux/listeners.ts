@@ -14,7 +14,8 @@ import {
   disconnectRealtime,
   joinStaleRooms,
 } from './live/thunks';
-import { snapshotsReceived } from './permits/slice';
+import { selectMyLocks } from './permits/lockSelectors';
+import { pointsReceived, snapshotsReceived } from './permits/slice';
 import { fetchMissingSnapshots } from './permits/thunks';
 import { selectHasDeferredEntries } from './queue/selectors';
 import { selectIsOnline, selectShouldConnect } from './sync/selectors';
@@ -128,6 +129,17 @@ export function createListeners(): Middleware {
       !snapshotsReceived.match(action),
     effect: async (_, { dispatch }) => {
       await dispatch(fetchMissingSnapshots());
+    },
+  });
+
+  // The lock may have been overridden, and only a sync carries the notice.
+  startListening({
+    actionCreator: pointsReceived,
+    effect: async (_, { dispatch, getOriginalState, getState }) => {
+      const previousLockCount = selectMyLocks(getOriginalState()).length;
+      if (selectMyLocks(getState()).length < previousLockCount) {
+        await dispatch(syncNow());
+      }
     },
   });
 

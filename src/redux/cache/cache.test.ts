@@ -17,7 +17,6 @@ import { selectMyPermits } from '../permits/selectors';
 import { submitAction } from '../queue/submitAction';
 import { signOut } from '../session/thunks';
 import { syncNow } from '../sync/thunks';
-import { saveCache } from './thunks';
 
 const POINT_SHARD_PATH = 'cache/energyPoints-6.json';
 
@@ -94,9 +93,9 @@ it('writes the changed shard, then the cursor', async () => {
     'getChanges',
     buildChanges({ energyPoints: [buildEnergyPoint({ version: 2 })] }),
   );
-  await store.dispatch(syncNow());
 
-  await store.dispatch(saveCache());
+  await store.dispatch(syncNow());
+  await flushPromises();
 
   expect(listWrittenCachePaths()).toEqual([
     POINT_SHARD_PATH,

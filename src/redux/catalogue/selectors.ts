@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { sortNaturally } from '../../domain/naturalOrder';
 import type { EnergyPoint, TestPoint } from '../../services/api';
 import type { RootState } from '../types';
 import type { RecordsById } from '../versionedRecords';
@@ -9,18 +10,6 @@ type KeySelector<Result> = (
   state: RootState,
   key: string | undefined,
 ) => Result;
-
-/** Sorts "V-2" before "V-10". */
-const collator = new Intl.Collator('en', { numeric: true });
-
-function sortRecords<Value>(
-  records: Value[],
-  getSortKey: (record: Value) => string,
-): Value[] {
-  return [...records].sort((a, b) =>
-    collator.compare(getSortKey(a), getSortKey(b)),
-  );
-}
 
 function createTableSelector<Name extends keyof CatalogueTables>(
   name: Name,
@@ -39,7 +28,7 @@ function createListSelector<Value>(
   getSortKey: (record: Value) => string,
 ): (state: RootState) => Value[] {
   return createSelector([selectTable], table =>
-    sortRecords(Object.values(table), getSortKey),
+    sortNaturally(Object.values(table), getSortKey),
   );
 }
 
@@ -60,7 +49,7 @@ function createIndexSelector<Point extends { code: string }>(
   });
   return createSelector(
     [(state: RootState, key?: string) => selectIndex(state).get(key)],
-    points => sortRecords(points ?? [], point => point.code),
+    points => sortNaturally(points ?? [], point => point.code),
   );
 }
 

@@ -1,4 +1,5 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { sortNaturally } from '../../domain/naturalOrder';
 import { listRemainingSteps } from '../../domain/permitSteps';
 import {
   isOpenOrDraft,
@@ -63,12 +64,11 @@ function listPermits(views: PermitWithPoints[]): PermitView[] {
   return views.map(view => view.permit);
 }
 
-const numberCollator = new Intl.Collator('en', { numeric: true });
-
 const selectOpenAndDraftViews = createSelector([selectViewsById], views =>
-  [...views.values()]
-    .filter(view => isOpenOrDraft(view.permit))
-    .sort((a, b) => numberCollator.compare(b.permit.number, a.permit.number)),
+  sortNaturally(
+    [...views.values()].filter(view => isOpenOrDraft(view.permit)),
+    view => view.permit.number,
+  ).reverse(),
 );
 
 export const selectOpenViews = createSelector(

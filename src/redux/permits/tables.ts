@@ -1,3 +1,4 @@
+import { current, isDraft } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import type { Permit, PermitPoint, PermitSnapshot } from '../../services/api';
 import type { RecordsById } from '../versionedRecords';
@@ -58,7 +59,9 @@ export function upsertPermit(tables: PermitTables, permit: Permit): void {
 export function upsertRows(tables: PermitTables, newRows: PermitPoint[]): void {
   for (const newRow of newRows) {
     const { rows } = ensurePointSet(tables, newRow.permitId);
-    const index = rows.findIndex(row => row.pointId === newRow.pointId);
+    // Searching an Immer draft would create a proxy for every row.
+    const plainRows = isDraft(rows) ? current(rows) : rows;
+    const index = plainRows.findIndex(row => row.pointId === newRow.pointId);
     const storedRow = rows[index];
     if (!storedRow) {
       rows.push(newRow);

@@ -3,6 +3,7 @@ import {
   buildEnergyPoint,
   buildEquipment,
   buildId,
+  buildLockRow,
   buildPermit,
   buildReadySnapshot,
   buildSnapshot,
@@ -247,6 +248,17 @@ describe('schedule', () => {
     store.dispatch(foregroundChanged(false));
 
     store.dispatch(foregroundChanged(true));
+    await flushPromises();
+
+    expect(apiClient.getRequests('getChanges')).toHaveLength(1);
+  });
+
+  it('syncs when a lock of the user is removed elsewhere', async () => {
+    const { apiClient, realtimeClient } = await createIdleFixture({
+      permits: [buildReadySnapshot()],
+    });
+
+    realtimeClient.emitPoints([buildLockRow({ version: 2 })]);
     await flushPromises();
 
     expect(apiClient.getRequests('getChanges')).toHaveLength(1);

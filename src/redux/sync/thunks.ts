@@ -1,6 +1,6 @@
 import { api, type Changes } from '../../services/api';
 import { toApiError, type ApiError } from '../../services/apiError';
-import { loadCatalogueCache } from '../cache/thunks';
+import { loadCatalogueCache, saveCache } from '../cache/thunks';
 import { selectIsCatalogueLoaded } from '../catalogue/selectors';
 import { catalogueChangesReceived } from '../catalogue/slice';
 import { connectionSynced } from '../live/slice';
@@ -95,6 +95,7 @@ export function syncNow(): AppThunk<Promise<ApiError | undefined>> {
         return reportFailure(toApiError(error));
       }
       dispatch(connectionSynced(live.connectionId));
+      void dispatch(saveCache());
       return undefined;
     });
 }

@@ -81,7 +81,7 @@ it('leads an issuer to a permit that is ready', async () => {
     permits: [buildReadySnapshot({ issuerId: ids.user })],
   });
 
-  await pressButton(/^Start WP-2027-0142/);
+  await pressButton(/^Start work on P-101/);
 
   expect(getCurrentRoute()).toEqual({
     name: 'PermitDetail',

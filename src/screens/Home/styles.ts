@@ -2,14 +2,9 @@ import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radius, spacing } from '../../theme/tokens';
 
 export const useStyles = createThemedStyles(colors => ({
-  counts: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: spacing.sm,
-    marginTop: spacing.sm,
-  },
+  counts: { flexDirection: 'row', gap: spacing.sm, marginTop: spacing.sm },
   count: {
-    flexGrow: 1,
+    flex: 1,
     paddingVertical: spacing.sm,
     paddingLeft: spacing.md,
     paddingRight: spacing.xs,
@@ -19,10 +14,10 @@ export const useStyles = createThemedStyles(colors => ({
   shortcuts: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-around',
-    rowGap: spacing.md,
+    gap: spacing.xs,
+    marginHorizontal: -spacing.sm,
   },
-  shortcut: { alignItems: 'center', gap: spacing.xs, minWidth: 64 },
+  shortcut: { alignItems: 'center', gap: spacing.xs, flexGrow: 1 },
   alertHeading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   alertTitles: { flex: 1 },
 }));

@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { useHasPermission } from '../../../hooks/useHasPermission';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectMyLocks } from '../../../redux/permits/lockSelectors';
 import type { HomeData } from '../hooks/useHomeData';
 import { useStyles } from '../styles';
-
-const MIN_TILE_WIDTH = 80;
 
 interface CountsProps {
   data: HomeData;
@@ -19,7 +17,6 @@ interface CountsProps {
 export function Counts({ data, hasValues }: CountsProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
   const lockCount = useAppSelector(state => selectMyLocks(state).length);
   const canHaveLocks = useHasPermission('lock') || lockCount > 0;
 
@@ -39,12 +36,7 @@ export function Counts({ data, hasValues }: CountsProps): ReactElement {
   return (
     <View style={styles.counts}>
       {names.map(name => (
-        <View
-          key={name}
-          accessible
-          role="summary"
-          style={[styles.count, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
-        >
+        <View key={name} accessible role="summary" style={styles.count}>
           <Text variant="heading" color="onHeader">
             {hasValues ? counts[name] : '–'}
           </Text>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Header } from '../../../components/Header';
 import { HeaderButton } from '../../../components/HeaderButton';
 import type { IconName } from '../../../components/Icon';
@@ -14,6 +15,9 @@ import type { RootState } from '../../../redux/types';
 import { getErrorMessage } from '../../../services/errorMessages';
 import type { HomeData } from '../hooks/useHomeData';
 import { Counts } from './Counts';
+
+/** With larger text, the counts would make the fixed header fill the screen. */
+const MAX_COUNTS_FONT_SCALE = 1.35;
 
 interface HomeHeaderProps {
   data: HomeData;
@@ -43,6 +47,7 @@ export function HomeHeader({ data, hasCounts }: HomeHeaderProps): ReactElement {
   const { t } = useTranslation();
   const store = useAppStore();
   const showToast = useToast();
+  const { fontScale } = useWindowDimensions();
   const now = useNow();
   const user = useAppSelector(selectCurrentUser);
   const syncIcon = useAppSelector(selectSyncIcon);
@@ -73,7 +78,9 @@ export function HomeHeader({ data, hasCounts }: HomeHeaderProps): ReactElement {
         />
       }
     >
-      <Counts data={data} hasValues={hasCounts} />
+      {fontScale <= MAX_COUNTS_FONT_SCALE && (
+        <Counts data={data} hasValues={hasCounts} />
+      )}
     </Header>
   );
 }

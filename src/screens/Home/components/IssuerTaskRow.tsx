@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { IconCircle } from '../../../components/IconCircle';
 import { ListRow } from '../../../components/ListRow';
 import type { IssuerTask } from '../../../domain/tasks';
-import { joinDetails } from '../../../i18n/format';
 
 const icons: Record<IssuerTask['type'], ComponentProps<typeof IconCircle>> = {
   resolveStop: { icon: 'hand-left', tone: 'danger' },
@@ -20,8 +19,8 @@ export function IssuerTaskRow({ task }: { task: IssuerTask }): ReactElement {
   const navigation = useNavigation();
   return (
     <ListRow
-      title={t(`home.tasks.${type}`, { name: permit.number })}
-      subtitle={joinDetails(permit.title, permit.equipmentCode)}
+      title={t(`home.tasks.${type}`, { name: permit.equipmentCode })}
+      subtitle={permit.title}
       leading={<IconCircle {...icons[type]} size={36} />}
       onPress={() =>
         navigation.navigate('PermitDetail', { permitId: permit.id })

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useOfflineReason } from '../../../hooks/useOfflineReason';
 import { useToast } from '../../../hooks/useToast';
 import { formatTimestamp, joinDetails } from '../../../i18n/format';
-import { useAppSelector } from '../../../redux/hooks';
-import { selectIsOnline } from '../../../redux/sync/selectors';
 import {
   useAcknowledgeNoticeMutation,
   type OverrideNotice,
@@ -19,7 +18,7 @@ export function OverrideCard({
   const { id, lockNumber, pointCode, reason } = notice;
   const { t } = useTranslation();
   const showToast = useToast();
-  const isOnline = useAppSelector(selectIsOnline);
+  const offlineReason = useOfflineReason();
   const [acknowledgeNotice] = useAcknowledgeNoticeMutation();
 
   async function sendAcknowledgement(): Promise<void> {
@@ -43,7 +42,7 @@ export function OverrideCard({
         reason,
       })}
       instruction={t('home.override.instruction')}
-      disabledReason={isOnline ? undefined : t('common.needsConnection')}
+      disabledReason={offlineReason}
       onAcknowledge={sendAcknowledgement}
     />
   );

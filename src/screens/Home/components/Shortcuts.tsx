@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { IconName } from '../../../components/Icon';
 import { IconCircle } from '../../../components/IconCircle';
 import { PressableScale } from '../../../components/PressableScale';
@@ -12,6 +12,8 @@ import { useAppSelector } from '../../../redux/hooks';
 import { selectPermissions } from '../../../redux/session/selectors';
 import type { Permission } from '../../../services/api';
 import { useStyles } from '../styles';
+
+const MIN_SHORTCUT_WIDTH = 70;
 
 interface Shortcut {
   name: keyof typeof home.shortcuts;
@@ -51,6 +53,7 @@ const shortcuts: Shortcut[] = [
 export function Shortcuts(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const navigation = useNavigation<AppNavigation>();
   const grantedPermissions = useAppSelector(selectPermissions);
   const allowedShortcuts = shortcuts.filter(({ permissions }) =>
@@ -64,10 +67,15 @@ export function Shortcuts(): ReactElement {
           key={name}
           label={t(`home.shortcuts.${name}`)}
           onPress={() => openScreen(navigation)}
-          style={styles.shortcut}
+          style={[
+            styles.shortcut,
+            { flexBasis: MIN_SHORTCUT_WIDTH * fontScale },
+          ]}
         >
           <IconCircle icon={icon} size={60} />
-          <Text variant="detail">{t(`home.shortcuts.${name}`)}</Text>
+          <Text variant="detail" isCentered>
+            {t(`home.shortcuts.${name}`)}
+          </Text>
         </PressableScale>
       ))}
     </View>
