@@ -12,7 +12,6 @@ import {
 } from '../../../test/builders';
 import { createTestStore, restartStore } from '../../../test/createTestStore';
 import { flushPromises } from '../../../test/flushPromises';
-import { saveCache } from '../cache/thunks';
 import { selectPermitPoints } from '../permits/selectors';
 import { saveServerUrl, signIn, signOut } from '../session/thunks';
 import { syncNow } from '../sync/thunks';
@@ -309,7 +308,6 @@ describe('a conflict', () => {
 describe('the stored queue', () => {
   it('shows a pending lock after a restart without a network', async () => {
     const fixture = await createOfflineFixture(buildLockInput());
-    await fixture.store.dispatch(saveCache());
 
     const { store } = await restartStore(fixture, { isOnline: false });
 

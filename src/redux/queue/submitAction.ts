@@ -62,7 +62,12 @@ function sendStoredEntry(
       await dispatch(acknowledgeConflict(entry));
     }
     dispatch(submissionSettled(actionId));
-    return outcome ?? { status: 'queued' };
+    if (outcome) {
+      return outcome;
+    }
+    // After a restart, the action can only be shown on a cached permit.
+    await dispatch(saveCache());
+    return { status: 'queued' };
   };
 }
 
