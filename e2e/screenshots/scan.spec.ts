@@ -94,3 +94,16 @@ test('within a permit', async ({ page, plant, crew }) => {
   await tapPointTag(page, standbyPump.points[0]);
   await captureState(page, 'not-in-permit', 'Q-102 is not in this permit');
 });
+
+test('untagged point', async ({ page, plant }) => {
+  const points = [{ ...feedPump.points[0], isUntagged: true }];
+  await plant.createPermit(await plant.createMachine({ ...feedPump, points }));
+  await signIn(page, demoLogins.locker);
+  await openTab(page, 'Plant');
+  await page.getByRole('button', { name: /^P-101/ }).click();
+  await page.getByRole('button', { name: /^Q-101/ }).click();
+  await captureState(page, 'point-unlocked', 'No locks recorded');
+
+  await page.getByRole('button', { name: 'Lock, test or remove' }).click();
+  await captureState(page, 'untagged-point', 'Q-101 has no tag to scan');
+});

@@ -55,6 +55,11 @@ export function ActionMenu({
           >
             <ListRow
               title={action.label}
+              titleColor={
+                action.disabledReason || action.isDestructive
+                  ? getActionTone(action)
+                  : undefined
+              }
               subtitle={action.disabledReason}
               leading={
                 <IconCircle

@@ -23,14 +23,16 @@ export function Badge({
 }: BadgeProps): ReactElement {
   const colors = useColors();
   const fill = colors[`${tone}Container`];
+  // A green outline is too similar to the pale green fill, and green must mean live.
+  const foreground = isOutlined && tone === 'success' ? 'neutral' : tone;
   const appearance = isOutlined
-    ? { backgroundColor: colors.surface, borderColor: colors[tone] }
+    ? { backgroundColor: colors.surface, borderColor: colors[foreground] }
     : { backgroundColor: fill, borderColor: fill };
 
   return (
     <View style={[styles.badge, appearance]}>
-      {icon && <Icon name={icon} size={14} color={tone} />}
-      <Text variant="captionStrong" color={tone} style={styles.label}>
+      {icon && <Icon name={icon} size={14} color={foreground} />}
+      <Text variant="captionStrong" color={foreground} style={styles.label}>
         {label}
       </Text>
     </View>

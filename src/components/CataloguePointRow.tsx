@@ -8,7 +8,11 @@ import {
   formatTestLimits,
 } from '../i18n/formatPoint';
 import type { AppNavigation } from '../navigation/types';
-import { selectEnergyPoint } from '../redux/catalogue/selectors';
+import { isPointArchived } from '../redux/catalogue/isPointArchived';
+import {
+  selectCatalogue,
+  selectEnergyPoint,
+} from '../redux/catalogue/selectors';
 import { useAppSelector } from '../redux/hooks';
 import type { EnergyPoint, TestPoint } from '../services/api';
 import { Badge } from './Badge';
@@ -36,7 +40,10 @@ export function CataloguePointRow({
   const tagStatus = t(
     point.tagUid ? 'catalogue.tagInstalled' : 'catalogue.noTag',
   );
-  const status = point.archived ? t('catalogue.archived') : tagStatus;
+  const isArchived = useAppSelector(state =>
+    isPointArchived(selectCatalogue(state), point),
+  );
+  const status = isArchived ? t('catalogue.archived') : tagStatus;
 
   return (
     <ListRow
@@ -45,7 +52,7 @@ export function CataloguePointRow({
       label={[point.code, subtitle, status].join(', ')}
       leading={<PointIcon point={point} />}
       trailing={
-        point.tagUid && !point.archived ? (
+        point.tagUid && !isArchived ? (
           <Badge label={status} tone="primary" icon="radio-outline" />
         ) : (
           <Badge label={status} />

@@ -31,7 +31,11 @@ export function EmptyState({
   return (
     <View style={styles.container}>
       <Circle size={RING_SIZE} style={styles.illustration}>
-        <Circle size={RING_SIZE} fill={colors[tone]} style={styles.ring} />
+        <Circle
+          size={RING_SIZE}
+          fill={colors[`${tone}Container`]}
+          style={styles.ring}
+        />
         <IconCircle icon={icon} tone={tone} size={92} />
       </Circle>
       <View style={styles.text}>
@@ -56,6 +60,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xl,
   },
   illustration: { alignSelf: 'center' },
-  ring: { position: 'absolute', opacity: 0.05 },
+  ring: { position: 'absolute', opacity: 0.5 },
   text: { gap: spacing.sm },
 });

@@ -1,12 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { radius, sizes, spacing } from '../theme/tokens';
 import { HeaderButton } from './HeaderButton';
 import { Text } from './Text';
+
+// With long names or large text, the panel scrolls instead of displacing the screen's content.
+const MAX_PANEL_HEIGHT_RATIO = 0.25;
 
 interface HeaderProps {
   title: string;
@@ -31,6 +34,7 @@ export function Header({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const maxHeight = useWindowDimensions().height * MAX_PANEL_HEIGHT_RATIO;
 
   return (
     <View
@@ -60,7 +64,17 @@ export function Header({
         </View>
         {actions}
       </View>
-      {children}
+      {children ? (
+        <ScrollView
+          alwaysBounceVertical={false}
+          scrollsToTop={false}
+          keyboardShouldPersistTaps="handled"
+          style={{ maxHeight }}
+          contentContainerStyle={styles.panelContent}
+        >
+          {children}
+        </ScrollView>
+      ) : null}
     </View>
   );
 }
@@ -79,6 +93,7 @@ const useStyles = createThemedStyles(colors => ({
     borderBottomLeftRadius: radius.panel,
     borderBottomRightRadius: radius.panel,
   },
+  panelContent: { gap: spacing.sm },
   bar: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -19,5 +19,13 @@ export function Icon({
   color = 'text',
 }: IconProps): ReactElement {
   const colors = useColors();
-  return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
+  return (
+    <Ionicons
+      aria-hidden
+      name={name}
+      size={size}
+      color={colors[color]}
+      style={{ lineHeight: size }}
+    />
+  );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import type { ColorName } from '../theme/colors';
 import { sizes, spacing } from '../theme/tokens';
 import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
@@ -11,6 +12,7 @@ const MIN_TEXT_WIDTH = 120;
 
 interface ListRowProps {
   title: string;
+  titleColor?: ColorName;
   subtitle?: string;
   leading?: ReactNode;
   /** Replaces the chevron of a pressable row. */
@@ -24,6 +26,7 @@ interface ListRowProps {
 
 export function ListRow({
   title,
+  titleColor,
   subtitle,
   leading,
   trailing,
@@ -37,7 +40,9 @@ export function ListRow({
       {leading}
       <View style={styles.body}>
         <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
-          <Text variant="bodyStrong">{title}</Text>
+          <Text variant="bodyStrong" color={titleColor}>
+            {title}
+          </Text>
           {subtitle ? (
             <Text variant="detail" color="textSecondary">
               {subtitle}

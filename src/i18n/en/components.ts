@@ -11,7 +11,7 @@ export const components = {
   chooseDateTime: 'Choose a date and time',
   noResults: {
     title: 'No results',
-    message: 'Check the spelling, or search for fewer words.',
+    message: 'Check the spelling, or use fewer words.',
     clear: 'Clear search',
   },
   unsavedChanges: {

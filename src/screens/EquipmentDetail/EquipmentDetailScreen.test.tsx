@@ -128,6 +128,17 @@ describe('writing missing tags', () => {
     });
   });
 
+  it('omits the tests of an archived energy point', async () => {
+    await renderDetail({
+      account: planner,
+      energyPoints: [{ ...breaker, archived: true }, valve],
+    });
+
+    expect(
+      screen.getByRole('button', { name: 'Write 1 missing tag' }),
+    ).toBeOnTheScreen();
+  });
+
   it('is absent without manage_catalogue', async () => {
     await renderDetail();
 

@@ -16,7 +16,9 @@ import { useHasPermission } from '../../hooks/useHasPermission';
 import { useSearchResults } from '../../hooks/useSearchResults';
 import { formatPointName } from '../../i18n/formatPoint';
 import type { AppScreenProps } from '../../navigation/types';
+import { isPointArchived } from '../../redux/catalogue/isPointArchived';
 import {
+  selectCatalogue,
   selectEquipment,
   selectLocation,
 } from '../../redux/catalogue/selectors';
@@ -47,6 +49,7 @@ export function EquipmentDetailScreen({
   const location = useAppSelector(
     state => equipment && selectLocation(state, equipment.locationId),
   );
+  const catalogue = useAppSelector(selectCatalogue);
   const isOnline = useAppSelector(selectIsOnline);
   const canWriteTags = useHasPermission('manage_catalogue');
   const points = useEquipmentPoints(equipmentId);
@@ -78,22 +81,20 @@ export function EquipmentDetailScreen({
   }
 
   const untaggedPointIds = points
-    .filter(point => !point.tagUid && !point.archived)
+    .filter(point => !point.tagUid && !isPointArchived(catalogue, point))
     .map(point => point.id);
-  const footer = canWriteTags &&
-    !equipment.archived &&
-    untaggedPointIds.length > 0 && (
-      <Button
-        icon="radio-outline"
-        label={t('catalogue.equipment.writeMissingTags', {
-          count: untaggedPointIds.length,
-        })}
-        disabledReason={isOnline ? undefined : t('common.needsConnection')}
-        onPress={() =>
-          navigation.navigate('TagWriter', { pointIds: untaggedPointIds })
-        }
-      />
-    );
+  const footer = canWriteTags && untaggedPointIds.length > 0 && (
+    <Button
+      icon="radio-outline"
+      label={t('catalogue.equipment.writeMissingTags', {
+        count: untaggedPointIds.length,
+      })}
+      disabledReason={isOnline ? undefined : t('common.needsConnection')}
+      onPress={() =>
+        navigation.navigate('TagWriter', { pointIds: untaggedPointIds })
+      }
+    />
+  );
 
   return (
     <Screen

@@ -11,7 +11,9 @@ import { Screen } from '../../components/Screen';
 import { joinDetails } from '../../i18n/format';
 import { formatEnergy, formatPointName } from '../../i18n/formatPoint';
 import type { AppScreenProps } from '../../navigation/types';
+import { isPointArchived } from '../../redux/catalogue/isPointArchived';
 import {
+  selectCatalogue,
   selectEnergyPoint,
   selectPoint,
 } from '../../redux/catalogue/selectors';
@@ -32,6 +34,7 @@ export function PointDetailScreen({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { pointId } = route.params;
+  const catalogue = useAppSelector(selectCatalogue);
   const point = useAppSelector(state => selectPoint(state, pointId));
   const isTestPoint = point !== undefined && 'energyPointId' in point;
   const energyPoint = useAppSelector(state =>
@@ -90,7 +93,7 @@ export function PointDetailScreen({
       }
       onRefresh={() => dispatch(syncNow())}
     >
-      {point.archived && (
+      {isPointArchived(catalogue, point) && (
         <Notice
           tone="neutral"
           icon="archive"

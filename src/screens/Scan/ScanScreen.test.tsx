@@ -144,6 +144,19 @@ describe('a tag that identifies no point', () => {
     expect(screen.getByText('Q-101 is archived')).toBeOnTheScreen();
   });
 
+  it('treats a point of archived equipment as archived', async () => {
+    const { tagIO } = await renderScan({
+      catalogue: {
+        equipment: [buildEquipment({ archived: true })],
+        energyPoints: [breaker],
+      },
+    });
+
+    await tapTag(tagIO, breakerTag);
+
+    expect(screen.getByText('Q-101 is archived')).toBeOnTheScreen();
+  });
+
   it('is not reported as unregistered before the catalogue is downloaded', async () => {
     const { tagIO } = await renderScreen(ScanScreen, {
       isSynced: false,

@@ -1,5 +1,7 @@
 import type { ScanCache } from '../../domain/resolveScan';
+import { isPointArchived } from '../../redux/catalogue/isPointArchived';
 import {
+  selectCatalogue,
   selectEnergyPoint,
   selectIsCatalogueLoaded,
   selectTestPoint,
@@ -11,10 +13,18 @@ import { selectMatchingPermits } from './selectMatchingPermits';
 export function createScanCache(state: RootState): ScanCache {
   return {
     isLoaded: selectIsCatalogueLoaded(state),
-    findPoint: (pointType, pointId) =>
-      pointType === 'energy'
-        ? selectEnergyPoint(state, pointId)
-        : selectTestPoint(state, pointId),
+    findPoint(pointType, pointId) {
+      const point =
+        pointType === 'energy'
+          ? selectEnergyPoint(state, pointId)
+          : selectTestPoint(state, pointId);
+      return (
+        point && {
+          ...point,
+          archived: isPointArchived(selectCatalogue(state), point),
+        }
+      );
+    },
     findPermitPoints: permitId => selectPermitPoints(state, permitId),
     listMatchingPermits: pointId => selectMatchingPermits(state, pointId),
   };

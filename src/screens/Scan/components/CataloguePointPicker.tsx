@@ -6,6 +6,7 @@ import { OptionSheet } from '../../../components/OptionSheet';
 import { PointIcon } from '../../../components/PointIcon';
 import { joinDetails } from '../../../i18n/format';
 import { formatPointName } from '../../../i18n/formatPoint';
+import { isPointArchived } from '../../../redux/catalogue/isPointArchived';
 import { selectCatalogue } from '../../../redux/catalogue/selectors';
 import { useAppSelector } from '../../../redux/hooks';
 import {
@@ -46,7 +47,7 @@ export function CataloguePointPicker({
     ]);
     return Array.from(pointIds)
       .flatMap(pointId => energyPoints[pointId] ?? testPoints[pointId] ?? [])
-      .filter(point => !point.archived)
+      .filter(point => !isPointArchived(catalogue, point))
       .map(point => {
         const equipment = findPointEquipment(catalogue, point);
         return {

@@ -42,6 +42,19 @@ export function ScanStatus({ flow }: { flow: ScanFlow }): ReactElement {
     );
   }
 
+  if (errorCode && !isScanning) {
+    return (
+      <View style={styles.status}>
+        <ResultPanel
+          icon="alert-circle"
+          tone="warning"
+          title={t(`nfc.errors.${errorCode}.title`)}
+          message={t(`nfc.errors.${errorCode}.message`)}
+        />
+      </View>
+    );
+  }
+
   const prompt =
     isScanning || availability === 'checking' ? 'listening' : 'idle';
   return (
