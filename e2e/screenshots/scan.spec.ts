@@ -104,6 +104,6 @@ test('untagged point', async ({ page, plant }) => {
   await page.getByRole('button', { name: /^Q-101/ }).click();
   await captureState(page, 'point-unlocked', 'No locks recorded');
 
-  await page.getByRole('button', { name: 'Lock, test or remove' }).click();
+  await page.getByRole('button', { name: 'Lock, test or unlock' }).click();
   await captureState(page, 'untagged-point', 'Q-101 has no tag to scan');
 });

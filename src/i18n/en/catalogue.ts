@@ -95,7 +95,7 @@ export const catalogue = {
     expected: 'Expected',
     instrument: 'Instrument',
     tests: 'Zero-energy tests',
-    workAtPoint: 'Lock, test or remove',
+    workAtPoint: 'Lock, test or unlock',
     belongsTo: 'Belongs to',
     archivedMessage: 'This point is no longer used for isolation.',
     notFound: {

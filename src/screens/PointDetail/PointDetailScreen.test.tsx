@@ -113,7 +113,7 @@ it('leads an assignee to the scan within their permit', async () => {
     permits: [buildSnapshot()],
   });
 
-  fireEvent.press(screen.getByRole('button', { name: 'Lock, test or remove' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Lock, test or unlock' }));
 
   expect(getCurrentRoute()).toEqual({
     name: 'PermitScan',
