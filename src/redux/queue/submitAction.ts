@@ -6,6 +6,7 @@ import {
   type QueueEntry,
 } from '../../domain/queuedAction';
 import type { Action } from '../../services/api';
+import { saveCache } from '../cache/thunks';
 import { selectPermitView } from '../permits/selectors';
 import { selectSessionGeneration } from '../session/selectors';
 import { selectIsOnline } from '../sync/selectors';
