@@ -63,7 +63,7 @@ export function InstalledTagList({
       )}
       <div
         className="button-grid"
-        style={{ height: 150, alignContent: 'start', overflowY: 'auto' }}
+        style={{ height: 200, alignContent: 'start', overflowY: 'auto' }}
       >
         {matches.slice(0, MAX_LISTED_TAGS).map(point => (
           <button key={point.id} onClick={() => tapPointTag(point)}>

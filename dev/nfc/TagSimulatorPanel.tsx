@@ -64,7 +64,7 @@ export function TagSimulatorPanel({
       <p role="status">
         {isListening
           ? 'The phone is waiting: click a tag to tap it.'
-          : 'Outside a scan, a tap opens the point, as on Android.'}
+          : 'Not scanning: a tap only opens the tag’s point.'}
       </p>
       <div
         className="button-grid"

@@ -131,7 +131,7 @@ test('managing a tag', async ({ page }) => {
 
   await pressButton(page, 'Manage tag');
   await pressButton(page, 'Replace tag');
-  await captureState(page, 'writer-replace', 'Hold the phone to the tag');
+  await captureState(page, 'writer-replace', 'Tap the new tag');
   await tapSampleTag(page, 'unprotectable');
   await captureState(page, 'writer-installed', 'is ready to scan');
   await pressButton(page, 'Protect tag');

@@ -11,8 +11,20 @@ import type { AppThunk } from '../redux/types';
 import { createScanCache } from '../screens/Scan/createScanCache';
 import { navigationRef } from './navigationRef';
 
+/** A phone that stays near the tag it has just scanned detects that tag again. */
+function isActionSheetOpenFor(tag: ScannedTag): boolean {
+  const params = navigationRef.getCurrentRoute()?.params;
+  return (
+    params !== undefined && 'tagUid' in params && params.tagUid === tag.uid
+  );
+}
+
 function openLaunchTag(tag: ScannedTag): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
+    if (isActionSheetOpenFor(tag)) {
+      return;
+    }
+
     const { outcome } = resolveTag(tag, createScanCache(getState()));
     if (outcome === 'unregistered' || outcome === 'uid_mismatch') {
       // After a launch, the cached catalogue can be older than the tag.

@@ -42,8 +42,10 @@ export const nfc = {
   writer: {
     title: 'Write NFC tag',
     position: '{{position}} of {{total}}',
-    replaceNotice:
-      'The current tag stops working once the new one is installed.',
+    replace: {
+      title: 'Tap the new tag',
+      message: 'The current tag stops working once the new one is installed.',
+    },
     write: 'Write tag',
     overwrite: 'Overwrite this tag',
     useAnotherTag: 'Use another tag',
@@ -58,7 +60,7 @@ export const nfc = {
     },
     paused: {
       title: 'Ready to write',
-      message: 'Have a blank tag to hand, then press Write tag.',
+      message: 'Press Write tag when you are at the tag.',
     },
     secondTap: {
       title: 'Tap the tag once more',
@@ -193,7 +195,7 @@ export const nfc = {
     capacity_too_small: {
       title: 'This tag is too small',
       message:
-        'It hasn’t enough memory for the record. Use an NTAG213 or larger tag.',
+        'It doesn’t have enough memory for the record. Use an NTAG213 or larger tag.',
     },
     write_failed: {
       title: 'The tag couldn’t be written',

@@ -46,7 +46,7 @@ function getProtectionStatus({
   return state.status === 'protecting'
     ? getListeningStatus(stage)
     : {
-        tone: 'primary',
+        tone: 'warning',
         icon: 'key-outline',
         ...i18n.t('nfc.protection.intro', { returnObjects: true }),
       };

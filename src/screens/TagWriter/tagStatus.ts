@@ -86,7 +86,7 @@ export function getWriterBlocker({
 
 export function getWriterStatus(
   writer: TagWriter,
-  pointCode: string,
+  point: { code: string; tagUid?: string },
 ): TagStatus {
   const blocker = getWriterBlocker(writer);
   if (blocker === 'offline') {
@@ -103,7 +103,9 @@ export function getWriterStatus(
   const { state } = writer;
   switch (state.status) {
     case 'writing':
-      return getListeningStatus(writer.stage);
+      return point.tagUid && writer.stage === 'waiting'
+        ? { ...LISTENING, ...i18n.t('nfc.writer.replace', WITH_MESSAGE) }
+        : getListeningStatus(writer.stage);
     case 'verifying':
       return { ...LISTENING, ...i18n.t('nfc.writer.secondTap', WITH_MESSAGE) };
     case 'sessionFailed':
@@ -136,7 +138,7 @@ export function getWriterStatus(
       return {
         tone: 'success',
         icon: 'checkmark',
-        title: i18n.t('nfc.writer.installed.title', { pointCode }),
+        title: i18n.t('nfc.writer.installed.title', { pointCode: point.code }),
         message: i18n.t('nfc.writer.installed.message'),
       };
   }

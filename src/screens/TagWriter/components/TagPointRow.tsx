@@ -3,11 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ListRow } from '../../../components/ListRow';
 import { PointIcon } from '../../../components/PointIcon';
 import { joinDetails } from '../../../i18n/format';
-import {
-  formatEnergy,
-  formatPointName,
-  formatTestLimits,
-} from '../../../i18n/formatPoint';
+import { formatEnergy, formatPointName } from '../../../i18n/formatPoint';
 import { selectCatalogue } from '../../../redux/catalogue/selectors';
 import { useAppSelector } from '../../../redux/hooks';
 import type { EnergyPoint, TestPoint } from '../../../services/api';
@@ -25,13 +21,16 @@ export function TagPointRow({
   const equipment = useAppSelector(state =>
     findPointEquipment(selectCatalogue(state), point),
   );
-  const details =
-    'energyPointId' in point ? formatTestLimits(point) : formatEnergy(point);
+  const isTestPoint = 'energyPointId' in point;
+  const name = formatPointName(point);
 
   return (
     <ListRow
-      title={joinDetails(point.code, formatPointName(point))}
-      subtitle={joinDetails(equipment?.code, details)}
+      title={isTestPoint ? point.code : joinDetails(point.code, name)}
+      subtitle={joinDetails(
+        equipment?.code,
+        isTestPoint ? name : formatEnergy(point),
+      )}
       leading={<PointIcon point={point} />}
       trailing={trailing}
     />

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { ResultPanel } from '../../../components/ResultPanel';
 import { ScanPulse } from '../../../components/ScanPulse';
 import { Text } from '../../../components/Text';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { styles } from '../styles';
 import type { TagStatus } from '../tagStatus';
 
-export function TagStatusPanel({
+function PulsePanel({
   title,
   message,
   tone,
@@ -16,7 +17,7 @@ export function TagStatusPanel({
 }: TagStatus): ReactElement {
   useAnnouncement([title, message]);
   return (
-    <View style={styles.statusPanel}>
+    <>
       <ScanPulse tone={tone} icon={icon} isActive={isActive} />
       <Text
         role="heading"
@@ -29,6 +30,16 @@ export function TagStatusPanel({
       <Text color="textSecondary" isCentered>
         {message}
       </Text>
+    </>
+  );
+}
+
+export function TagStatusPanel(status: TagStatus): ReactElement {
+  // A problem has a smaller icon, so that its text fits above its buttons on a small screen.
+  const isProblem = status.tone !== 'primary' && status.tone !== 'success';
+  return (
+    <View style={styles.statusPanel}>
+      {isProblem ? <ResultPanel {...status} /> : <PulsePanel {...status} />}
     </View>
   );
 }

@@ -8,12 +8,14 @@ import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { GroupedRow } from '../../../components/GroupedRow';
 import { List } from '../../../components/List';
+import { ListRow } from '../../../components/ListRow';
+import { PointIcon } from '../../../components/PointIcon';
 import { ResultPanel } from '../../../components/ResultPanel';
 import { Screen } from '../../../components/Screen';
+import { formatPointName } from '../../../i18n/formatPoint';
 import { selectPoint } from '../../../redux/catalogue/selectors';
 import { useAppSelector } from '../../../redux/hooks';
 import { styles } from '../styles';
-import { TagPointRow } from './TagPointRow';
 
 interface WriteSummaryProps {
   header: ReactNode;
@@ -75,8 +77,10 @@ export function WriteSummary({
             isFirst={index === 0}
             isLast={index === points.length - 1}
           >
-            <TagPointRow
-              point={item}
+            <ListRow
+              title={item.code}
+              subtitle={formatPointName(item)}
+              leading={<PointIcon point={item} />}
               trailing={
                 item.tagUid ? (
                   <Badge

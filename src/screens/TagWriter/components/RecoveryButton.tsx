@@ -7,7 +7,7 @@ import type { TagWriter } from '../hooks/useTagWriter';
 import { getWriterBlocker } from '../tagStatus';
 
 /** The next step after a failure. Renders nothing while the writer needs no input. */
-export function RecoveryActions({
+export function RecoveryButton({
   writer,
 }: {
   writer: TagWriter;
@@ -55,22 +55,6 @@ export function RecoveryActions({
           icon="radio-outline"
           onPress={writer.retry}
         />
-      );
-    case 'foreign_content':
-    case 'other_point_content':
-      return (
-        <>
-          <Button
-            label={t('nfc.writer.overwrite')}
-            variant="danger"
-            onPress={writer.confirmOverwrite}
-          />
-          <Button
-            label={t('nfc.writer.useAnotherTag')}
-            variant="secondary"
-            onPress={writer.restart}
-          />
-        </>
       );
     case 'bound_to_other_point':
     case 'tag_read_only':
