@@ -9,7 +9,17 @@ import {
 } from './support/device';
 import { expect, test } from './support/fixtures';
 
-const { administrator } = demoLogins;
+const { administrator, locker } = demoLogins;
+
+function disableLocker(crew) {
+  const { id, name, email, profileId } = crew.locker.user;
+  return crew.administrator.put(`/users/${id}`, {
+    name,
+    email,
+    profileId,
+    active: false,
+  });
+}
 
 test('refuses a wrong password', async ({ page }) => {
   await openApp(page);
@@ -65,16 +75,18 @@ test('signs out a user whose account is disabled', async ({
   crew,
   openDevice,
 }) => {
-  const page = await openDevice(demoLogins.locker);
-  const { id, name, email, profileId } = crew.locker.user;
+  const page = await openDevice(locker);
 
-  await crew.administrator.put(`/users/${id}`, {
-    name,
-    email,
-    profileId,
-    active: false,
-  });
-  await restartApp(page);
+  await disableLocker(crew);
+
+  await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
+});
+
+test('refuses a disabled account', async ({ page, crew }) => {
+  await disableLocker(crew);
+  await openApp(page);
+
+  await submitCredentials(page, locker);
 
   await expect(page.getByRole('alert')).toContainText(
     'This account is disabled',

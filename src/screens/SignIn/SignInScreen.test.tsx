@@ -1,4 +1,5 @@
 import {
+  act,
   fireEvent,
   screen,
   userEvent,
@@ -6,6 +7,8 @@ import {
 } from '@testing-library/react-native';
 
 import { renderScreen } from '../../../test/renderScreen';
+import { serverUrlChanged } from '../../redux/session/slice';
+import { endSession } from '../../redux/session/thunks';
 import { SignInScreen } from './SignInScreen';
 
 function renderSignIn() {
@@ -118,4 +121,23 @@ it('refuses an HTTP server address in a release build', async () => {
   expect(
     await screen.findByText(/^Use an https:\/\/ address/),
   ).toBeOnTheScreen();
+});
+
+it('asks for the server address at first launch', async () => {
+  await renderScreen(SignInScreen, {
+    account: null,
+    arrange: ({ store }) => {
+      store.dispatch(serverUrlChanged(undefined));
+    },
+  });
+
+  expect(await screen.findByLabelText('Server address')).toHaveDisplayValue('');
+});
+
+it('says that an expired session has ended', async () => {
+  const { store } = await renderScreen(SignInScreen);
+
+  await act(() => store.dispatch(endSession('expired')));
+
+  expect(screen.getByText('Your session has ended')).toBeOnTheScreen();
 });
