@@ -104,7 +104,7 @@ export function PermitScanScreen({
         <WrongPointAlert point={flow.failure.point} permit={permit} />
       ) : (
         <>
-          {target}
+          {!flow.failure && target}
           <ScanStatus flow={flow} />
         </>
       )}
