@@ -95,7 +95,7 @@ test('conflict', async ({ page, crew, plant }) => {
 
   await crew.issuer.post(`/permits/${permit.id}/cancel`);
   await setOffline(page, false);
-  await page.getByText('Your lock was not accepted').waitFor();
+  await page.getByText('Your lock at Q-101 was not accepted').waitFor();
   await captureScreen(page, 'conflict');
 
   await openMyLocks(page);

@@ -69,12 +69,12 @@ export const home = {
   },
   conflict: {
     titles: {
-      lock: 'Your lock was not accepted',
-      test: 'Your test was not accepted',
-      remove: 'Your lock removal was not accepted',
-      confirm_point: 'Your scan was not accepted',
-      recordedFailure: 'Your failed test needs follow-up',
-      failure: 'Your failed test was not accepted',
+      lock: 'Your lock at {{pointCode}} was not accepted',
+      test: 'Your test at {{pointCode}} was not accepted',
+      remove: 'Your lock removal at {{pointCode}} was not accepted',
+      confirm_point: 'Your scan at {{pointCode}} was not accepted',
+      recordedFailure: 'Your failed test at {{pointCode}} needs follow-up',
+      failure: 'Your failed test at {{pointCode}} was not accepted',
     },
     instructions: {
       lock: 'Your padlock may still be on {{pointCode}}, but it does not count as a lock. Speak to the issuer before you take it off.',

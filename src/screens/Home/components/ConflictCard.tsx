@@ -23,10 +23,9 @@ export function ConflictCard({ entry }: { entry: QueueEntry }): ReactElement {
   return (
     <AttentionCard
       icon="git-compare"
-      title={t(`home.conflict.titles.${kind}`)}
+      title={t(`home.conflict.titles.${kind}`, { pointCode })}
       subtitle={joinDetails(
         lockNumber && t('myLocks.lockNumber', { lockNumber }),
-        pointCode,
         permitNumber,
         formatTimestamp(deviceTime),
       )}
