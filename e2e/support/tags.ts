@@ -9,8 +9,6 @@ import type { TagErrorCode } from '../../src/device/TagError';
 import type { NfcAvailability } from '../../src/device/TagIO';
 import { toPointReference } from '../../src/domain/tagRecord';
 
-export { createTagUid } from '../../dev/nfc/simulatedTags';
-
 /** An energy point or a test point, as the API returns it. */
 interface TaggedPoint {
   id: string;

@@ -243,6 +243,19 @@ describe('Android reader mode', () => {
     expect(fixture.nativeModule.readerModeFlags).toBe(0);
   });
 
+  it('cancels a request that reaches the native module after the abort', async () => {
+    fixture.tagIO.acquireReaderMode();
+    fixture.nativeModule.hasTagEventRegistration = callback =>
+      setTimeout(callback, 60, null, true);
+    const session = fixture.startSession();
+    await flushPromises();
+
+    session.abort();
+    await jest.advanceTimersByTimeAsync(1_000);
+
+    expect(fixture.nativeModule.isSessionOpen).toBe(false);
+  });
+
   it('refuses a session while NFC is off', async () => {
     fixture.nativeModule.switchNfc('off');
 

@@ -57,6 +57,12 @@ it('opens the writer for an untagged point', async () => {
   });
 });
 
+it('offers no writing for an archived point', async () => {
+  await renderSection({ ...untaggedPoint, archived: true });
+
+  expect(screen.queryByRole('button')).toBeNull();
+});
+
 it('disables writing while offline', async () => {
   await renderSection(untaggedPoint, { isOnline: false });
 

@@ -10,7 +10,11 @@ import { RowGroup } from '../../../components/RowGroup';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { useHasPermission } from '../../../hooks/useHasPermission';
 import { formatDate } from '../../../i18n/format';
-import { selectPoint } from '../../../redux/catalogue/selectors';
+import { isPointArchived } from '../../../redux/catalogue/isPointArchived';
+import {
+  selectCatalogue,
+  selectPoint,
+} from '../../../redux/catalogue/selectors';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectIsOnline } from '../../../redux/sync/selectors';
 import { useRetireTag } from '../hooks/useRetireTag';
@@ -24,6 +28,10 @@ export function TagSection({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const point = useAppSelector(state => selectPoint(state, pointId));
+  const isArchived = useAppSelector(
+    state =>
+      point !== undefined && isPointArchived(selectCatalogue(state), point),
+  );
   const isOnline = useAppSelector(selectIsOnline);
   const canManageTag = useHasPermission('manage_catalogue');
   const { retireTag, isRetiring } = useRetireTag();
@@ -90,7 +98,7 @@ export function TagSection({
           onPress={() => setIsMenuOpen(true)}
         />
       )}
-      {canManageTag && !hasTag && !point.archived && (
+      {canManageTag && !hasTag && !isArchived && (
         <Button
           label={t('nfc.section.write')}
           icon="radio-outline"
@@ -102,9 +110,7 @@ export function TagSection({
         isOpen={isMenuOpen}
         onClose={() => setIsMenuOpen(false)}
         title={t('nfc.section.menuTitle', { pointCode: point.code })}
-        actions={
-          point.archived ? [retireAction] : [...writeActions, retireAction]
-        }
+        actions={isArchived ? [retireAction] : [...writeActions, retireAction]}
       />
     </>
   );

@@ -27,7 +27,7 @@ import { toApiError, type ApiError } from '../../../services/apiError';
 type SessionState =
   { status: 'writing' } | { status: 'verifying'; uid: string };
 
-export type TagWriterState =
+type TagWriterState =
   | SessionState
   | { status: 'sessionFailed'; error: TagError; retryState: SessionState }
   | { status: 'binding' }
