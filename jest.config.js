@@ -18,6 +18,8 @@ module.exports = {
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
   testMatch: ['**/*.test.{ts,tsx}'],
   setupFiles: ['<rootDir>/test/setup.ts'],
+  setupFilesAfterEnv: ['<rootDir>/test/setupTestingLibrary.ts'],
+  maxWorkers: '100%',
   transformIgnorePatterns: [
     `node_modules/(?!(${transformedPackages.join('|')})/)`,
   ],
