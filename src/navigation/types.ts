@@ -16,6 +16,7 @@ import type { NfcRouteParams } from './routes/nfcRoutes';
 import type { PermitRouteParams } from './routes/permitRoutes';
 import type { PointActionRouteParams } from './routes/pointActionRoutes';
 import type { ScanRouteParams } from './routes/scanRoutes';
+import type { TreeRouteParams } from './routes/treeRoutes';
 
 export type TabParams = {
   Home: undefined;
@@ -35,7 +36,8 @@ export type AppStackParams = {
   NfcRouteParams &
   PermitRouteParams &
   PointActionRouteParams &
-  ScanRouteParams;
+  ScanRouteParams &
+  TreeRouteParams;
 
 export type AppNavigation = NativeStackNavigationProp<AppStackParams>;
 

@@ -1,0 +1,4 @@
+export type TreeRouteParams = {
+  Tree: { equipmentId: string };
+  TreeEditor: { equipmentId: string };
+};
