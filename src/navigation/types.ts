@@ -11,6 +11,7 @@ import type {
 import type { ScannedTag } from '../domain/tagRecord';
 import type { AuthRouteParams } from './routes/authRoutes';
 import type { CatalogueRouteParams } from './routes/catalogueRoutes';
+import type { FloorPlanRouteParams } from './routes/floorPlanRoutes';
 import type { HomeRouteParams } from './routes/homeRoutes';
 import type { NfcRouteParams } from './routes/nfcRoutes';
 import type { PermitRouteParams } from './routes/permitRoutes';
@@ -32,6 +33,7 @@ export type AuthStackParams = AuthRouteParams;
 export type AppStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
 } & CatalogueRouteParams &
+  FloorPlanRouteParams &
   HomeRouteParams &
   NfcRouteParams &
   PermitRouteParams &
