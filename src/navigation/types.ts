@@ -9,6 +9,7 @@ import type {
 } from '@react-navigation/native-stack';
 
 import type { ScannedTag } from '../domain/tagRecord';
+import type { AdministrationRouteParams } from './routes/administrationRoutes';
 import type { AuthRouteParams } from './routes/authRoutes';
 import type { CatalogueRouteParams } from './routes/catalogueRoutes';
 import type { FloorPlanRouteParams } from './routes/floorPlanRoutes';
@@ -32,7 +33,8 @@ export type AuthStackParams = AuthRouteParams;
 
 export type AppStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-} & CatalogueRouteParams &
+} & AdministrationRouteParams &
+  CatalogueRouteParams &
   FloorPlanRouteParams &
   HomeRouteParams &
   NfcRouteParams &
