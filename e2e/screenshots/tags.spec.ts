@@ -62,6 +62,8 @@ test('writer without a reader or a connection', async ({ page }) => {
   for (const [code, heading] of [
     ['timeout', 'No tag found'],
     ['system_busy', 'is busy'],
+    ['write_failed', 'couldn’t be written'],
+    ['unknown', 'reader stopped'],
     ['cancelled', 'Ready to write'],
   ] as const) {
     await failTagSession(page, code);

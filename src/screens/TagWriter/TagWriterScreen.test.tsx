@@ -131,6 +131,7 @@ describe('a failed write', () => {
     ['timeout', 'No tag found', 'Try again'],
     ['system_busy', 'The NFC reader is busy', 'Try again'],
     ['write_failed', 'The tag couldn’t be written', 'Try again'],
+    ['unknown', 'The NFC reader stopped', 'Try again'],
     ['cancelled', 'Ready to write', 'Write tag'],
   ])('can be repeated after %s', async (code, title, action) => {
     const { tagIO } = await renderWriter();
@@ -141,6 +142,16 @@ describe('a failed write', () => {
     await tapTag(tagIO, buildSampleTag('blank'));
 
     expect(await screen.findByText('Tag installed')).toBeOnTheScreen();
+  });
+
+  it('reports a build without NFC access', async () => {
+    const { tagIO } = await renderWriter();
+
+    await failSession(tagIO, 'configuration_error');
+
+    expect(
+      await screen.findByText('Hasp isn’t allowed to use NFC'),
+    ).toBeOnTheScreen();
   });
 
   it('overwrites its own partial record without a confirmation', async () => {
