@@ -5,6 +5,7 @@ import { App } from './App';
 import { name as appName } from './app.json';
 import { createNativeFileStore } from './src/device/native/createNativeFileStore';
 import { NativeDateTimePicker } from './src/device/native/dateTimePicker/NativeDateTimePicker';
+import { nativeClipboard } from './src/device/native/nativeClipboard';
 import { nativeDeviceInfo } from './src/device/native/nativeDeviceInfo';
 import { nativeHaptics } from './src/device/native/nativeHaptics';
 import { nativeNetworkStatus } from './src/device/native/nativeNetworkStatus';
@@ -28,6 +29,7 @@ const dependencies = {
   fileStore: createNativeFileStore(),
   networkStatus: nativeNetworkStatus,
   haptics: nativeHaptics,
+  clipboard: nativeClipboard,
   deviceInfo: nativeDeviceInfo,
   DateTimePicker: NativeDateTimePicker,
 };

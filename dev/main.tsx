@@ -43,6 +43,7 @@ const dependencies: Dependencies = {
   fileStore,
   networkStatus,
   haptics: { play: () => undefined },
+  clipboard: navigator.clipboard,
   deviceInfo: browserDeviceInfo,
   DateTimePicker: BrowserDateTimePicker,
 };

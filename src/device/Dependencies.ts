@@ -1,6 +1,7 @@
 import type { ApiClient } from '../services/ApiClient';
 import type { RealtimeClient } from '../services/RealtimeClient';
 import type { AppConfig } from './AppConfig';
+import type { Clipboard } from './Clipboard';
 import type { DateTimePicker } from './DateTimePicker';
 import type { DeviceInfo } from './DeviceInfo';
 import type { FileStore } from './FileStore';
@@ -19,6 +20,7 @@ export interface Dependencies {
   fileStore: FileStore;
   networkStatus: NetworkStatus;
   haptics: Haptics;
+  clipboard: Clipboard;
   deviceInfo: DeviceInfo;
   DateTimePicker: DateTimePicker;
 }

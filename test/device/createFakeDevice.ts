@@ -35,6 +35,7 @@ export function createFakeDevice() {
     fileStore: new FakeFileStore(),
     networkStatus: new SimulatedNetworkStatus(),
     haptics: { play: jest.fn() },
+    clipboard: { writeText: jest.fn() },
     deviceInfo: {
       getDeviceId: async () => 'test-device',
       getAppVersion: () => '1.2.3',
