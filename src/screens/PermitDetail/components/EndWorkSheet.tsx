@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CheckboxRow } from '../../../components/CheckboxRow';
+import { MutationSheet } from '../../../components/MutationSheet';
 import { Text } from '../../../components/Text';
 import { useToast } from '../../../hooks/useToast';
 import { useEndWorkMutation, type Permit } from '../../../services/api';
 import { getErrorMessage } from '../../../services/errorMessages';
-import { MutationSheet } from './MutationSheet';
 
 const CONFIRMATIONS = [
   'arePeopleClear',

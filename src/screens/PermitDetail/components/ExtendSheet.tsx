@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { MutationSheet } from '../../../components/MutationSheet';
 import { DateTimeField } from '../../../components/form/DateTimeField';
 import { createExtensionSchema } from '../../../domain/permitSchemas';
 import { useToast } from '../../../hooks/useToast';
@@ -14,7 +15,6 @@ import {
   type Permit,
 } from '../../../services/api';
 import { setFormErrors } from '../../../services/errorMessages';
-import { MutationSheet } from './MutationSheet';
 
 const DEFAULT_EXTENSION_HOURS = 2;
 

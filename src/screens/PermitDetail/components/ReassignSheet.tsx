@@ -4,6 +4,7 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { CrewPicker } from '../../../components/CrewPicker';
+import { MutationSheet } from '../../../components/MutationSheet';
 import { Notice } from '../../../components/Notice';
 import { assigneesSchema } from '../../../domain/permitSchemas';
 import { useToast } from '../../../hooks/useToast';
@@ -15,7 +16,6 @@ import { setFormErrors } from '../../../services/errorMessages';
 import { useNameList } from '../hooks/useNameList';
 import { countLocksByOwner } from '../pointGroups';
 import type { PermitProps } from '../types';
-import { MutationSheet } from './MutationSheet';
 
 interface ReassignSheetProps extends Omit<PermitProps, 'isLive'> {
   onClose: () => void;

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { Button, type ButtonProps } from '../../../components/Button';
-import { Notice } from '../../../components/Notice';
-import { Sheet } from '../../../components/Sheet';
-import { useOfflineReason } from '../../../hooks/useOfflineReason';
+import { Button, type ButtonProps } from './Button';
+import { Notice } from './Notice';
+import { Sheet } from './Sheet';
+import { useOfflineReason } from '../hooks/useOfflineReason';
 
 interface MutationSheetProps {
   title: string;
