@@ -18,21 +18,21 @@ export async function createApiSession(
   serverUrl: string,
   { email, password }: { email: string; password: string },
 ): Promise<ApiSession> {
-  const headers = new Headers({
-    'Content-Type': 'application/json',
-    'X-Device-Id': `api-${email}`,
-  });
+  const headers: Record<string, string> = { 'X-Device-Id': `api-${email}` };
 
   async function sendRequest<Result>(
     method: string,
     path: string,
     body?: object,
   ): Promise<Result> {
-    const response = await fetch(serverUrl + path, {
-      method,
-      headers,
-      body: JSON.stringify(body),
-    });
+    const content =
+      body instanceof FormData
+        ? { headers, body }
+        : {
+            headers: { ...headers, 'Content-Type': 'application/json' },
+            body: JSON.stringify(body),
+          };
+    const response = await fetch(serverUrl + path, { method, ...content });
     if (!response.ok) {
       throw new Error(
         `${method} ${path} returned ${response.status}: ${await response.text()}`,
@@ -48,7 +48,7 @@ export async function createApiSession(
     '/auth/login',
     { email, password },
   );
-  headers.set('Authorization', `Bearer ${accessToken}`);
+  headers.Authorization = `Bearer ${accessToken}`;
   return {
     user,
     accessToken,

@@ -1166,6 +1166,57 @@ paths:
               schema: { $ref: '#/components/schemas/ActionResult' }
         default: { $ref: '#/components/responses/Error' }
 
+  /media:
+    post:
+      operationId: uploadMedia
+      tags: [Media]
+      summary: Store an image
+      description: >-
+        Accepts JPEG, PNG and WebP of at most 80 megapixels: 10 MB for a photo or a document, 30 MB
+        for a plan or a panorama. A panorama's width must be 1.9 to 2.1 times its height. A document
+        needs `manage_users`. An upload that no record refers to is removed after 24 hours.
+      x-permission: [manage_catalogue, manage_users]
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required: [kind, file]
+              properties:
+                kind: { $ref: '#/components/schemas/MediaKind' }
+                file: { type: string, format: binary }
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Media' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /media/{id}:
+    get:
+      operationId: downloadMedia
+      tags: [Media]
+      summary: Download an image
+      description: A document is readable with `manage_users`, and by the user whose training it proves.
+      parameters:
+        - $ref: '#/components/parameters/RecordId'
+        - name: rendition
+          in: query
+          description: Omit it for the original.
+          schema: { $ref: '#/components/schemas/MediaRendition' }
+      responses:
+        '200':
+          description: OK
+          headers:
+            Cache-Control: { required: true, schema: { type: string } }
+            Vary: { required: true, schema: { type: string } }
+          content:
+            image/*:
+              schema: { type: string, format: binary }
+        default: { $ref: '#/components/responses/Error' }
+
   /sync:
     get:
       operationId: getChanges
@@ -1265,6 +1316,24 @@ components:
       minLength: 10
       maxLength: 72
     MediaUrl: { type: string, pattern: '^/media/[0-9a-f-]{36}$' }
+    MediaKind:
+      type: string
+      enum: [photo, panorama, plan, document]
+    MediaRendition:
+      type: string
+      description: >-
+        `original` is the uploaded file. The others are upright JPEGs with a longer side of at most
+        480 pixels for `thumbnail`; for `display`, 1,600 (photo), 2,400 (document) or 4,096 (plan,
+        panorama).
+      enum: [original, display, thumbnail]
+    Media:
+      type: object
+      description: The size is the original's, after its EXIF orientation is applied.
+      required: [url, widthPx, heightPx]
+      properties:
+        url: { $ref: '#/components/schemas/MediaUrl' }
+        widthPx: { type: integer }
+        heightPx: { type: integer }
     TagUid:
       type: string
       description: >-

@@ -20,10 +20,11 @@ import (
 )
 
 var defaultEnvironment = map[string]string{
-	"DATABASE_URL":   "postgres://localhost:5432/hasp_dev",
-	"JWT_SECRET":     "development-only-secret-of-32-bytes",
-	"LISTEN_ADDRESS": "127.0.0.1:8080",
-	"LOG_LEVEL":      "warn",
+	"DATABASE_URL":    "postgres://localhost:5432/hasp_dev",
+	"JWT_SECRET":      "development-only-secret-of-32-bytes",
+	"LISTEN_ADDRESS":  "127.0.0.1:8080",
+	"LOG_LEVEL":       "warn",
+	"MEDIA_DIRECTORY": ".dev/media",
 }
 
 var administrator = api.UserInput{Name: "Priya Nair", Email: "admin@example.com", Password: new("hasp-demo-2027")}

@@ -28,6 +28,7 @@ Environment:
   JWT_SECRET       key that signs access tokens, at least 32 bytes (required by serve)
   LISTEN_ADDRESS   host and port (default :8080)
   LOG_LEVEL        debug, info, warn or error (default info)
+  MEDIA_DIRECTORY  directory of the uploaded images (default ./media)
   TRUSTED_PROXIES  comma-separated CIDR prefixes of the reverse proxies`
 
 func main() {

@@ -32,6 +32,8 @@ type Server struct {
 	Clock *Clock
 	DB    *store.DB
 	Pool  *pgxpool.Pool
+	// MediaDirectory is removed when the test ends.
+	MediaDirectory string
 	// Admin is the first user, and has every permission.
 	Admin *Client
 	// Anonymous sends no access token.
@@ -49,7 +51,7 @@ func NewServer(t testing.TB) *Server {
 	slog.SetLogLoggerLevel(slog.LevelWarn)
 
 	clock := &Clock{now: StartTime}
-	config := app.Config{JWTSecret: jwtSecret}
+	config := app.Config{JWTSecret: jwtSecret, MediaDirectory: t.TempDir()}
 	// A small pool keeps parallel tests within PostgreSQL's default limit of 100 connections.
 	config.DatabaseURL = CreateDatabase(t) + "&pool_max_conns=4"
 	application, err := app.New(t.Context(), config, app.Dependencies{Now: clock.Now, Hasher: password.Hasher{Cost: bcrypt.MinCost}})
@@ -57,12 +59,13 @@ func NewServer(t testing.TB) *Server {
 	t.Cleanup(application.Close)
 
 	server := &Server{
-		URL:        startServer(t, application),
-		Clock:      clock,
-		DB:         application.DB,
-		Pool:       application.DB.Pool,
-		t:          t,
-		httpClient: &http.Client{Transport: &http.Transport{}},
+		URL:            startServer(t, application),
+		Clock:          clock,
+		DB:             application.DB,
+		Pool:           application.DB.Pool,
+		MediaDirectory: config.MediaDirectory,
+		t:              t,
+		httpClient:     &http.Client{Transport: &http.Transport{}},
 	}
 	t.Cleanup(server.httpClient.CloseIdleConnections)
 

@@ -12,6 +12,7 @@ import (
 	"hasp/server/internal/catalogue"
 	"hasp/server/internal/devicesync"
 	"hasp/server/internal/httpapi"
+	"hasp/server/internal/media"
 	"hasp/server/internal/password"
 	"hasp/server/internal/permit"
 	"hasp/server/internal/realtime"
@@ -53,6 +54,11 @@ func New(ctx context.Context, config Config, dependencies Dependencies) (*App, e
 	}
 
 	now := dependencies.Now
+	mediaService, err := media.NewService(db, now, config.MediaDirectory)
+	if err != nil {
+		db.Close()
+		return nil, err
+	}
 	handler := &httpapi.Handler{
 		DB:        db,
 		Auth:      auth.NewService(db, now, dependencies.Hasher, config.JWTSecret),
@@ -60,6 +66,7 @@ func New(ctx context.Context, config Config, dependencies Dependencies) (*App, e
 		Permits:   permit.NewService(db, now),
 		Catalogue: catalogue.NewService(db, now),
 		Sync:      devicesync.NewService(db, now),
+		Media:     mediaService,
 	}
 
 	router, err := httpapi.NewRouter(handler, config.TrustedProxies)

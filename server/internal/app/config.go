@@ -19,6 +19,8 @@ type Config struct {
 	JWTSecret     string     `env:"JWT_SECRET,notEmpty"`
 	ListenAddress string     `env:"LISTEN_ADDRESS" envDefault:":8080"`
 	LogLevel      slog.Level `env:"LOG_LEVEL" envDefault:"info"`
+	// MediaDirectory holds the uploaded images. Replicas must share it.
+	MediaDirectory string `env:"MEDIA_DIRECTORY" envDefault:"media"`
 	// TrustedProxies lists the CIDR prefixes of the reverse proxies that set X-Forwarded-For.
 	TrustedProxies []string `env:"TRUSTED_PROXIES"`
 }

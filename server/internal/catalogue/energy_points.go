@@ -9,6 +9,7 @@ import (
 	"hasp/server/api"
 	"hasp/server/internal/apperror"
 	"hasp/server/internal/identity"
+	"hasp/server/internal/media"
 	"hasp/server/internal/store"
 )
 
@@ -74,6 +75,9 @@ func (tx transaction) saveEnergyPoint(ctx context.Context, id uuid.UUID, input a
 	}
 	if equipment.Archived {
 		return api.EnergyPoint{}, newArchivedError(equipment.Code)
+	}
+	if err := media.CheckOptionalReference(ctx, tx.queries, "photoUrl", input.PhotoURL, api.MediaKindPhoto); err != nil {
+		return api.EnergyPoint{}, err
 	}
 	if input.PlanID != nil {
 		_, err := tx.queries.GetFloorPlanAtSite(ctx, store.GetFloorPlanAtSiteParams{ID: *input.PlanID, SiteID: equipment.SiteID})

@@ -40,17 +40,18 @@ func TestUpdateEnergyPointStoresEveryField(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	planID, panoramaID := f.insertFloorPlan(f.area), f.insertPanorama(f.area)
+	photo := f.UploadImage(api.MediaKindPhoto, 4, 3)
 
 	f.putBreaker(apitest.Object{
 		"code": "V-101", "name": " Suction valve ", "energyType": "hydraulic", "energyMagnitude": "6 bar",
-		"normalState": "Open", "isolatedState": "Closed", "photoUrl": "/media/00000000-0000-4000-8000-000000000003",
+		"normalState": "Open", "isolatedState": "Closed", "photoUrl": photo.URL,
 		"planId": planID, "planX": 0.25, "planY": 0.75, "panoramaId": panoramaID, "panoYaw": -120.5, "panoPitch": 12.25,
 	}).RequireStatus(http.StatusOK)
 
 	expected := api.EnergyPoint{
 		ID: f.breaker.ID, EquipmentID: f.pump.ID, CreatedBy: f.Admin.User.ID, Version: 2, Device: "Breaker", Method: "Rack out",
 		Code: "V-101", Name: new("Suction valve"), EnergyType: "hydraulic", EnergyMagnitude: new("6 bar"),
-		NormalState: new("Open"), IsolatedState: new("Closed"), PhotoURL: new("/media/00000000-0000-4000-8000-000000000003"),
+		NormalState: new("Open"), IsolatedState: new("Closed"), PhotoURL: &photo.URL,
 		PlanID: &planID, PlanX: new(0.25), PlanY: new(0.75), PanoramaID: &panoramaID, PanoYaw: new(-120.5), PanoPitch: new(12.25),
 		Pano360URL: new("/media/00000000-0000-4000-8000-000000000002"),
 	}

@@ -10,6 +10,7 @@ import (
 	"hasp/server/internal/auth"
 	"hasp/server/internal/catalogue"
 	"hasp/server/internal/devicesync"
+	"hasp/server/internal/media"
 	"hasp/server/internal/permit"
 	"hasp/server/internal/store"
 	"hasp/server/internal/user"
@@ -23,6 +24,7 @@ type Handler struct {
 	Permits   *permit.Service
 	Catalogue *catalogue.Service
 	Sync      *devicesync.Service
+	Media     *media.Service
 }
 
 func (h *Handler) GetHealth(ctx context.Context, _ api.GetHealthRequestObject) (api.GetHealthResponseObject, error) {

@@ -34,9 +34,11 @@ func NewRouter(handler *Handler, trustedProxies []string) (chi.Router, error) {
 		middleware.Compress(gzip.BestSpeed, "application/json"),
 		limitSignInRate(),
 		authorizeRequests(spec, handler.Auth),
-		middleware.RequestSize(maxBodyBytes),
 		validateQueryEncoding,
-		validateRequests(spec),
+		middleware.Maybe(applyUploadLimits, isUpload),
+		middleware.Maybe(middleware.RequestSize(maxBodyBytes), isNotUpload),
+		// The validator holds a whole body in memory, so package media validates uploads itself.
+		middleware.Maybe(validateRequests(spec), isNotUpload),
 	)
 	server := api.NewStrictHandlerWithOptions(handler, nil, api.StrictHTTPServerOptions{
 		RequestErrorHandlerFunc:  writeValidationError,

@@ -12,6 +12,7 @@ import (
 	"hasp/server/api"
 	"hasp/server/internal/apperror"
 	"hasp/server/internal/audit"
+	"hasp/server/internal/media"
 	"hasp/server/internal/store"
 )
 
@@ -38,6 +39,9 @@ func (s *Service) CreateTraining(ctx context.Context, userID uuid.UUID, input ap
 			expiresAt = input.ExpiresAt.Time
 		}
 		if err := validatePeriod(input.IssuedAt.Time, expiresAt, "expiresAt"); err != nil {
+			return err
+		}
+		if err := media.CheckOptionalReference(ctx, queries, "documentUrl", input.DocumentURL, api.MediaKindDocument); err != nil {
 			return err
 		}
 		row, err := queries.InsertTraining(ctx, store.InsertTrainingParams{

@@ -8,6 +8,7 @@ export const addTagTypes = [
   'Tree',
   'TreeValidation',
   'Permit',
+  'Media',
   'Sync',
 ] as const;
 const injectedRtkApi = api
@@ -642,6 +643,25 @@ const injectedRtkApi = api
           invalidatesTags: ['Permit'],
         },
       ),
+      uploadMedia: build.mutation<UploadMediaApiResponse, UploadMediaApiArg>({
+        query: queryArg => ({
+          url: `/media`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Media'],
+      }),
+      downloadMedia: build.query<DownloadMediaApiResponse, DownloadMediaApiArg>(
+        {
+          query: queryArg => ({
+            url: `/media/${queryArg.id}`,
+            params: {
+              rendition: queryArg.rendition,
+            },
+          }),
+          providesTags: ['Media'],
+        },
+      ),
       getChanges: build.mutation<GetChangesApiResponse, GetChangesApiArg>({
         query: queryArg => ({
           url: `/sync`,
@@ -975,6 +995,19 @@ export type RecordActionApiResponse = /** status 200 OK */ ActionResult;
 export type RecordActionApiArg = {
   id: Id;
   action: Action;
+};
+export type UploadMediaApiResponse = /** status 201 Created */ Media;
+export type UploadMediaApiArg = {
+  body: {
+    kind: MediaKind;
+    file: Blob;
+  };
+};
+export type DownloadMediaApiResponse = /** status 200 OK */ Blob;
+export type DownloadMediaApiArg = {
+  id: Id;
+  /** Omit it for the original. */
+  rendition?: MediaRendition;
 };
 export type GetChangesApiResponse = /** status 200 OK */ Changes;
 export type GetChangesApiArg = {
@@ -1658,6 +1691,13 @@ export type Action = {
   expectedPermitState?: PermitState;
   isRecordedOffline?: boolean;
 };
+export type Media = {
+  url: MediaUrl;
+  widthPx: number;
+  heightPx: number;
+};
+export type MediaKind = 'photo' | 'panorama' | 'plan' | 'document';
+export type MediaRendition = 'original' | 'display' | 'thumbnail';
 export type FloorPlan = {
   id: Id;
   locationId: Id;
@@ -1793,6 +1833,8 @@ export const {
   useResumePermitMutation,
   useEndWorkMutation,
   useRecordActionMutation,
+  useUploadMediaMutation,
+  useDownloadMediaQuery,
   useGetChangesMutation,
   useListPermitSnapshotsMutation,
 } = injectedRtkApi;
