@@ -767,6 +767,89 @@ paths:
               schema: { $ref: '#/components/schemas/PointRecord' }
         default: { $ref: '#/components/responses/Error' }
 
+  /panoramas:
+    post:
+      operationId: createPanorama
+      tags: [Catalogue]
+      summary: Add a 360° view to a location
+      description: '`imageUrl` is an upload of kind `panorama`.'
+      x-permission: [manage_catalogue]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PanoramaInput' }
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Panorama' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /panoramas/{id}:
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+    put:
+      operationId: renamePanorama
+      tags: [Catalogue]
+      summary: Rename a 360° view
+      description: The image cannot change, because the hotspots' angles refer to it.
+      x-permission: [manage_catalogue]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PanoramaUpdate' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Panorama' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deletePanorama
+      tags: [Catalogue]
+      summary: Delete a 360° view and its hotspots
+      x-permission: [manage_catalogue]
+      responses:
+        '204': { description: No content }
+        default: { $ref: '#/components/responses/Error' }
+
+  /energy-points/{id}/hotspot:
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+    put:
+      operationId: setPointHotspot
+      tags: [Catalogue]
+      summary: Place an energy point in a 360° view at its site, replacing its previous hotspot
+      x-permission: [manage_catalogue]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/Hotspot' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/EnergyPoint' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: clearPointHotspot
+      tags: [Catalogue]
+      summary: Remove the energy point's hotspot, if it has one
+      x-permission: [manage_catalogue]
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/EnergyPoint' }
+        default: { $ref: '#/components/responses/Error' }
+
   /equipment/{id}/tree:
     parameters:
       - $ref: '#/components/parameters/RecordId'
@@ -1935,6 +2018,29 @@ components:
         name: { type: string }
         imageUrl: { $ref: '#/components/schemas/MediaUrl' }
         version: { type: integer }
+    PanoramaInput:
+      type: object
+      required: [locationId, name, imageUrl]
+      properties:
+        locationId: { $ref: '#/components/schemas/Id' }
+        name: { $ref: '#/components/schemas/Name' }
+        imageUrl: { $ref: '#/components/schemas/MediaUrl' }
+    PanoramaUpdate:
+      type: object
+      required: [name, version]
+      properties:
+        name: { $ref: '#/components/schemas/Name' }
+        version: { type: integer }
+    Hotspot:
+      type: object
+      description: >-
+        Angles are degrees from the centre of the equirectangular image. `panoYaw` is positive to
+        the right, and `panoPitch` upwards.
+      required: [panoramaId, panoYaw, panoPitch]
+      properties:
+        panoramaId: { $ref: '#/components/schemas/Id' }
+        panoYaw: { $ref: '#/components/schemas/Yaw' }
+        panoPitch: { $ref: '#/components/schemas/Pitch' }
 
     StepKind:
       type: string

@@ -86,9 +86,9 @@ func (tx transaction) saveEnergyPoint(ctx context.Context, id uuid.UUID, input a
 		}
 	}
 	if input.PanoramaID != nil {
-		panorama, err := tx.queries.GetPanoramaAtSite(ctx, store.GetPanoramaAtSiteParams{ID: *input.PanoramaID, SiteID: equipment.SiteID})
+		panorama, err := tx.loadPanoramaAtSite(ctx, *input.PanoramaID, equipment.SiteID)
 		if err != nil {
-			return api.EnergyPoint{}, mapMissingReference(err, "panoramaId", "Choose a 360° view at the equipment's site.")
+			return api.EnergyPoint{}, err
 		}
 		params.Pano360URL = &panorama.ImageURL
 	}

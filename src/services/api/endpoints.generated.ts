@@ -439,6 +439,59 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['Catalogue'],
       }),
+      createPanorama: build.mutation<
+        CreatePanoramaApiResponse,
+        CreatePanoramaApiArg
+      >({
+        query: queryArg => ({
+          url: `/panoramas`,
+          method: 'POST',
+          body: queryArg.panoramaInput,
+        }),
+        invalidatesTags: ['Catalogue'],
+      }),
+      renamePanorama: build.mutation<
+        RenamePanoramaApiResponse,
+        RenamePanoramaApiArg
+      >({
+        query: queryArg => ({
+          url: `/panoramas/${queryArg.id}`,
+          method: 'PUT',
+          body: queryArg.panoramaUpdate,
+        }),
+        invalidatesTags: ['Catalogue'],
+      }),
+      deletePanorama: build.mutation<
+        DeletePanoramaApiResponse,
+        DeletePanoramaApiArg
+      >({
+        query: queryArg => ({
+          url: `/panoramas/${queryArg.id}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['Catalogue'],
+      }),
+      setPointHotspot: build.mutation<
+        SetPointHotspotApiResponse,
+        SetPointHotspotApiArg
+      >({
+        query: queryArg => ({
+          url: `/energy-points/${queryArg.id}/hotspot`,
+          method: 'PUT',
+          body: queryArg.hotspot,
+        }),
+        invalidatesTags: ['Catalogue'],
+      }),
+      clearPointHotspot: build.mutation<
+        ClearPointHotspotApiResponse,
+        ClearPointHotspotApiArg
+      >({
+        query: queryArg => ({
+          url: `/energy-points/${queryArg.id}/hotspot`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['Catalogue'],
+      }),
       getTree: build.query<GetTreeApiResponse, GetTreeApiArg>({
         query: queryArg => ({ url: `/equipment/${queryArg.id}/tree` }),
         providesTags: ['Tree'],
@@ -886,6 +939,28 @@ export type BindTagApiArg = {
 };
 export type UnbindTagApiResponse = /** status 200 OK */ PointRecord;
 export type UnbindTagApiArg = {
+  id: Id;
+};
+export type CreatePanoramaApiResponse = /** status 201 Created */ Panorama;
+export type CreatePanoramaApiArg = {
+  panoramaInput: PanoramaInput;
+};
+export type RenamePanoramaApiResponse = /** status 200 OK */ Panorama;
+export type RenamePanoramaApiArg = {
+  id: Id;
+  panoramaUpdate: PanoramaUpdate;
+};
+export type DeletePanoramaApiResponse = unknown;
+export type DeletePanoramaApiArg = {
+  id: Id;
+};
+export type SetPointHotspotApiResponse = /** status 200 OK */ EnergyPoint;
+export type SetPointHotspotApiArg = {
+  id: Id;
+  hotspot: Hotspot;
+};
+export type ClearPointHotspotApiResponse = /** status 200 OK */ EnergyPoint;
+export type ClearPointHotspotApiArg = {
   id: Id;
 };
 export type GetTreeApiResponse = /** status 200 OK */ TreeOverview;
@@ -1409,6 +1484,27 @@ export type PointRecord = {
 export type TagInput = {
   tagUid: TagUid;
 };
+export type Panorama = {
+  id: Id;
+  locationId: Id;
+  name: string;
+  imageUrl: MediaUrl;
+  version: number;
+};
+export type PanoramaInput = {
+  locationId: Id;
+  name: Name;
+  imageUrl: MediaUrl;
+};
+export type PanoramaUpdate = {
+  name: Name;
+  version: number;
+};
+export type Hotspot = {
+  panoramaId: Id;
+  panoYaw: Yaw;
+  panoPitch: Pitch;
+};
 export type TreeStatus = 'draft' | 'published' | 'retired';
 export type StepKind = 'lock' | 'test';
 export type TreeStep = {
@@ -1709,13 +1805,6 @@ export type FloorPlan = {
   isReviewRequired: boolean;
   version: number;
 };
-export type Panorama = {
-  id: Id;
-  locationId: Id;
-  name: string;
-  imageUrl: MediaUrl;
-  version: number;
-};
 export type Person = {
   id: Id;
   name: string;
@@ -1811,6 +1900,11 @@ export const {
   useRestorePointMutation,
   useBindTagMutation,
   useUnbindTagMutation,
+  useCreatePanoramaMutation,
+  useRenamePanoramaMutation,
+  useDeletePanoramaMutation,
+  useSetPointHotspotMutation,
+  useClearPointHotspotMutation,
   useGetTreeQuery,
   useSaveTreeDraftMutation,
   useDeleteTreeDraftMutation,

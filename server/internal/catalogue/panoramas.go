@@ -1,0 +1,87 @@
+package catalogue
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+
+	"hasp/server/api"
+	"hasp/server/internal/apperror"
+	"hasp/server/internal/store"
+)
+
+const entityPanorama = "panorama"
+
+// CreatePanorama adds a 360° view to a location.
+func (s *Service) CreatePanorama(ctx context.Context, input api.PanoramaInput) (panorama api.Panorama, err error) {
+	name, err := parsePanoramaName(input.Name)
+	if err != nil {
+		return panorama, err
+	}
+	err = s.runWrite(ctx, func(tx transaction) error {
+		if _, err := tx.queries.GetLocation(ctx, input.LocationID); err != nil {
+			return mapMissingReference(err, "locationId", "This location no longer exists.")
+		}
+		params := store.InsertPanoramaParams{LocationID: input.LocationID, Name: name, ImageURL: input.ImageURL}
+		row, err := tx.queries.InsertPanorama(ctx, params)
+		if err != nil {
+			return err
+		}
+		panorama = ConvertPanorama(row)
+		return tx.recordChange(ctx, entityPanorama, row.ID, row.Name, nil, panorama)
+	})
+	return panorama, err
+}
+
+// RenamePanorama changes the name of a 360° view.
+func (s *Service) RenamePanorama(ctx context.Context, id uuid.UUID, update api.PanoramaUpdate) (panorama api.Panorama, err error) {
+	name, err := parsePanoramaName(update.Name)
+	if err != nil {
+		return panorama, err
+	}
+	err = s.runWrite(ctx, func(tx transaction) error {
+		old, err := tx.queries.GetPanorama(ctx, id)
+		if err != nil {
+			return apperror.MapNoRows(err, "360° view")
+		}
+		if err := checkVersion("360° view", old.Version, update.Version); err != nil {
+			return err
+		}
+		row, err := tx.queries.RenamePanorama(ctx, store.RenamePanoramaParams{ID: id, Name: name})
+		if err != nil {
+			return err
+		}
+		panorama = ConvertPanorama(row)
+		return tx.recordChange(ctx, entityPanorama, id, name, ConvertPanorama(old), panorama)
+	})
+	return panorama, err
+}
+
+// DeletePanorama deletes a 360° view and clears the hotspots in it.
+func (s *Service) DeletePanorama(ctx context.Context, id uuid.UUID) error {
+	return s.runWrite(ctx, func(tx transaction) error {
+		row, err := tx.queries.GetPanorama(ctx, id)
+		if err != nil {
+			return apperror.MapNoRows(err, "360° view")
+		}
+		pointIDs, err := tx.queries.ListPanoramaPointIDs(ctx, id)
+		if err != nil {
+			return err
+		}
+		for _, pointID := range pointIDs {
+			if _, err := tx.clearHotspot(ctx, pointID); err != nil {
+				return err
+			}
+		}
+		if err := tx.queries.DeletePanorama(ctx, id); err != nil {
+			return err
+		}
+		return tx.recordChange(ctx, entityPanorama, id, row.Name, ConvertPanorama(row), nil)
+	})
+}
+
+func parsePanoramaName(text string) (string, error) {
+	var validator fieldValidator
+	name := validator.requireText("name", text)
+	return name, validator.getError()
+}
