@@ -10,7 +10,7 @@ sql:
         sql_package: pgx/v5
         emit_empty_slices: true
         emit_pointers_for_null_types: true
-        initialisms: [id, uid, url]
+        initialisms: [api, id, uid, url]
         overrides:
           - db_type: uuid
             go_type: github.com/google/uuid.UUID
@@ -45,6 +45,8 @@ sql:
             go_type: hasp/server/api.Permissions
           - column: qualification_types.energy_types
             go_type: hasp/server/api.EnergyTypes
+          - { column: api_keys.scopes, go_type: hasp/server/api.APIKeyScopes }
+          - { column: api_key_details.scopes, go_type: hasp/server/api.APIKeyScopes }
 
           # Permits
           - { column: permit_counters.year, go_type: int }

@@ -41,6 +41,19 @@ paths:
               schema: { $ref: '#/components/schemas/Health' }
         default: { $ref: '#/components/responses/Error' }
 
+  /openapi.yaml:
+    get:
+      operationId: getSpecification
+      tags: [Health]
+      summary: This file
+      security: []
+      responses:
+        '200':
+          description: OK
+          content:
+            application/yaml: {}
+        default: { $ref: '#/components/responses/Error' }
+
   /auth/login:
     post:
       operationId: createSession
@@ -94,6 +107,45 @@ paths:
         '204': { description: No content }
         default: { $ref: '#/components/responses/Error' }
 
+  /auth/forgot-password:
+    post:
+      operationId: requestAccessCode
+      tags: [Password]
+      summary: Mail an access code that lasts one hour
+      description: >-
+        The response is the same whether or not a user has the address.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/AccessCodeRequest' }
+      responses:
+        '204': { description: No content }
+        default: { $ref: '#/components/responses/Error' }
+
+  /auth/set-password:
+    post:
+      operationId: setPassword
+      tags: [Password]
+      summary: Set a password with an access code, and sign in
+      description: >-
+        Ends the user's other sessions. An unknown address and a wrong, used or expired code all
+        give 422 `invalid_code`.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PasswordReset' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Session' }
+        default: { $ref: '#/components/responses/Error' }
+
   /account:
     get:
       operationId: getAccount
@@ -105,6 +157,36 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/Account' }
+        default: { $ref: '#/components/responses/Error' }
+    put:
+      operationId: updateAccount
+      tags: [User]
+      summary: Update the caller's contact details
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ContactInput' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/User' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /account/password:
+    post:
+      operationId: changePassword
+      tags: [Password]
+      summary: Change the caller's password, and end the caller's other sessions
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PasswordChange' }
+      responses:
+        '204': { description: No content }
         default: { $ref: '#/components/responses/Error' }
 
   /account/detail:
@@ -215,6 +297,7 @@ paths:
       operationId: createUser
       tags: [User]
       summary: Create a user
+      description: Without `password`, the user is mailed an invitation whose code lasts 7 days.
       x-permission: [manage_users]
       requestBody:
         required: true
@@ -260,6 +343,36 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/User' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /users/{id}/access-code:
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+    post:
+      operationId: createAccessCode
+      tags: [Password]
+      summary: Issue an access code without mail
+      description: >-
+        The code lasts 24 hours and replaces the user's earlier codes.
+      x-permission: [manage_users]
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AccessCode' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /users/{id}/access-code/mail:
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+    post:
+      operationId: sendAccessCode
+      tags: [Password]
+      summary: Mail an invitation, or a reset code to a user who has a password
+      x-permission: [manage_users]
+      responses:
+        '204': { description: No content }
         default: { $ref: '#/components/responses/Error' }
 
   /users/{id}/trainings:
@@ -405,6 +518,85 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/UserEligibilityList' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /api-keys:
+    get:
+      operationId: listApiKeys
+      tags: [ApiKey]
+      summary: List API keys, newest first and revoked ones last
+      x-permission: [manage_users]
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ApiKeyList' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createApiKey
+      tags: [ApiKey]
+      summary: Create an API key
+      x-permission: [manage_users]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ApiKeyInput' }
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/CreatedApiKey' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /api-keys/{id}/revoke:
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+    post:
+      operationId: revokeApiKey
+      tags: [ApiKey]
+      summary: Revoke an API key
+      x-permission: [manage_users]
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ApiKey' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /audit-log:
+    get:
+      operationId: listAuditEntries
+      tags: [Audit]
+      summary: List changes to people, profiles, keys and the catalogue, newest first
+      description: >-
+        `search` matches `label` and `userName`.
+      x-permission: [manage_users]
+      parameters:
+        - $ref: '#/components/parameters/Search'
+        - name: entityTypes
+          in: query
+          explode: false
+          schema:
+            { type: array, maxItems: 20, items: { $ref: '#/components/schemas/AuditEntityType' } }
+        - name: entityId
+          in: query
+          schema: { $ref: '#/components/schemas/Id' }
+        - name: userId
+          in: query
+          description: The author of the change.
+          schema: { $ref: '#/components/schemas/Id' }
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AuditEntryList' }
         default: { $ref: '#/components/responses/Error' }
 
   /locations:
@@ -1450,6 +1642,7 @@ components:
       type: string
       enum:
         - bad_credentials
+        - invalid_code
         - unauthenticated
         - disabled
         - too_many_requests
@@ -1527,7 +1720,39 @@ components:
         refreshToken: { type: string }
         permissions: { $ref: '#/components/schemas/Permissions' }
         user: { $ref: '#/components/schemas/User' }
+    AccessCodeRequest:
+      type: object
+      required: [email]
+      properties:
+        email: { $ref: '#/components/schemas/EmailAddress' }
+    AccessCode:
+      type: object
+      required: [code, expiresAt]
+      properties:
+        code: { type: string, example: K7QM-4XTD }
+        expiresAt: { type: string, format: date-time }
+    PasswordReset:
+      type: object
+      required: [email, code, password]
+      properties:
+        email: { $ref: '#/components/schemas/EmailAddress' }
+        code:
+          type: string
+          description: Letter case, spaces and hyphens are ignored.
+          maxLength: 100
+        password: { $ref: '#/components/schemas/NewPassword' }
+    PasswordChange:
+      type: object
+      required: [currentPassword, password]
+      properties:
+        currentPassword: { type: string, maxLength: 1000 }
+        password: { $ref: '#/components/schemas/NewPassword' }
 
+    ContactInput:
+      type: object
+      description: Only an administrator can change a name or an e-mail address.
+      properties:
+        phone: { $ref: '#/components/schemas/ShortText' }
     Account:
       type: object
       required: [user, permissions, eligibility, notices]
@@ -1782,6 +2007,177 @@ components:
         fitForLockout: { type: boolean }
         validFrom: { type: string, format: date }
         validTo: { type: string, format: date }
+
+    ApiKeyScope:
+      type: string
+      enum: ['permits:read', 'permits:write']
+    ApiKeyScopes:
+      type: array
+      description: Neither scope implies the other.
+      maxItems: 2
+      items: { $ref: '#/components/schemas/ApiKeyScope' }
+    ApiKeyInput:
+      type: object
+      description: >-
+        A key acts as `userId`, which `permits:write` requires, but cannot override a lock. A key
+        without `userId` reads every permit.
+      required: [name, scopes]
+      properties:
+        name: { $ref: '#/components/schemas/Name' }
+        scopes: { $ref: '#/components/schemas/ApiKeyScopes' }
+        userId: { $ref: '#/components/schemas/Id' }
+    ApiKey:
+      type: object
+      required: [id, name, prefix, scopes, createdAt, createdByName, revoked]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        name: { type: string }
+        prefix: { type: string, description: The start of the key., example: hasp_K7QM }
+        scopes: { $ref: '#/components/schemas/ApiKeyScopes' }
+        userId: { $ref: '#/components/schemas/Id' }
+        userName: { type: string }
+        createdAt: { type: string, format: date-time }
+        createdByName: { type: string }
+        lastUsedAt: { type: string, format: date-time, description: Accurate to one minute. }
+        revoked: { type: boolean }
+        revokedAt: { type: string, format: date-time }
+    CreatedApiKey:
+      allOf:
+        - { $ref: '#/components/schemas/ApiKey' }
+        - type: object
+          required: [key]
+          properties:
+            key: { type: string, description: The bearer token. No other response contains it. }
+    ApiKeyList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/ApiKey' } }
+        nextCursor: { type: string, nullable: true }
+
+    AuditAction:
+      type: string
+      enum: [created, updated, deleted]
+    AuditEntityType:
+      type: string
+      enum:
+        - user
+        - password
+        - access_code
+        - profile
+        - qualification_type
+        - training
+        - health_certificate
+        - api_key
+        - location
+        - equipment
+        - energy_point
+        - test_point
+        - tree
+        - floor_plan
+        - panorama
+    AuditField:
+      type: string
+      enum:
+        - name
+        - code
+        - email
+        - phone
+        - profile
+        - active
+        - permissions
+        - qualificationType
+        - energyTypes
+        - validityDays
+        - issuedAt
+        - expiresAt
+        - document
+        - fitForLockout
+        - validFrom
+        - validTo
+        - scopes
+        - user
+        - revoked
+        - location
+        - locationKind
+        - timeZone
+        - description
+        - equipment
+        - energyPoint
+        - energyType
+        - energyMagnitude
+        - device
+        - method
+        - normalState
+        - isolatedState
+        - photo
+        - floorPlan
+        - planPosition
+        - panorama
+        - panoramaPosition
+        - image
+        - isReviewRequired
+        - testKind
+        - expectedValue
+        - unit
+        - tolerance
+        - instrument
+        - tag
+        - archived
+        - treeStatus
+        - treeVersion
+        - steps
+        - shutdownInstructions
+        - restoreInstructions
+    AuditValueType:
+      description: >-
+        `text` is ready to show, `boolean` is "true" or "false", `date` is an ISO date and `image` a
+        MediaUrl. The others are values of the schema of that name.
+      type: string
+      enum:
+        - text
+        - boolean
+        - date
+        - image
+        - permission
+        - energy_type
+        - test_kind
+        - tree_status
+        - api_key_scope
+    AuditChange:
+      type: object
+      description: >-
+        A single value is a list of one, and no value an empty list. Another record appears under
+        the name or code that it had at the time.
+      required: [field, valueType, oldValues, newValues]
+      properties:
+        field: { $ref: '#/components/schemas/AuditField' }
+        valueType: { $ref: '#/components/schemas/AuditValueType' }
+        oldValues: { type: array, items: { type: string } }
+        newValues: { type: array, items: { type: string } }
+    AuditEntry:
+      type: object
+      required: [id, at, action, entityType, entityId, label, changes]
+      properties:
+        id: { type: string }
+        at: { type: string, format: date-time }
+        userName: { type: string, description: Absent for a change made from the command line. }
+        action: { $ref: '#/components/schemas/AuditAction' }
+        entityType: { $ref: '#/components/schemas/AuditEntityType' }
+        entityId: { $ref: '#/components/schemas/Id' }
+        label:
+          type: string
+          description: The name or code of the record, or of the person or equipment that it belongs to.
+        parentLabel:
+          type: string
+          description: The equipment of an energy point, or the energy point of a test point.
+        changes: { type: array, items: { $ref: '#/components/schemas/AuditChange' } }
+    AuditEntryList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/AuditEntry' } }
+        nextCursor: { type: string, nullable: true }
 
     Versioned:
       type: object

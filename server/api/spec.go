@@ -11,14 +11,16 @@ import (
 	"github.com/getkin/kin-openapi/openapi3"
 )
 
+// SpecYAML is the text of openapi.yaml.
+//
 //go:embed openapi.yaml
-var specYAML []byte
+var SpecYAML string
 
 // LoadSpec parses openapi.yaml once. Callers share the result and must not modify it.
 var LoadSpec = sync.OnceValues(parseSpec)
 
 func parseSpec() (*openapi3.T, error) {
-	spec, err := openapi3.NewLoader().LoadFromData(specYAML)
+	spec, err := openapi3.NewLoader().LoadFromData([]byte(SpecYAML))
 	if err != nil {
 		return nil, fmt.Errorf("parse openapi.yaml: %w", err)
 	}

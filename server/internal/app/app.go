@@ -8,6 +8,7 @@ import (
 	"time"
 	_ "time/tzdata" // Sites' time zones must resolve on a host without a time zone database.
 
+	"hasp/server/internal/apikey"
 	"hasp/server/internal/auth"
 	"hasp/server/internal/catalogue"
 	"hasp/server/internal/devicesync"
@@ -62,6 +63,7 @@ func New(ctx context.Context, config Config, dependencies Dependencies) (*App, e
 	handler := &httpapi.Handler{
 		DB:        db,
 		Auth:      auth.NewService(db, now, dependencies.Hasher, config.JWTSecret),
+		APIKeys:   apikey.NewService(db, now),
 		Users:     user.NewService(db, now, dependencies.Hasher),
 		Permits:   permit.NewService(db, now),
 		Catalogue: catalogue.NewService(db, now),

@@ -1,4 +1,4 @@
-// Package audit records who changed the data that isolation decisions depend on.
+// Package audit records and lists who changed the data that isolation decisions depend on.
 package audit
 
 import (
@@ -23,6 +23,9 @@ type Change struct {
 	OldValue any
 	NewValue any
 }
+
+// Redacted is the OldValue or NewValue of a secret, whose change is recorded without its value.
+var Redacted = struct{}{}
 
 // RecordChange stores change, with the caller in ctx as its author.
 // queries must belong to the transaction that makes the change.

@@ -1,4 +1,4 @@
-// Package auth signs users in and out, and authenticates their requests.
+// Package auth signs users in and out, authenticates their requests, and sets their passwords.
 package auth
 
 import (
@@ -22,7 +22,7 @@ var (
 	errDisabled        = apperror.NewForbidden(api.ErrorCodeDisabled, "This account is disabled. Contact your administrator.")
 )
 
-// Service manages sessions.
+// Service manages sessions, passwords and access codes.
 type Service struct {
 	db        *store.DB
 	now       func() time.Time

@@ -23,27 +23,17 @@ const sessionIdleTimeout = 30 * 24 * time.Hour
 func (s *Service) CreateSession(ctx context.Context, credentials api.Credentials, clientIP string) (api.Session, error) {
 	now := s.now()
 	email := user.NormalizeEmail(credentials.Email)
-	throttles := listThrottles(email, clientIP)
-	if err := s.recordAttempt(ctx, throttles, now); err != nil {
-		return api.Session{}, err
-	}
-	userID, err := s.verifyCredentials(ctx, email, credentials.Password)
+	verified, err := s.verifyCredentials(ctx, email, credentials.Password, clientIP)
 	if err != nil {
-		return api.Session{}, err
-	}
-	if err := s.resetAttempts(ctx, throttles); err != nil {
 		return api.Session{}, err
 	}
 
 	var tokens api.Session
 	err = s.db.RunTransaction(ctx, func(queries *store.Queries) error {
-		session, err := queries.InsertSession(ctx, store.InsertSessionParams{
-			UserID: userID, CreatedAt: now, ExpiresAt: now.Add(sessionIdleTimeout),
-		})
-		if err != nil {
+		if err := lockCredentials(ctx, queries, verified); err != nil {
 			return err
 		}
-		tokens, err = s.issueTokens(ctx, queries, session, 0, now)
+		tokens, err = s.startSession(ctx, queries, verified.ID, now)
 		return err
 	})
 	return tokens, err
@@ -86,15 +76,20 @@ func (s *Service) DeleteSession(ctx context.Context, refreshToken string) error 
 	return s.db.DeleteSessionByRefreshToken(ctx, hashRefreshToken(refreshToken))
 }
 
-func (s *Service) verifyCredentials(ctx context.Context, email, password string) (uuid.UUID, error) {
-	stored, err := s.db.GetCredentials(ctx, email)
-	if err != nil && !errors.Is(err, pgx.ErrNoRows) {
-		return uuid.Nil, fmt.Errorf("load credentials: %w", err)
+// DeleteExpiredTokens deletes expired sessions, with their refresh tokens, and expired access codes.
+func (s *Service) DeleteExpiredTokens(ctx context.Context) error {
+	now := s.now()
+	return errors.Join(s.db.DeleteExpiredSessions(ctx, now), s.db.DeleteExpiredAccessCodes(ctx, now))
+}
+
+func (s *Service) startSession(ctx context.Context, queries *store.Queries, userID uuid.UUID, now time.Time) (api.Session, error) {
+	session, err := queries.InsertSession(ctx, store.InsertSessionParams{
+		UserID: userID, CreatedAt: now, ExpiresAt: now.Add(sessionIdleTimeout),
+	})
+	if err != nil {
+		return api.Session{}, err
 	}
-	if !s.hasher.VerifyPassword(stored.PasswordHash, password) {
-		return uuid.Nil, errBadCredentials
-	}
-	return stored.ID, nil
+	return s.issueTokens(ctx, queries, session, 0, now)
 }
 
 // issueTokens stores a refresh token of the given generation. It refuses a disabled user.

@@ -15,6 +15,7 @@ const (
 	// The lower limit applies per client IP, so that one client cannot lock a worker out elsewhere.
 	maxAttemptsPerEmailAndIP = 10
 	maxAttemptsPerEmail      = 100
+	maxCodeRequestsPerEmail  = 5
 )
 
 var errTooManyAttempts = &apperror.Error{
@@ -23,20 +24,32 @@ var errTooManyAttempts = &apperror.Error{
 	Reason: fmt.Sprintf("Too many failed attempts. Try again in %.0f minutes.", throttleWindow.Minutes()),
 }
 
-// throttle limits consecutive failed sign-ins within throttleWindow, across server processes.
+// throttle limits the attempts at one operation within throttleWindow, across server processes.
 type throttle struct {
 	key         string
 	maxAttempts int32
 }
 
-func listThrottles(email, clientIP string) []throttle {
+// Passwords and access codes are counted separately, so a user who has exhausted the attempts at a
+// password can still reset it.
+const (
+	passwordCredential = "password"
+	codeCredential     = "code"
+)
+
+func listThrottles(credential, email, clientIP string) []throttle {
+	key := credential + " " + email
 	return []throttle{
-		{key: email + " " + clientIP, maxAttempts: maxAttemptsPerEmailAndIP},
-		{key: email, maxAttempts: maxAttemptsPerEmail},
+		{key: key + " " + clientIP, maxAttempts: maxAttemptsPerEmailAndIP},
+		{key: key, maxAttempts: maxAttemptsPerEmail},
 	}
 }
 
-// recordAttempt runs before the password check, so that concurrent attempts cannot exceed a limit.
+func listCodeRequestThrottles(email string) []throttle {
+	return []throttle{{key: "code-request " + email, maxAttempts: maxCodeRequestsPerEmail}}
+}
+
+// recordAttempt runs before the credential check, so that concurrent attempts cannot exceed a limit.
 func (s *Service) recordAttempt(ctx context.Context, throttles []throttle, now time.Time) error {
 	if err := s.db.DeleteExpiredSignInAttempts(ctx, now); err != nil {
 		return fmt.Errorf("delete expired sign-in attempts: %w", err)

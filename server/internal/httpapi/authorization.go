@@ -1,6 +1,7 @@
 package httpapi
 
 import (
+	"context"
 	"fmt"
 	"net/http"
 	"slices"
@@ -11,8 +12,8 @@ import (
 	"github.com/go-chi/chi/v5"
 
 	"hasp/server/api"
+	"hasp/server/internal/apikey"
 	"hasp/server/internal/apperror"
-	"hasp/server/internal/auth"
 	"hasp/server/internal/identity"
 )
 
@@ -21,9 +22,11 @@ const (
 	maxDeviceIDBytes = 200
 )
 
-// authorizeRequests enforces each operation's security and x-permission before the body is read,
-// and puts the caller in the request's context.
-func authorizeRequests(spec *openapi3.T, authService *auth.Service) func(http.Handler) http.Handler {
+var errScopeMissing = apperror.NewForbidden(api.ErrorCodePermissionDenied, "This API key does not allow this.")
+
+// authorizeRequests enforces each operation's security, x-permission and x-api-key-scope before the
+// body is read, and puts the caller in the request's context.
+func (h *Handler) authorizeRequests(spec *openapi3.T) func(http.Handler) http.Handler {
 	return func(next http.Handler) http.Handler {
 		return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
 			operation := spec.Paths.Value(chi.RouteContext(r.Context()).RoutePattern()).GetOperation(r.Method)
@@ -31,9 +34,13 @@ func authorizeRequests(spec *openapi3.T, authService *auth.Service) func(http.Ha
 				next.ServeHTTP(w, r)
 				return
 			}
-			caller, err := authenticateRequest(r, authService)
+			caller, err := h.authenticateRequest(r)
 			if err != nil {
 				writeError(w, r, err)
+				return
+			}
+			if caller.IsAPIKey() && !hasScope(caller, operation) {
+				writeError(w, r, errScopeMissing)
 				return
 			}
 			if !isPermitted(caller, operation) {
@@ -45,8 +52,8 @@ func authorizeRequests(spec *openapi3.T, authService *auth.Service) func(http.Ha
 	}
 }
 
-func authenticateRequest(r *http.Request, authService *auth.Service) (identity.Caller, error) {
-	caller, err := authService.AuthenticateToken(r.Context(), getBearerToken(r))
+func (h *Handler) authenticateRequest(r *http.Request) (identity.Caller, error) {
+	caller, err := h.authenticateBearerToken(r.Context(), getBearerToken(r))
 	if err != nil {
 		return identity.Caller{}, err
 	}
@@ -55,6 +62,13 @@ func authenticateRequest(r *http.Request, authService *auth.Service) (identity.C
 		return identity.Caller{}, apperror.NewInvalidField(deviceIDHeader, "This device's identifier is not valid.")
 	}
 	return caller, nil
+}
+
+func (h *Handler) authenticateBearerToken(ctx context.Context, token string) (identity.Caller, error) {
+	if apikey.IsKey(token) {
+		return h.APIKeys.AuthenticateKey(ctx, token)
+	}
+	return h.Auth.AuthenticateToken(ctx, token)
 }
 
 func getBearerToken(r *http.Request) string {
@@ -68,6 +82,12 @@ func getBearerToken(r *http.Request) string {
 // isPublic reports whether operation overrides the default security with an empty list.
 func isPublic(operation *openapi3.Operation) bool {
 	return operation.Security != nil && len(*operation.Security) == 0
+}
+
+// hasScope reports whether operation has an x-api-key-scope that is among the scopes of caller's key.
+func hasScope(caller identity.Caller, operation *openapi3.Operation) bool {
+	scope, _ := operation.Extensions["x-api-key-scope"].(string)
+	return slices.Contains(caller.APIKeyScopes, api.APIKeyScope(scope))
 }
 
 // isPermitted reports whether caller has one of the permissions in x-permission, if that is present.

@@ -28,7 +28,7 @@ func callEveryOperation(t *testing.T, client *apitest.Client) map[*openapi3.Oper
 	return statuses
 }
 
-func TestOnlySessionAndHealthOperationsArePublic(t *testing.T) {
+func TestOnlyListedOperationsArePublic(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 
@@ -39,7 +39,7 @@ func TestOnlySessionAndHealthOperationsArePublic(t *testing.T) {
 		}
 	}
 
-	require.ElementsMatch(t, []string{"getHealth", "createSession", "refreshSession", "deleteSession"}, actual)
+	require.ElementsMatch(t, []string{"getHealth", "createSession", "refreshSession", "deleteSession", "getSpecification", "requestAccessCode", "setPassword"}, actual)
 }
 
 func TestEveryOperationEnforcesItsPermissions(t *testing.T) {

@@ -7,6 +7,7 @@ import (
 	"log/slog"
 
 	"hasp/server/api"
+	"hasp/server/internal/apikey"
 	"hasp/server/internal/auth"
 	"hasp/server/internal/catalogue"
 	"hasp/server/internal/devicesync"
@@ -20,6 +21,7 @@ import (
 type Handler struct {
 	DB        *store.DB
 	Auth      *auth.Service
+	APIKeys   *apikey.Service
 	Users     *user.Service
 	Permits   *permit.Service
 	Catalogue *catalogue.Service

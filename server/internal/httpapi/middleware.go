@@ -4,6 +4,7 @@ import (
 	"context"
 	"log/slog"
 	"net/http"
+	"slices"
 	"time"
 
 	"github.com/go-chi/chi/v5/middleware"
@@ -13,6 +14,8 @@ import (
 // maxSignInsPerMinute bounds the bcrypt work that one client IP can cause. It is high because a
 // whole shift can sign in at once from behind one NAT; package auth throttles failures per account.
 const maxSignInsPerMinute = 600
+
+var signInPaths = []string{"/auth/login", "/auth/forgot-password", "/auth/set-password"}
 
 func resolveClientIP(trustedProxies []string) func(http.Handler) http.Handler {
 	if len(trustedProxies) == 0 {
@@ -31,7 +34,7 @@ func limitSignInRate() func(http.Handler) http.Handler {
 		func(r *http.Request) (string, error) { return getClientIP(r.Context()), nil },
 		httprate.WithLimitHandler(newErrorHandler(errTooManyRequests)),
 	)
-	return middleware.Maybe(limiter, func(r *http.Request) bool { return r.URL.Path == "/auth/login" })
+	return middleware.Maybe(limiter, func(r *http.Request) bool { return slices.Contains(signInPaths, r.URL.Path) })
 }
 
 func logRequests(next http.Handler) http.Handler {

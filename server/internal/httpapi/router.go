@@ -33,7 +33,7 @@ func NewRouter(handler *Handler, trustedProxies []string) (chi.Router, error) {
 		middleware.SetHeader("X-Content-Type-Options", "nosniff"),
 		middleware.Compress(gzip.BestSpeed, "application/json"),
 		limitSignInRate(),
-		authorizeRequests(spec, handler.Auth),
+		handler.authorizeRequests(spec),
 		validateQueryEncoding,
 		middleware.Maybe(applyUploadLimits, isUpload),
 		middleware.Maybe(middleware.RequestSize(maxBodyBytes), isNotUpload),

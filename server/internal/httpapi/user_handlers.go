@@ -12,6 +12,11 @@ func (h *Handler) GetAccount(ctx context.Context, _ api.GetAccountRequestObject)
 	return api.GetAccount200JSONResponse(account), err
 }
 
+func (h *Handler) UpdateAccount(ctx context.Context, request api.UpdateAccountRequestObject) (api.UpdateAccountResponseObject, error) {
+	user, err := h.Users.UpdateContact(ctx, *request.Body)
+	return api.UpdateAccount200JSONResponse(user), err
+}
+
 func (h *Handler) GetAccountDetail(ctx context.Context, _ api.GetAccountDetailRequestObject) (api.GetAccountDetailResponseObject, error) {
 	detail, err := h.Users.GetUser(ctx, identity.GetCaller(ctx).UserID)
 	return api.GetAccountDetail200JSONResponse(detail), err

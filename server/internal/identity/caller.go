@@ -11,7 +11,7 @@ import (
 	"hasp/server/api"
 )
 
-// Caller is the user on whose behalf a request runs.
+// Caller is the user on whose behalf a request runs. UserID is uuid.Nil for an API key that has no user.
 type Caller struct {
 	UserID      uuid.UUID
 	Name        string
@@ -21,6 +21,14 @@ type Caller struct {
 	DeviceID string
 	// ExpiresAt is the expiry of the access token.
 	ExpiresAt time.Time
+	// APIKeyName and APIKeyScopes are set if the request carries an API key.
+	APIKeyName   string
+	APIKeyScopes []api.APIKeyScope
+}
+
+// IsAPIKey reports whether the request carries an API key rather than an access token.
+func (c Caller) IsAPIKey() bool {
+	return c.APIKeyName != ""
 }
 
 // IsAuthenticated reports whether c is a user rather than the zero Caller.

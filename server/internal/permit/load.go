@@ -46,7 +46,7 @@ func lockPermit(ctx context.Context, queries *store.Queries, permitID uuid.UUID,
 		UserID:             caller.UserID,
 		DeviceID:           caller.DeviceID,
 		HasIssuePermission: caller.HasPermission(api.PermissionIssuePermit),
-		CanOverride:        caller.HasPermission(api.PermissionManageUsers),
+		CanOverride:        caller.HasPermission(api.PermissionManageUsers) && !caller.IsAPIKey(),
 	}
 	return &lockedPermit{
 		queries: queries,

@@ -120,6 +120,7 @@ func toAPIEvent(row store.ListPermitEventsRow) api.PermitEvent {
 		Payload:    row.Payload,
 		UserID:     row.UserID,
 		UserName:   row.UserName,
+		APIKeyName: row.APIKeyName,
 		DeviceID:   row.DeviceID,
 		ActionID:   row.ActionID,
 		At:         row.At,

@@ -31,6 +31,7 @@ func (p *lockedPermit) queueEvents(ctx context.Context, batch *store.Queries, ev
 			Type:       api.PermitEventType(event.Type),
 			Payload:    p.buildPayload(ctx, details.payload, event),
 			UserID:     p.request.Actor.UserID,
+			APIKeyName: lo.EmptyableToPtr(identity.GetCaller(ctx).APIKeyName),
 			DeviceID:   lo.EmptyableToPtr(p.request.Actor.DeviceID),
 			ActionID:   details.actionID,
 			At:         p.request.Now,

@@ -2,6 +2,7 @@ package user
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"strings"
 
@@ -10,10 +11,12 @@ import (
 	"hasp/server/api"
 	"hasp/server/internal/apperror"
 	"hasp/server/internal/audit"
+	"hasp/server/internal/identity"
+	"hasp/server/internal/mail"
 	"hasp/server/internal/store"
 )
 
-// CreateUser creates an active user, who cannot sign in while input.Password is nil.
+// CreateUser creates an active user, and mails an invitation if input.Password is nil.
 func (s *Service) CreateUser(ctx context.Context, input api.UserInput) (api.User, error) {
 	params := store.InsertUserParams{
 		Name:      strings.TrimSpace(input.Name),
@@ -39,6 +42,11 @@ func (s *Service) CreateUser(ctx context.Context, input api.UserInput) (api.User
 		if created, err = loadUser(ctx, queries, id); err != nil {
 			return err
 		}
+		if input.Password == nil {
+			if err := mail.QueueAccessCode(ctx, queries, created, params.CreatedAt); err != nil {
+				return err
+			}
+		}
 		return audit.RecordChange(ctx, queries, audit.Change{
 			At: params.CreatedAt, EntityType: entityUser, EntityID: id, Label: created.Name, NewValue: created,
 		})
@@ -59,12 +67,26 @@ func (s *Service) CreateAdministrator(ctx context.Context, input api.UserInput) 
 
 // UpdateUser replaces a user's details. Disabling a user ends the sessions and leaves the locks.
 func (s *Service) UpdateUser(ctx context.Context, id uuid.UUID, input api.UserUpdate) (api.User, error) {
+	return s.changeUser(ctx, id, func(api.User) api.UserUpdate { return input })
+}
+
+// UpdateContact replaces the caller's own contact details.
+func (s *Service) UpdateContact(ctx context.Context, input api.ContactInput) (api.User, error) {
+	return s.changeUser(ctx, identity.GetCaller(ctx).UserID, func(previous api.User) api.UserUpdate {
+		return api.UserUpdate{
+			Name: previous.Name, Email: previous.Email, Phone: input.Phone, ProfileID: previous.ProfileID, Active: previous.Active,
+		}
+	})
+}
+
+func (s *Service) changeUser(ctx context.Context, id uuid.UUID, buildUpdate func(previous api.User) api.UserUpdate) (api.User, error) {
 	var updated api.User
 	err := s.db.RunLockedTransaction(ctx, func(queries *store.Queries) error {
 		previous, err := loadUser(ctx, queries, id)
 		if err != nil {
 			return err
 		}
+		input := buildUpdate(previous)
 		err = queries.UpdateUser(ctx, store.UpdateUserParams{
 			ID:        id,
 			Name:      strings.TrimSpace(input.Name),
@@ -80,7 +102,7 @@ func (s *Service) UpdateUser(ctx context.Context, id uuid.UUID, input api.UserUp
 			return err
 		}
 		if !input.Active {
-			if err := queries.DeleteUserSessions(ctx, id); err != nil {
+			if err := errors.Join(queries.DeleteUserSessions(ctx, id), queries.DeleteUserAccessCodes(ctx, id)); err != nil {
 				return err
 			}
 		}

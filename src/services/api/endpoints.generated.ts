@@ -2,8 +2,11 @@ import { baseApi as api } from './baseApi';
 export const addTagTypes = [
   'Health',
   'Session',
+  'Password',
   'User',
   'Notice',
+  'ApiKey',
+  'Audit',
   'Catalogue',
   'Tree',
   'TreeValidation',
@@ -19,6 +22,13 @@ const injectedRtkApi = api
     endpoints: build => ({
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
+        providesTags: ['Health'],
+      }),
+      getSpecification: build.query<
+        GetSpecificationApiResponse,
+        GetSpecificationApiArg
+      >({
+        query: () => ({ url: `/openapi.yaml` }),
         providesTags: ['Health'],
       }),
       createSession: build.mutation<
@@ -54,9 +64,50 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['Session'],
       }),
+      requestAccessCode: build.mutation<
+        RequestAccessCodeApiResponse,
+        RequestAccessCodeApiArg
+      >({
+        query: queryArg => ({
+          url: `/auth/forgot-password`,
+          method: 'POST',
+          body: queryArg.accessCodeRequest,
+        }),
+        invalidatesTags: ['Password'],
+      }),
+      setPassword: build.mutation<SetPasswordApiResponse, SetPasswordApiArg>({
+        query: queryArg => ({
+          url: `/auth/set-password`,
+          method: 'POST',
+          body: queryArg.passwordReset,
+        }),
+        invalidatesTags: ['Password'],
+      }),
       getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
         query: () => ({ url: `/account` }),
         providesTags: ['User'],
+      }),
+      updateAccount: build.mutation<
+        UpdateAccountApiResponse,
+        UpdateAccountApiArg
+      >({
+        query: queryArg => ({
+          url: `/account`,
+          method: 'PUT',
+          body: queryArg.contactInput,
+        }),
+        invalidatesTags: ['User'],
+      }),
+      changePassword: build.mutation<
+        ChangePasswordApiResponse,
+        ChangePasswordApiArg
+      >({
+        query: queryArg => ({
+          url: `/account/password`,
+          method: 'POST',
+          body: queryArg.passwordChange,
+        }),
+        invalidatesTags: ['Password'],
       }),
       getAccountDetail: build.query<
         GetAccountDetailApiResponse,
@@ -142,6 +193,26 @@ const injectedRtkApi = api
           body: queryArg.userUpdate,
         }),
         invalidatesTags: ['User'],
+      }),
+      createAccessCode: build.mutation<
+        CreateAccessCodeApiResponse,
+        CreateAccessCodeApiArg
+      >({
+        query: queryArg => ({
+          url: `/users/${queryArg.id}/access-code`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['Password'],
+      }),
+      sendAccessCode: build.mutation<
+        SendAccessCodeApiResponse,
+        SendAccessCodeApiArg
+      >({
+        query: queryArg => ({
+          url: `/users/${queryArg.id}/access-code/mail`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['Password'],
       }),
       createTraining: build.mutation<
         CreateTrainingApiResponse,
@@ -235,6 +306,46 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ['User'],
+      }),
+      listApiKeys: build.query<ListApiKeysApiResponse, ListApiKeysApiArg>({
+        query: () => ({ url: `/api-keys` }),
+        providesTags: ['ApiKey'],
+      }),
+      createApiKey: build.mutation<CreateApiKeyApiResponse, CreateApiKeyApiArg>(
+        {
+          query: queryArg => ({
+            url: `/api-keys`,
+            method: 'POST',
+            body: queryArg.apiKeyInput,
+          }),
+          invalidatesTags: ['ApiKey'],
+        },
+      ),
+      revokeApiKey: build.mutation<RevokeApiKeyApiResponse, RevokeApiKeyApiArg>(
+        {
+          query: queryArg => ({
+            url: `/api-keys/${queryArg.id}/revoke`,
+            method: 'POST',
+          }),
+          invalidatesTags: ['ApiKey'],
+        },
+      ),
+      listAuditEntries: build.query<
+        ListAuditEntriesApiResponse,
+        ListAuditEntriesApiArg
+      >({
+        query: queryArg => ({
+          url: `/audit-log`,
+          params: {
+            search: queryArg.search,
+            entityTypes: queryArg.entityTypes,
+            entityId: queryArg.entityId,
+            userId: queryArg.userId,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['Audit'],
       }),
       listLocations: build.query<ListLocationsApiResponse, ListLocationsApiArg>(
         {
@@ -744,6 +855,8 @@ const injectedRtkApi = api
 export { injectedRtkApi as api };
 export type GetHealthApiResponse = /** status 200 OK */ Health;
 export type GetHealthApiArg = void;
+export type GetSpecificationApiResponse = /** status 200 OK */ Blob;
+export type GetSpecificationApiArg = void;
 export type CreateSessionApiResponse = /** status 200 OK */ Session;
 export type CreateSessionApiArg = {
   credentials: Credentials;
@@ -756,8 +869,24 @@ export type DeleteSessionApiResponse = unknown;
 export type DeleteSessionApiArg = {
   refreshTokenInput: RefreshTokenInput;
 };
+export type RequestAccessCodeApiResponse = unknown;
+export type RequestAccessCodeApiArg = {
+  accessCodeRequest: AccessCodeRequest;
+};
+export type SetPasswordApiResponse = /** status 200 OK */ Session;
+export type SetPasswordApiArg = {
+  passwordReset: PasswordReset;
+};
 export type GetAccountApiResponse = /** status 200 OK */ Account;
 export type GetAccountApiArg = void;
+export type UpdateAccountApiResponse = /** status 200 OK */ User;
+export type UpdateAccountApiArg = {
+  contactInput: ContactInput;
+};
+export type ChangePasswordApiResponse = unknown;
+export type ChangePasswordApiArg = {
+  passwordChange: PasswordChange;
+};
 export type GetAccountDetailApiResponse = /** status 200 OK */ UserDetail;
 export type GetAccountDetailApiArg = void;
 export type AcknowledgeNoticeApiResponse = unknown;
@@ -801,6 +930,14 @@ export type UpdateUserApiArg = {
   id: Id;
   userUpdate: UserUpdate;
 };
+export type CreateAccessCodeApiResponse = /** status 201 Created */ AccessCode;
+export type CreateAccessCodeApiArg = {
+  id: Id;
+};
+export type SendAccessCodeApiResponse = unknown;
+export type SendAccessCodeApiArg = {
+  id: Id;
+};
 export type CreateTrainingApiResponse = /** status 201 Created */ Training;
 export type CreateTrainingApiArg = {
   id: Id;
@@ -842,6 +979,28 @@ export type ListEligibilityApiResponse =
   /** status 200 OK */ UserEligibilityList;
 export type ListEligibilityApiArg = {
   siteId: Id;
+};
+export type ListApiKeysApiResponse = /** status 200 OK */ ApiKeyList;
+export type ListApiKeysApiArg = void;
+export type CreateApiKeyApiResponse = /** status 201 Created */ CreatedApiKey;
+export type CreateApiKeyApiArg = {
+  apiKeyInput: ApiKeyInput;
+};
+export type RevokeApiKeyApiResponse = /** status 200 OK */ ApiKey;
+export type RevokeApiKeyApiArg = {
+  id: Id;
+};
+export type ListAuditEntriesApiResponse = /** status 200 OK */ AuditEntryList;
+export type ListAuditEntriesApiArg = {
+  /** Matched as plain text, ignoring letter case and surrounding spaces. */
+  search?: ShortText;
+  entityTypes?: AuditEntityType[];
+  entityId?: Id;
+  /** The author of the change. */
+  userId?: Id;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  limit?: number;
 };
 export type ListLocationsApiResponse = /** status 200 OK */ LocationList;
 export type ListLocationsApiArg = void;
@@ -1099,6 +1258,7 @@ export type Health = {
 };
 export type ErrorCode =
   | 'bad_credentials'
+  | 'invalid_code'
   | 'unauthenticated'
   | 'disabled'
   | 'too_many_requests'
@@ -1183,6 +1343,16 @@ export type Credentials = {
 export type RefreshTokenInput = {
   refreshToken: string;
 };
+export type AccessCodeRequest = {
+  email: EmailAddress;
+};
+export type NewPassword = string;
+export type PasswordReset = {
+  email: EmailAddress;
+  /** Letter case, spaces and hyphens are ignored. */
+  code: string;
+  password: NewPassword;
+};
 export type EnergyType =
   | 'electrical'
   | 'pneumatic'
@@ -1228,6 +1398,14 @@ export type Account = {
   eligibility: Eligibility[];
   /** Overrides of the user's locks that the user has not acknowledged. */
   notices: OverrideNotice[];
+};
+export type ShortText = string;
+export type ContactInput = {
+  phone?: ShortText;
+};
+export type PasswordChange = {
+  currentPassword: string;
+  password: NewPassword;
 };
 export type EnergyTypes = EnergyType[];
 export type MediaUrl = string;
@@ -1296,9 +1474,7 @@ export type UserList = {
   items: UserSummary[];
   nextCursor: string | null;
 };
-export type ShortText = string;
 export type UserFilter = 'expiring' | 'expired' | 'disabled';
-export type NewPassword = string;
 export type UserInput = {
   name: Name;
   email: EmailAddress;
@@ -1312,6 +1488,10 @@ export type UserUpdate = {
   phone?: ShortText;
   profileId: Id;
   active: boolean;
+};
+export type AccessCode = {
+  code: string;
+  expiresAt: string;
 };
 export type TrainingInput = {
   qualificationTypeId: Id;
@@ -1347,6 +1527,138 @@ export type UserEligibility = {
 };
 export type UserEligibilityList = {
   items: UserEligibility[];
+  nextCursor: string | null;
+};
+export type ApiKeyScope = 'permits:read' | 'permits:write';
+export type ApiKeyScopes = ApiKeyScope[];
+export type ApiKey = {
+  id: Id;
+  name: string;
+  /** The start of the key. */
+  prefix: string;
+  scopes: ApiKeyScopes;
+  userId?: Id;
+  userName?: string;
+  createdAt: string;
+  createdByName: string;
+  /** Accurate to one minute. */
+  lastUsedAt?: string;
+  revoked: boolean;
+  revokedAt?: string;
+};
+export type ApiKeyList = {
+  items: ApiKey[];
+  nextCursor: string | null;
+};
+export type CreatedApiKey = ApiKey & {
+  /** The bearer token. No other response contains it. */
+  key: string;
+};
+export type ApiKeyInput = {
+  name: Name;
+  scopes: ApiKeyScopes;
+  userId?: Id;
+};
+export type AuditAction = 'created' | 'updated' | 'deleted';
+export type AuditEntityType =
+  | 'user'
+  | 'password'
+  | 'access_code'
+  | 'profile'
+  | 'qualification_type'
+  | 'training'
+  | 'health_certificate'
+  | 'api_key'
+  | 'location'
+  | 'equipment'
+  | 'energy_point'
+  | 'test_point'
+  | 'tree'
+  | 'floor_plan'
+  | 'panorama';
+export type AuditField =
+  | 'name'
+  | 'code'
+  | 'email'
+  | 'phone'
+  | 'profile'
+  | 'active'
+  | 'permissions'
+  | 'qualificationType'
+  | 'energyTypes'
+  | 'validityDays'
+  | 'issuedAt'
+  | 'expiresAt'
+  | 'document'
+  | 'fitForLockout'
+  | 'validFrom'
+  | 'validTo'
+  | 'scopes'
+  | 'user'
+  | 'revoked'
+  | 'location'
+  | 'locationKind'
+  | 'timeZone'
+  | 'description'
+  | 'equipment'
+  | 'energyPoint'
+  | 'energyType'
+  | 'energyMagnitude'
+  | 'device'
+  | 'method'
+  | 'normalState'
+  | 'isolatedState'
+  | 'photo'
+  | 'floorPlan'
+  | 'planPosition'
+  | 'panorama'
+  | 'panoramaPosition'
+  | 'image'
+  | 'isReviewRequired'
+  | 'testKind'
+  | 'expectedValue'
+  | 'unit'
+  | 'tolerance'
+  | 'instrument'
+  | 'tag'
+  | 'archived'
+  | 'treeStatus'
+  | 'treeVersion'
+  | 'steps'
+  | 'shutdownInstructions'
+  | 'restoreInstructions';
+export type AuditValueType =
+  | 'text'
+  | 'boolean'
+  | 'date'
+  | 'image'
+  | 'permission'
+  | 'energy_type'
+  | 'test_kind'
+  | 'tree_status'
+  | 'api_key_scope';
+export type AuditChange = {
+  field: AuditField;
+  valueType: AuditValueType;
+  oldValues: string[];
+  newValues: string[];
+};
+export type AuditEntry = {
+  id: string;
+  at: string;
+  /** Absent for a change made from the command line. */
+  userName?: string;
+  action: AuditAction;
+  entityType: AuditEntityType;
+  entityId: Id;
+  /** The name or code of the record, or of the person or equipment that it belongs to. */
+  label: string;
+  /** The equipment of an energy point, or the energy point of a test point. */
+  parentLabel?: string;
+  changes: AuditChange[];
+};
+export type AuditEntryList = {
+  items: AuditEntry[];
   nextCursor: string | null;
 };
 export type Location = {
@@ -1855,10 +2167,15 @@ export type PermitSnapshotList = {
 };
 export const {
   useGetHealthQuery,
+  useGetSpecificationQuery,
   useCreateSessionMutation,
   useRefreshSessionMutation,
   useDeleteSessionMutation,
+  useRequestAccessCodeMutation,
+  useSetPasswordMutation,
   useGetAccountQuery,
+  useUpdateAccountMutation,
+  useChangePasswordMutation,
   useGetAccountDetailQuery,
   useAcknowledgeNoticeMutation,
   useListProfilesQuery,
@@ -1869,6 +2186,8 @@ export const {
   useCreateUserMutation,
   useGetUserQuery,
   useUpdateUserMutation,
+  useCreateAccessCodeMutation,
+  useSendAccessCodeMutation,
   useCreateTrainingMutation,
   useDeleteTrainingMutation,
   useCreateHealthCertificateMutation,
@@ -1878,6 +2197,10 @@ export const {
   useUpdateQualificationTypeMutation,
   useDeleteQualificationTypeMutation,
   useListEligibilityQuery,
+  useListApiKeysQuery,
+  useCreateApiKeyMutation,
+  useRevokeApiKeyMutation,
+  useListAuditEntriesQuery,
   useListLocationsQuery,
   useCreateLocationMutation,
   useUpdateLocationMutation,

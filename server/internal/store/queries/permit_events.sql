@@ -1,6 +1,8 @@
 -- name: InsertPermitEvent :exec
-INSERT INTO permit_events (permit_id, type, payload, user_id, device_id, action_id, at, device_time)
-VALUES ($1, $2, $3, $4, $5, $6, $7, $8);
+INSERT INTO permit_events (
+    permit_id, type, payload, user_id, api_key_name, device_id, action_id, at, device_time
+)
+VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9);
 
 -- name: ListPermitEvents :many
 SELECT permit_events.*, users.name AS user_name

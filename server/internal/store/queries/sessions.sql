@@ -20,3 +20,9 @@ DELETE FROM sessions WHERE id = (SELECT session_id FROM refresh_tokens WHERE tok
 
 -- name: DeleteUserSessions :exec
 DELETE FROM sessions WHERE user_id = $1;
+
+-- name: DeleteOtherUserSessions :exec
+DELETE FROM sessions WHERE user_id = @user_id AND id <> @retained_session_id;
+
+-- name: DeleteExpiredSessions :exec
+DELETE FROM sessions WHERE expires_at <= $1;

@@ -28,3 +28,10 @@ RETURNING id;
 
 -- name: UpdateUser :exec
 UPDATE users SET name = $2, email = $3, phone = $4, profile_id = $5, active = $6 WHERE id = $1;
+
+-- name: UpdatePasswordHash :exec
+UPDATE users SET password_hash = @password_hash::text WHERE id = @id;
+
+-- name: LockPasswordHash :one
+-- Blocks a concurrent UpdatePasswordHash until the transaction ends.
+SELECT password_hash FROM users WHERE id = $1 FOR SHARE;
