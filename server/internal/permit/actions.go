@@ -17,7 +17,7 @@ import (
 )
 
 // RecordAction applies a lock, test, removal, confirmation or Start. An action with the actionId of
-// an earlier one changes nothing, and has the earlier outcome.
+// an earlier one has the earlier outcome, and takes effect at most once.
 func (s *Service) RecordAction(ctx context.Context, permitID uuid.UUID, action api.Action) (api.ActionResult, error) {
 	if err := checkAction(action); err != nil {
 		return api.ActionResult{}, err
@@ -81,8 +81,9 @@ func (p *lockedPermit) prepareAction(ctx context.Context, action api.Action) err
 }
 
 func (p *lockedPermit) applyActionOnce(ctx context.Context, action api.Action, otherPermitIDs []uuid.UUID) (store.ActionOutcome, error) {
+	isolationAction := toIsolationAction(action, p.row.Version)
 	if action.ActionID == nil {
-		return p.applyAction(ctx, action, otherPermitIDs)
+		return p.saveAction(ctx, action, p.rules.ApplyAction(p.request, isolationAction), otherPermitIDs)
 	}
 	firstOutcome, err := p.queries.GetActionOutcome(ctx, store.GetActionOutcomeParams{
 		PermitID: p.row.ID,
@@ -91,18 +92,20 @@ func (p *lockedPermit) applyActionOnce(ctx context.Context, action api.Action, o
 	})
 	switch {
 	case errors.Is(err, pgx.ErrNoRows):
-		return p.applyAction(ctx, action, otherPermitIDs)
+		return p.saveAction(ctx, action, p.rules.ApplyAction(p.request, isolationAction), otherPermitIDs)
 	case err != nil:
 		return store.ActionOutcome{}, fmt.Errorf("load outcome of action %s: %w", action.ActionID, err)
 	case firstOutcome.Fingerprint != getFingerprint(action):
 		return store.ActionOutcome{}, apperror.NewInvalidField("actionId", "This was not recorded, because its id belongs to a different action. Record it again.")
+	case firstOutcome.RefusalCode != "" && !firstOutcome.IsRecorded:
+		refusal := isolation.Refusal{Code: firstOutcome.RefusalCode, Reason: firstOutcome.RefusalReason}
+		return p.saveAction(ctx, action, p.rules.ReplayRefusedAction(p.request, isolationAction, refusal), otherPermitIDs)
 	default:
 		return firstOutcome, nil
 	}
 }
 
-func (p *lockedPermit) applyAction(ctx context.Context, action api.Action, otherPermitIDs []uuid.UUID) (store.ActionOutcome, error) {
-	outcome := p.rules.ApplyAction(p.request, toIsolationAction(action, p.row.Version))
+func (p *lockedPermit) saveAction(ctx context.Context, action api.Action, outcome isolation.Outcome, otherPermitIDs []uuid.UUID) (store.ActionOutcome, error) {
 	refusal := lo.FromPtr(outcome.Refusal)
 	record := store.ActionOutcome{
 		PermitID:        p.row.ID,
@@ -116,7 +119,7 @@ func (p *lockedPermit) applyAction(ctx context.Context, action api.Action, other
 	}
 	err := p.queries.RunBatch(ctx, func(batch *store.Queries) error {
 		if action.ActionID != nil {
-			if err := batch.InsertActionOutcome(ctx, store.InsertActionOutcomeParams(record)); err != nil {
+			if err := batch.UpsertActionOutcome(ctx, store.UpsertActionOutcomeParams(record)); err != nil {
 				return err
 			}
 		}

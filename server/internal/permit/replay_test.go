@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"hasp/server/api"
 	"hasp/server/internal/apitest"
@@ -73,4 +74,58 @@ func TestReusedActionIDWithOtherReadingIsRefused(t *testing.T) {
 
 	assert.Contains(t, response.RequireFieldErrors(), "actionId")
 	assert.Equal(t, api.MarkerCounts{Failed: 1}, f.getPermit(permit).MarkerCounts)
+}
+
+var asOnlineAttempt = apitest.Object{"isRecordedOffline": false}
+
+func TestOfflineReplayOfRefusedLockListsPadlockAndKeepsRefusal(t *testing.T) {
+	f := newFixture(t)
+	outsider, permit := f.CreateQualifiedWorker(), f.createIsolatingPermit()
+	fields := buildOfflineFields(permit)
+	outsider.ApplyLock(permit, f.breaker.ID, fields, asOnlineAttempt).RequireStatus(http.StatusUnprocessableEntity)
+	requireOK(f.sendCommand(permit, "/cancel"))
+
+	actual := outsider.ApplyLock(permit, f.breaker.ID, fields).RequireError(http.StatusUnprocessableEntity, "not_assigned")
+
+	assert.Equal(t, new(true), actual.IsRecorded)
+	locks := f.listBreakerLocks(permit)
+	require.Len(t, locks, 1)
+	assert.True(t, locks[0].IsRejected)
+}
+
+func TestOfflineReplayOfRefusedLockDoesNotListRemovedPadlockAgain(t *testing.T) {
+	f := newFixture(t)
+	outsider, permit := f.CreateQualifiedWorker(), f.createIsolatingPermit()
+	fields := buildOfflineFields(permit)
+	outsider.ApplyLock(permit, f.breaker.ID, fields, asOnlineAttempt)
+	outsider.ApplyLock(permit, f.breaker.ID, fields)
+	requireOK(outsider.RemoveLock(permit, f.breaker.ID))
+
+	outsider.ApplyLock(permit, f.breaker.ID, fields)
+
+	assert.Equal(t, []string{"created", "released", "lock_rejected", "lock_removed"}, f.listEventTypes(permit))
+}
+
+func TestOfflineReplayOfRefusedFailureStopsWorkOnEveryPermit(t *testing.T) {
+	f := newFixture(t)
+	started, permit := f.createStartedPermit(), f.createIsolatingPermit()
+	fields := buildOfflineFields(permit)
+	f.worker.RecordTest(permit, f.voltage.ID, failingValue, fields, asOnlineAttempt).RequireStatus(http.StatusConflict)
+
+	f.worker.RecordTest(permit, f.voltage.ID, failingValue, fields).RequireError(http.StatusConflict, "point_not_locked")
+
+	assert.Equal(t, []string{"created", "released", "test_failed"}, f.listEventTypes(permit))
+	assert.NotNil(t, f.getPermit(started).StopWorkReason)
+}
+
+func TestOfflineReplayOfRefusedPassStoresNothing(t *testing.T) {
+	f := newFixture(t)
+	permit := f.createIsolatingPermit()
+	fields := buildOfflineFields(permit)
+	f.worker.RecordTest(permit, f.voltage.ID, passingValue, fields, asOnlineAttempt).RequireStatus(http.StatusConflict)
+	requireOK(f.worker.ApplyLock(permit, f.breaker.ID))
+
+	f.worker.RecordTest(permit, f.voltage.ID, passingValue, fields).RequireError(http.StatusConflict, "point_not_locked")
+
+	assert.Equal(t, []string{"created", "released", "lock_applied"}, f.listEventTypes(permit))
 }
