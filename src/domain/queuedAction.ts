@@ -1,21 +1,34 @@
 import { z } from 'zod';
 import type { Action, PermitState } from '../services/api';
 
+const permitStateSchema = z.enum([
+  'draft',
+  'isolating',
+  'ready',
+  'in_progress',
+  'restoring',
+  'closed',
+  'cancelled',
+]);
+
+const refusalSchema = z.object({
+  code: z.string(),
+  reason: z.string(),
+  /** The server stored the padlock or the failing reading all the same. */
+  isRecorded: z.boolean(),
+  /** The transition behind a `permit_state_changed` refusal, if it could be read. */
+  stateChange: z
+    .object({ state: permitStateSchema, at: z.string() })
+    .optional(),
+});
+
 const queuedActionSchema = z.object({
   type: z.enum(['lock', 'test', 'remove', 'confirm_point']),
   actionId: z.string(),
   pointId: z.string(),
   deviceTime: z.iso.datetime(),
   basePermitVersion: z.int(),
-  expectedPermitState: z.enum([
-    'draft',
-    'isolating',
-    'ready',
-    'in_progress',
-    'restoring',
-    'closed',
-    'cancelled',
-  ]),
+  expectedPermitState: permitStateSchema,
   tagUid: z.string().optional(),
   lockNumber: z.string().optional(),
   measuredValue: z.number().optional(),
@@ -39,9 +52,7 @@ export const queueEntrySchema = z.object({
   /** The action is a reading outside the test's limits. */
   isFailure: z.boolean(),
   /** Set when the server refuses the action, which makes the entry a conflict. */
-  refusal: z
-    .object({ code: z.string(), reason: z.string(), isRecorded: z.boolean() })
-    .optional(),
+  refusal: refusalSchema.optional(),
 });
 
 export type QueuedAction = z.infer<typeof queuedActionSchema>;

@@ -1,12 +1,22 @@
 import type { QueueEntry } from '../../domain/queuedAction';
-import { api, type Action, type ActionResult } from '../../services/api';
-import { isRefusal, toApiError, type ApiError } from '../../services/apiError';
+import {
+  api,
+  type Action,
+  type ActionResult,
+  type Permit,
+} from '../../services/api';
+import {
+  isConnectionError,
+  isRefusal,
+  toApiError,
+  type ApiError,
+} from '../../services/apiError';
 import { getErrorMessage } from '../../services/errorMessages';
 import { saveCache } from '../cache/thunks';
 import { fetchSnapshots } from '../permits/thunks';
 import { selectSessionGeneration } from '../session/selectors';
 import type { AppThunk } from '../types';
-import { selectPendingEntries } from './selectors';
+import { selectIsActionAwaited, selectPendingEntries } from './selectors';
 import { entryRefused, entryRemoved } from './slice';
 import { getQueueStore } from './thunks';
 
@@ -38,17 +48,65 @@ export function sendAction(
   };
 }
 
+function buildConflict(
+  entry: QueueEntry,
+  error: ApiError,
+  permit?: Permit,
+): QueueEntry {
+  const { code, isRecorded = false } = error;
+  const stateChange =
+    code === 'permit_state_changed' && permit
+      ? { state: permit.state, at: permit.stateChangedAt }
+      : undefined;
+  const reason = getErrorMessage(error);
+  return { ...entry, refusal: { code, reason, isRecorded, stateChange } };
+}
+
+/**
+ * A conflict is not overlaid, so the cache must first hold the failure or
+ * padlock that the server stored. If the connection fails before that, `entry`
+ * stays pending, and its next replay returns the same refusal.
+ */
+function storeConflict(
+  entry: QueueEntry,
+  refusal: ApiError,
+): AppThunk<Promise<SendOutcome>> {
+  return async (dispatch, getState) => {
+    const queueStore = dispatch(getQueueStore());
+    let permit: Permit | undefined;
+    try {
+      await dispatch(fetchSnapshots([entry.permitId]));
+      permit = getState().permits.permits[entry.permitId];
+      await dispatch(saveCache());
+    } catch (fetchError) {
+      const error = toApiError(fetchError);
+      if (isConnectionError(error)) {
+        return { status: 'notRecorded', error };
+      }
+    }
+    const conflict = buildConflict(entry, refusal, permit);
+    await queueStore.writeEntry(conflict).catch(console.warn);
+    dispatch(entryRefused(conflict));
+    return { status: 'refused', error: refusal };
+  };
+}
+
 function replayEntry(entry: QueueEntry): AppThunk<Promise<SendOutcome>> {
   return async (dispatch, getState) => {
     const { action, permitId } = entry;
+    const generation = selectSessionGeneration(getState());
     const queueStore = dispatch(getQueueStore());
     // Once the sheet has stopped waiting, the user has acted without an answer.
-    const isRecordedOffline = !getState().queue.awaitedActionIds.includes(
+    const isRecordedOffline = !selectIsActionAwaited(
+      getState(),
       action.actionId,
     );
     const outcome = await dispatch(
       sendAction(permitId, { ...action, isRecordedOffline }),
     );
+    if (selectSessionGeneration(getState()) !== generation) {
+      return { status: 'notRecorded', error: { code: 'cancelled' } };
+    }
 
     if (outcome.status === 'accepted') {
       dispatch(entryRemoved(action.actionId));
@@ -57,19 +115,21 @@ function replayEntry(entry: QueueEntry): AppThunk<Promise<SendOutcome>> {
       dispatch(saveCache())
         .then(() => queueStore.removeEntry(entry))
         .catch(console.warn);
-    } else if (outcome.status === 'refused') {
-      const { code, isRecorded = false } = outcome.error;
-      const reason = getErrorMessage(outcome.error);
-      const conflict = { ...entry, refusal: { code, reason, isRecorded } };
-      await queueStore.writeEntry(conflict).catch(console.warn);
-      if (isRecorded) {
-        // Reads the stored failure or padlock before the overlay stops showing
-        // it. After an error, the next sync reads it.
-        await dispatch(fetchSnapshots([permitId])).catch(() => undefined);
-      }
-      dispatch(entryRefused(conflict));
     }
-    return outcome;
+    if (outcome.status !== 'refused') {
+      return outcome;
+    }
+    if (isRecordedOffline || outcome.error.isRecorded) {
+      return dispatch(storeConflict(entry, outcome.error));
+    }
+    if (selectIsActionAwaited(getState(), action.actionId)) {
+      // The sheet shows the refusal and removes the file.
+      dispatch(entryRefused(buildConflict(entry, outcome.error)));
+      return outcome;
+    }
+    // The sheet stopped waiting during the request. The server stores the
+    // padlock or failure only when it receives isRecordedOffline.
+    return dispatch(replayEntry(entry));
   };
 }
 

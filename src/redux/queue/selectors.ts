@@ -22,8 +22,29 @@ export const selectConflicts = createSelector(
   entries => entries.filter(entry => entry.refusal),
 );
 
+export const selectConflict = (
+  state: RootState,
+  actionId: string,
+): QueueEntry | undefined =>
+  selectConflicts(state).find(entry => entry.action.actionId === actionId);
+
+/** Pending actions that the user has been told are "pending sync". */
+export const selectDeferredEntries = createSelector(
+  [selectUnattendedEntries],
+  entries => entries.filter(entry => !entry.refusal),
+);
+
 export const selectHasDeferredEntries = (state: RootState): boolean =>
-  selectUnattendedEntries(state).some(entry => !entry.refusal);
+  selectDeferredEntries(state).length > 0;
+
+export const selectIsActionAwaited = (
+  state: RootState,
+  actionId: string,
+): boolean => state.queue.awaitedActionIds.includes(actionId);
 
 export const selectUnreadableFileNames = (state: RootState): string[] =>
   state.queue.unreadableFileNames;
+
+/** The number of conflicts and unreadable files. */
+export const selectUnacknowledgedCount = (state: RootState): number =>
+  selectConflicts(state).length + selectUnreadableFileNames(state).length;

@@ -11,7 +11,12 @@ import { selectPermitView } from '../permits/selectors';
 import { selectSessionGeneration } from '../session/selectors';
 import { selectIsOnline } from '../sync/selectors';
 import type { AppThunk } from '../types';
-import { replayQueue, sendAction, type SendOutcome } from './replayQueue';
+import {
+  replayQueue,
+  sendAction,
+  type ReplayOutcomes,
+  type SendOutcome,
+} from './replayQueue';
 import { selectPendingEntries } from './selectors';
 import { entryAppended, submissionSettled } from './slice';
 import { acknowledgeConflict, getQueueStore } from './thunks';
@@ -22,7 +27,11 @@ export type ActionInput = { permitId: string } & Omit<
 > &
   Pick<Action, 'overrideReason' | 'confirmationReason'>;
 
-export type ActionOutcome = SendOutcome | { status: 'queued' };
+export type ActionOutcome =
+  SendOutcome | { status: 'queued'; actionId: string };
+
+/** How long a sheet waits for the server before it reports "pending sync". */
+const OUTCOME_TIMEOUT_MS = 3_000;
 
 function isFailingReading({ test }: PointView, action: QueuedAction): boolean {
   return (
@@ -39,7 +48,11 @@ function sendDirectly(
 ): AppThunk<Promise<ActionOutcome>> {
   return async (dispatch, getState) => {
     if (getState().sync.isNetworkConnected) {
+      const generation = selectSessionGeneration(getState());
       await dispatch(replayQueue());
+      if (selectSessionGeneration(getState()) !== generation) {
+        return { status: 'notRecorded', error: { code: 'cancelled' } };
+      }
       const pendingEntries = selectPendingEntries(getState());
       if (!pendingEntries.some(entry => entry.permitId === permitId)) {
         return dispatch(sendAction(permitId, action));
@@ -49,6 +62,23 @@ function sendDirectly(
   };
 }
 
+/** Resolves to undefined on timeout or abort. The replay continues regardless. */
+function waitForOutcome(
+  replay: Promise<ReplayOutcomes>,
+  actionId: string,
+  signal: AbortSignal | undefined,
+): Promise<SendOutcome | undefined> {
+  return new Promise(resolve => {
+    const timer = setTimeout(stopWaiting, OUTCOME_TIMEOUT_MS);
+    function stopWaiting(outcome?: SendOutcome): void {
+      clearTimeout(timer);
+      resolve(outcome);
+    }
+    signal?.addEventListener('abort', () => stopWaiting());
+    void replay.then(outcomes => stopWaiting(outcomes.get(actionId)));
+  });
+}
+
 function sendStoredEntry(
   entry: QueueEntry,
   signal: AbortSignal | undefined,
@@ -56,10 +86,11 @@ function sendStoredEntry(
   return async (dispatch, getState) => {
     const { actionId } = entry.action;
     dispatch(entryAppended(entry));
-    const outcome = selectIsOnline(getState())
-      ? (await dispatch(replayQueue())).get(actionId)
-      : undefined;
-    if (outcome?.status === 'refused' && !signal?.aborted) {
+    const outcome =
+      selectIsOnline(getState()) && !signal?.aborted
+        ? await waitForOutcome(dispatch(replayQueue()), actionId, signal)
+        : undefined;
+    if (outcome?.status === 'refused') {
       await dispatch(acknowledgeConflict(entry));
     }
     dispatch(submissionSettled(actionId));
@@ -68,14 +99,14 @@ function sendStoredEntry(
     }
     // After a restart, the action can only be shown on a cached permit.
     await dispatch(saveCache());
-    return { status: 'queued' };
+    return { status: 'queued', actionId };
   };
 }
 
 /**
  * Records a lock, test, removal or confirmation. A queueable action is written
- * to disk first, online too. The caller shows a refusal, unless it has aborted
- * `signal`; the refusal is then kept as a conflict. Never rejects.
+ * to disk first, online too. The caller shows a refusal. One that arrives after
+ * OUTCOME_TIMEOUT_MS, or after `signal` aborts, becomes a conflict. Never rejects.
  */
 export function submitAction(
   { permitId, ...input }: ActionInput,
@@ -116,7 +147,7 @@ export function submitAction(
     }
     const isSignedOut = selectSessionGeneration(getState()) !== generation;
     return isSignedOut
-      ? { status: 'queued' }
+      ? { status: 'queued', actionId: action.actionId }
       : dispatch(sendStoredEntry(entry, signal));
   };
 }

@@ -3,12 +3,14 @@ import { Keyboard } from 'react-native';
 
 import { useDependencies } from '../../../device/DependenciesContext';
 import type { PointView } from '../../../domain/permitView';
-import { useAppDispatch } from '../../../redux/hooks';
+import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
+import { selectConflict } from '../../../redux/queue/selectors';
 import {
   submitAction,
   type ActionInput,
   type ActionOutcome,
 } from '../../../redux/queue/submitAction';
+import { toApiError } from '../../../services/apiError';
 import { usePointAction } from '../PointActionContext';
 import { useStepTagUid } from './useStepTagUid';
 
@@ -43,6 +45,19 @@ export function useActionSubmission(step: PointView): ActionSubmission {
   const [outcome, setOutcome] = useState<ActionOutcome>();
   const [isSubmitting, setIsSubmitting] = useState(false);
   const controllerRef = useRef<AbortController>(undefined);
+
+  // A queued action can be refused while the sheet still shows it as recorded.
+  const lateRefusal = useAppSelector(state =>
+    outcome?.status === 'queued'
+      ? selectConflict(state, outcome.actionId)?.refusal
+      : undefined,
+  );
+  useEffect(() => {
+    if (lateRefusal) {
+      haptics.play('error');
+      setOutcome({ status: 'refused', error: toApiError(lateRefusal) });
+    }
+  }, [haptics, lateRefusal]);
 
   // After an abort, the queue keeps a refusal as a conflict, because this sheet cannot show it.
   useEffect(() => () => controllerRef.current?.abort(), []);
