@@ -89,13 +89,13 @@ test('conflict', async ({ page, crew, plant }) => {
   await pressSheetButton(page, 'Apply lock');
   await page.getByRole('dialog').getByText('Pending sync').waitFor();
   await restartApp(page);
-  await page.getByText('1 action is waiting to be sent').waitFor();
+  await page.getByText('1 action waiting to send').waitFor();
   await page.getByText('Test TP-101').waitFor();
   await captureScreen(page, 'pending-sync');
 
   await crew.issuer.post(`/permits/${permit.id}/cancel`);
   await setOffline(page, false);
-  await page.getByText('Your lock at Q-101 was not accepted').waitFor();
+  await page.getByText('1 action needs your attention').waitFor();
   await captureScreen(page, 'conflict');
 
   await openMyLocks(page);

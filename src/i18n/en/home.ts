@@ -4,8 +4,6 @@ export const home = {
     afternoon: 'Good afternoon',
     evening: 'Good evening',
   },
-  syncNow: 'Sync now',
-  synced: 'Everything is up to date.',
   counts: {
     openPermits_one: 'Open permit',
     openPermits_other: 'Open permits',
@@ -54,44 +52,12 @@ export const home = {
     heading: 'Needs your attention',
     openPermit: 'Open permit',
     workStopped: 'Work is stopped on {{equipmentCode}}',
-    unsentFailureTitle: 'The failed test at {{pointCode}} is not sent',
-    unsentFailureMessage:
-      'Nobody else knows yet. Stop the work and call the issuer.',
-    unsentTitle_one: '{{count}} action is waiting to be sent',
-    unsentTitle_other: '{{count}} actions are waiting to be sent',
-    unsentMessage: 'Saved on this phone, and sent when you are back online.',
   },
   override: {
     title: 'Your lock on {{pointCode}} was removed',
     message: '{{name}} removed it and gave this reason: {{reason}}',
     instruction:
       'It no longer protects you. Do not work on this equipment until you have spoken to the issuer.',
-  },
-  conflict: {
-    titles: {
-      lock: 'Your lock at {{pointCode}} was not accepted',
-      test: 'Your test at {{pointCode}} was not accepted',
-      remove: 'Your lock removal at {{pointCode}} was not accepted',
-      confirm_point: 'Your scan at {{pointCode}} was not accepted',
-      recordedFailure: 'Your failed test at {{pointCode}} needs follow-up',
-      failure: 'Your failed test at {{pointCode}} was not accepted',
-    },
-    instructions: {
-      lock: 'Your padlock may still be on {{pointCode}}, but it does not count as a lock. Speak to the issuer before you take it off.',
-      test: 'The reading does not count. Check the permit before you test again.',
-      remove: 'Check My locks. If the lock is still listed, tell the issuer.',
-      confirm_point: 'Check the permit, and scan the tag again if it asks.',
-      recordedFailure:
-        'The failure is on record. Warn the crew and call the issuer.',
-      failure:
-        'The failure is not on record. Warn the crew and call the issuer.',
-    },
-  },
-  unreadable: {
-    title: 'A saved action could not be read',
-    message: 'Something you recorded on this phone may not have been sent.',
-    instruction:
-      'Compare your padlocks and tests with your permits, and record what is missing.',
   },
   acknowledge: 'I understand',
 } as const;

@@ -17,6 +17,7 @@ import { pointAction } from './pointAction';
 import { reading } from './reading';
 import { scan } from './scan';
 import { signIn } from './signIn';
+import { sync } from './sync';
 
 export const en = {
   catalogue,
@@ -38,4 +39,5 @@ export const en = {
   reading,
   scan,
   signIn,
+  sync,
 } as const;

@@ -18,6 +18,4 @@ export const useStyles = createThemedStyles(colors => ({
     marginHorizontal: -spacing.sm,
   },
   shortcut: { alignItems: 'center', gap: spacing.xs, flexGrow: 1 },
-  alertHeading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  alertTitles: { flex: 1 },
 }));

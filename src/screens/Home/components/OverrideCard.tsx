@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AttentionCard } from '../../../components/AttentionCard';
+import { Button } from '../../../components/Button';
 import { useOfflineReason } from '../../../hooks/useOfflineReason';
 import { useToast } from '../../../hooks/useToast';
 import { formatTimestamp, joinDetails } from '../../../i18n/format';
@@ -8,7 +10,6 @@ import {
   type OverrideNotice,
 } from '../../../services/api';
 import { getErrorMessage } from '../../../services/errorMessages';
-import { AttentionCard } from './AttentionCard';
 
 export function OverrideCard({
   notice,
@@ -42,8 +43,13 @@ export function OverrideCard({
         reason,
       })}
       instruction={t('home.override.instruction')}
-      disabledReason={offlineReason}
-      onAcknowledge={sendAcknowledgement}
-    />
+    >
+      <Button
+        variant="secondary"
+        label={t('home.acknowledge')}
+        disabledReason={offlineReason}
+        onPress={sendAcknowledgement}
+      />
+    </AttentionCard>
   );
 }

@@ -2,16 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/Notice';
+import { UnsentFailureNotices } from '../../../components/UnsentFailureNotices';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectStoppedPermits } from '../../../redux/permits/selectors';
-import { selectPendingEntries } from '../../../redux/queue/selectors';
+import { QueueNotice } from './QueueNotice';
 
 /** Conditions that last until they are resolved, and cannot be dismissed. */
 export function StatusNotices(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const stoppedPermits = useAppSelector(selectStoppedPermits);
-  const pendingEntries = useAppSelector(selectPendingEntries);
 
   return (
     <>
@@ -29,24 +29,8 @@ export function StatusNotices(): ReactElement {
           }}
         />
       ))}
-      {pendingEntries
-        .filter(entry => entry.isFailure)
-        .map(({ action, pointCode }) => (
-          <Notice
-            key={action.actionId}
-            tone="danger"
-            title={t('home.alerts.unsentFailureTitle', { pointCode })}
-            message={t('home.alerts.unsentFailureMessage')}
-          />
-        ))}
-      {pendingEntries.length > 0 && (
-        <Notice
-          tone="neutral"
-          icon="cloud-upload"
-          title={t('home.alerts.unsentTitle', { count: pendingEntries.length })}
-          message={t('home.alerts.unsentMessage')}
-        />
-      )}
+      <UnsentFailureNotices />
+      <QueueNotice />
     </>
   );
 }
