@@ -34,6 +34,10 @@ export class FakeRealtimeClient implements RealtimeClient {
     this.listener?.onPermit(permit);
   }
 
+  emitPlanChange(planId: string) {
+    this.listener?.onPlanChange(planId);
+  }
+
   emitPoints(points: PermitPoint[]) {
     this.listener?.onPoints(points);
   }

@@ -23,6 +23,9 @@ info:
     | `permit:join {permitId}` | Every change | Every change |
     | `plan:join {planId}`, needs `view` | Points placed on the plan | When `state` or `isOpen` changes, for permits with a point on the plan |
     | `permit-list:join {}`, needs `view` | None | Every change of every permit |
+
+    A plan's room also receives `plan:changed {planId}` when a point is added to the plan or removed
+    from it. Refetch then: the room carries the events of a different set of points.
 security:
   - bearerAuth: []
 
@@ -658,6 +661,76 @@ paths:
         '204': { description: No content }
         default: { $ref: '#/components/responses/Error' }
 
+  /floor-plans:
+    post:
+      operationId: createFloorPlan
+      tags: [Catalogue]
+      summary: Add a floor plan to a location
+      x-permission: [manage_users, manage_catalogue]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/FloorPlanInput' }
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/FloorPlan' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /floor-plans/{id}:
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+    put:
+      operationId: updateFloorPlan
+      tags: [Catalogue]
+      summary: Rename a floor plan or replace its image
+      description: A new image sets `isReviewRequired` if the plan has points.
+      x-permission: [manage_users, manage_catalogue]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/FloorPlanUpdate' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/FloorPlan' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteFloorPlan
+      tags: [Catalogue]
+      summary: Delete a floor plan and clear its points' positions
+      x-permission: [manage_users, manage_catalogue]
+      responses:
+        '204': { description: No content }
+        default: { $ref: '#/components/responses/Error' }
+
+  /floor-plans/{id}/confirm-review:
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+    post:
+      operationId: confirmFloorPlanReview
+      tags: [Catalogue]
+      summary: Confirm that the positions match the replaced image
+      x-permission: [manage_users, manage_catalogue]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/Versioned' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/FloorPlan' }
+        default: { $ref: '#/components/responses/Error' }
+
   /equipment:
     get:
       operationId: listEquipment
@@ -799,6 +872,39 @@ paths:
       responses:
         '201':
           description: Created
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/EnergyPoint' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /energy-points/{id}/plan-position:
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+    put:
+      operationId: setPlanPosition
+      tags: [Catalogue]
+      summary: Position an energy point on a floor plan at its site
+      x-permission: [manage_users, manage_catalogue]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PlanPosition' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/EnergyPoint' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: clearPlanPosition
+      tags: [Catalogue]
+      summary: Remove an energy point from its floor plan
+      x-permission: [manage_users, manage_catalogue]
+      responses:
+        '200':
+          description: OK
           content:
             application/json:
               schema: { $ref: '#/components/schemas/EnergyPoint' }
@@ -2391,6 +2497,32 @@ components:
       required: [tagUid]
       properties:
         tagUid: { $ref: '#/components/schemas/TagUid' }
+    PlanPosition:
+      type: object
+      description: Fractions of the image's width and height, from its top left corner.
+      required: [planId, planX, planY]
+      properties:
+        planId: { $ref: '#/components/schemas/Id' }
+        planX: { $ref: '#/components/schemas/Fraction' }
+        planY: { $ref: '#/components/schemas/Fraction' }
+    FloorPlanFields:
+      type: object
+      description: '`imageUrl` refers to an upload of kind `plan`.'
+      required: [name, imageUrl]
+      properties:
+        name: { $ref: '#/components/schemas/Name' }
+        imageUrl: { $ref: '#/components/schemas/MediaUrl' }
+    FloorPlanInput:
+      allOf:
+        - $ref: '#/components/schemas/FloorPlanFields'
+        - type: object
+          required: [locationId]
+          properties:
+            locationId: { $ref: '#/components/schemas/Id' }
+    FloorPlanUpdate:
+      allOf:
+        - $ref: '#/components/schemas/FloorPlanFields'
+        - $ref: '#/components/schemas/Versioned'
     FloorPlan:
       type: object
       required: [id, locationId, name, imageUrl, widthPx, heightPx, isReviewRequired, version]

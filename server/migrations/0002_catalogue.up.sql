@@ -102,6 +102,19 @@ CREATE INDEX energy_points_plan_id_idx ON energy_points (plan_id) WHERE plan_id 
 CREATE INDEX energy_points_panorama_id_idx ON energy_points (panorama_id)
 WHERE panorama_id IS NOT NULL;
 
+-- A plan's room carries the events of the points on that plan only. Without this notification, a
+-- device would display a point that has left the plan as live until its next sync.
+CREATE FUNCTION notify_plan_change() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    PERFORM pg_notify('plan_changed', plan_id::text)
+    FROM unnest(ARRAY[OLD.plan_id, NEW.plan_id]) AS plan_id
+    WHERE plan_id IS NOT NULL;
+    RETURN NULL;
+END $$;
+
+CREATE TRIGGER notify_plan_change AFTER UPDATE OF plan_id ON energy_points
+FOR EACH ROW WHEN (OLD.plan_id IS DISTINCT FROM NEW.plan_id) EXECUTE FUNCTION notify_plan_change();
+
 CREATE TABLE test_points (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
     energy_point_id uuid NOT NULL,

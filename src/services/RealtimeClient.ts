@@ -19,6 +19,8 @@ export interface RealtimeListener {
   onDisconnect(): void;
   onPermit(permit: Permit): void;
   onPoints(points: PermitPoint[]): void;
+  /** Called when a point is added to a joined plan or removed from it. */
+  onPlanChange(planId: string): void;
 }
 
 export interface RealtimeClient {

@@ -52,6 +52,9 @@ export function createSocketRealtimeClient(
     socket.on('point:state', (event: { points: PermitPoint[] }) =>
       listener.onPoints(event.points),
     );
+    socket.on('plan:changed', (event: { planId: string }) =>
+      listener.onPlanChange(event.planId),
+    );
     socket.on('connect_error', () => reconnectIfRejected(socket));
     socket.on('disconnect', () => {
       listener.onDisconnect();

@@ -2,17 +2,24 @@ package apitest
 
 import (
 	"github.com/google/uuid"
-	"github.com/stretchr/testify/require"
 
 	"hasp/server/api"
 )
 
-// InsertFloorPlan writes a floor plan, with no image file, directly to the database and returns its id.
-func (s *Server) InsertFloorPlan(location api.Location) uuid.UUID {
+// CreateFloorPlan adds the plan "Ground floor", with an image of 80 × 60 pixels, to location.
+func (s *Server) CreateFloorPlan(location api.Location) api.FloorPlan {
 	s.t.Helper()
-	const query = `INSERT INTO floor_plans (location_id, name, image_url, width_px, height_px)
-		VALUES ($1, 'Ground floor', '/media/00000000-0000-4000-8000-000000000001', 800, 600) RETURNING id`
-	var id uuid.UUID
-	require.NoError(s.t, s.Pool.QueryRow(s.t.Context(), query, location.ID).Scan(&id))
-	return id
+	image := s.UploadImage(api.MediaKindPlan, 80, 60)
+	body := Object{"locationId": location.ID, "name": "Ground floor", "imageUrl": image.URL}
+	return Decode[api.FloorPlan](s.Admin.Post("/floor-plans", body))
+}
+
+// SetPlanPosition requests the position (x, y) on a floor plan for an energy point.
+func (c *Client) SetPlanPosition(pointID, planID uuid.UUID, x, y float64) *Response {
+	return c.Put("/energy-points/"+pointID.String()+"/plan-position", Object{"planId": planID, "planX": x, "planY": y})
+}
+
+// ClearPlanPosition requests the removal of an energy point from its floor plan.
+func (c *Client) ClearPlanPosition(pointID uuid.UUID) *Response {
+	return c.Delete("/energy-points/" + pointID.String() + "/plan-position")
 }

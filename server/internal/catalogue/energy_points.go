@@ -80,9 +80,8 @@ func (tx transaction) saveEnergyPoint(ctx context.Context, id uuid.UUID, input a
 		return api.EnergyPoint{}, err
 	}
 	if input.PlanID != nil {
-		_, err := tx.queries.GetFloorPlanAtSite(ctx, store.GetFloorPlanAtSiteParams{ID: *input.PlanID, SiteID: equipment.SiteID})
-		if err != nil {
-			return api.EnergyPoint{}, mapMissingReference(err, "planId", "Choose a floor plan at the equipment's site.")
+		if err := tx.checkPlanIsAtSite(ctx, *input.PlanID, equipment.SiteID); err != nil {
+			return api.EnergyPoint{}, err
 		}
 	}
 	if input.PanoramaID != nil {

@@ -75,13 +75,6 @@ func (f *fixture) createOpenPermit(equipment api.Equipment) api.Permit {
 	return f.Admin.CreateReleasedPermit(equipment, f.Admin)
 }
 
-func (f *fixture) insertFloorPlan(location api.Location) (id uuid.UUID) {
-	const query = `INSERT INTO floor_plans (location_id, name, image_url, width_px, height_px)
-		VALUES ($1, 'Ground floor', '/media/00000000-0000-4000-8000-000000000001', 800, 600) RETURNING id`
-	require.NoError(f.t, f.Pool.QueryRow(f.t.Context(), query, location.ID).Scan(&id))
-	return id
-}
-
 func (f *fixture) insertPanorama(location api.Location) (id uuid.UUID) {
 	const query = `INSERT INTO panoramas (location_id, name, image_url)
 		VALUES ($1, 'Pump house', '/media/00000000-0000-4000-8000-000000000002') RETURNING id`

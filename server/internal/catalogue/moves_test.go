@@ -102,7 +102,7 @@ func TestMoveClearsOnlyPositionsLeftAtOldSite(t *testing.T) {
 	f := newFixture(t)
 	panoramaID := f.insertPanorama(f.area)
 	valve := f.CreateEnergyPoint(f.pump, "V-101", api.EnergyTypeHydraulic, apitest.Object{
-		"planId": f.insertFloorPlan(f.site), "planX": 0.5, "planY": 0.5,
+		"planId": f.CreateFloorPlan(f.site).ID, "planX": 0.5, "planY": 0.5,
 		"panoramaId": panoramaID, "panoYaw": 10, "panoPitch": 5,
 	})
 	otherSite := f.CreateSite("North Works")

@@ -39,7 +39,7 @@ func TestListEquipmentPointsReturnsOnlyItsOwn(t *testing.T) {
 func TestUpdateEnergyPointStoresEveryField(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	planID, panoramaID := f.insertFloorPlan(f.area), f.insertPanorama(f.area)
+	planID, panoramaID := f.CreateFloorPlan(f.area).ID, f.insertPanorama(f.area)
 	photo := f.UploadImage(api.MediaKindPhoto, 4, 3)
 
 	f.putBreaker(apitest.Object{
@@ -100,7 +100,7 @@ func TestEnergyPointRefusesIncompletePositions(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 
-	response := f.putBreaker(apitest.Object{"planId": f.insertFloorPlan(f.area), "planX": 0.5, "panoYaw": 10})
+	response := f.putBreaker(apitest.Object{"planId": f.CreateFloorPlan(f.area).ID, "planX": 0.5, "panoYaw": 10})
 
 	expected := map[string]string{
 		"planId":     "Choose both a floor plan and a position on it, or neither.",
@@ -112,7 +112,7 @@ func TestEnergyPointRefusesIncompletePositions(t *testing.T) {
 func TestEnergyPointRefusesPlanAtAnotherSite(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	planID := f.insertFloorPlan(f.CreateSite("North Works"))
+	planID := f.CreateFloorPlan(f.CreateSite("North Works")).ID
 
 	response := f.putBreaker(apitest.Object{"planId": planID, "planX": 0.5, "planY": 0.5})
 

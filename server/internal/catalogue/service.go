@@ -14,6 +14,7 @@ import (
 // Values of audit.Change.EntityType.
 const (
 	entityLocation    = "location"
+	entityFloorPlan   = "floor_plan"
 	entityEquipment   = "equipment"
 	entityEnergyPoint = "energy_point"
 	entityTestPoint   = "test_point"

@@ -28,7 +28,7 @@ func newFixture(t *testing.T) *fixture {
 	site := f.CreateSite("Riverside Mill")
 	pump := f.CreateEquipment(site, "P-101")
 	f.worker = f.CreateQualifiedWorker()
-	f.planID = f.InsertFloorPlan(site)
+	f.planID = f.CreateFloorPlan(site).ID
 	f.breaker = f.CreateEnergyPoint(pump, "Q-101", api.EnergyTypeElectrical, apitest.Object{"planId": f.planID, "planX": 0.5, "planY": 0.5})
 	f.valve = f.CreateEnergyPoint(pump, "V-101", api.EnergyTypeHydraulic)
 	f.voltage = f.CreateTestPoint(f.breaker, "T-101")

@@ -17,10 +17,12 @@ import (
 const (
 	// sessionChannel carries the ids that the notify_session_change triggers send.
 	sessionChannel = "session_changed"
+	// planChannel carries the ids that the notify_plan_change trigger sends.
+	planChannel    = "plan_changed"
 	reconnectDelay = time.Second
 )
 
-var channels = []string{permit.NotificationChannel, sessionChannel}
+var channels = []string{permit.NotificationChannel, sessionChannel, planChannel}
 
 // The listener never writes, so only TCP keepalive can detect that its connection is dead.
 var listenerDialer = net.Dialer{
@@ -68,14 +70,18 @@ func (h *Hub) HandleBacklog(context.Context, string, *pgx.Conn) error {
 // HandleNotification implements pgxlisten.Handler. It returns no error, because pgxlisten would
 // pass it to handleOutage without reconnecting, and the hub would refuse sockets permanently.
 func (h *Hub) HandleNotification(ctx context.Context, notification *pgconn.Notification, _ *pgx.Conn) error {
+	var err error
 	switch notification.Channel {
 	case sessionChannel:
 		h.closeSessionSockets(notification.Payload)
 	case permit.NotificationChannel:
-		if err := h.publishChange(ctx, notification.Payload); err != nil && ctx.Err() == nil {
-			slog.ErrorContext(ctx, "publishing a permit change failed", "error", err)
-			h.closeAllSockets()
-		}
+		err = h.publishChange(ctx, notification.Payload)
+	case planChannel:
+		err = h.publishPlanChange(notification.Payload)
+	}
+	if err != nil && ctx.Err() == nil {
+		slog.ErrorContext(ctx, "publishing a change failed", "channel", notification.Channel, "error", err)
+		h.closeAllSockets()
 	}
 	return nil
 }

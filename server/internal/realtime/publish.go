@@ -53,6 +53,15 @@ func (h *Hub) publishChange(ctx context.Context, payload string) error {
 	return h.server.To(rooms...).Emit("permit:state", change.Permit)
 }
 
+// publishPlanChange notifies a plan's room that its set of points has changed. payload is the plan's id.
+func (h *Hub) publishPlanChange(payload string) error {
+	planID, err := uuid.Parse(payload)
+	if err != nil {
+		return fmt.Errorf("parse plan id %q: %w", payload, err)
+	}
+	return h.server.To(getPlanRoom(planID)).Emit("plan:changed", map[string]any{"planId": payload})
+}
+
 // publishPointStates emits each event to permitRooms, and to the room of the plan that shows its point.
 func (h *Hub) publishPointStates(ctx context.Context, events []api.PointStateEvent, permitRooms []socket.Room) error {
 	energyPointIDs := lo.Map(events, func(event api.PointStateEvent, _ int) uuid.UUID { return event.EnergyPointID })

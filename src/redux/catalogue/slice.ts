@@ -61,6 +61,11 @@ const isLocationResponse = isAnyOf(
   endpoints.createLocation.matchFulfilled,
   endpoints.updateLocation.matchFulfilled,
 );
+const isFloorPlanResponse = isAnyOf(
+  endpoints.createFloorPlan.matchFulfilled,
+  endpoints.updateFloorPlan.matchFulfilled,
+  endpoints.confirmFloorPlanReview.matchFulfilled,
+);
 const isEquipmentResponse = isAnyOf(
   endpoints.getEquipment.matchFulfilled,
   endpoints.createEquipment.matchFulfilled,
@@ -70,6 +75,8 @@ const isEquipmentResponse = isAnyOf(
 );
 const isEnergyPointResponse = isAnyOf(
   endpoints.createEnergyPoint.matchFulfilled,
+  endpoints.setPlanPosition.matchFulfilled,
+  endpoints.clearPlanPosition.matchFulfilled,
   endpoints.updateEnergyPoint.matchFulfilled,
 );
 const isTestPointResponse = isAnyOf(
@@ -85,6 +92,7 @@ const isPointRecordResponse = isAnyOf(
 );
 const isDeletionResponse = isAnyOf(
   endpoints.deleteLocation.matchFulfilled,
+  endpoints.deleteFloorPlan.matchFulfilled,
   endpoints.deleteEquipment.matchFulfilled,
   endpoints.deletePoint.matchFulfilled,
 );
@@ -116,6 +124,9 @@ export const catalogueSlice = createSlice({
       .addCase(signedOut, () => initialState)
       .addMatcher(isLocationResponse, ({ tables }, { payload }) => {
         upsertByVersion(tables.locations, payload);
+      })
+      .addMatcher(isFloorPlanResponse, ({ tables }, { payload }) => {
+        upsertByVersion(tables.floorPlans, payload);
       })
       .addMatcher(isEquipmentResponse, ({ tables }, { payload }) => {
         upsertByVersion(tables.equipment, payload);

@@ -106,6 +106,11 @@ export function connectRealtime(): AppThunk {
       onDisconnect: () => dispatch(connectionClosed()),
       onPermit: permit => dispatch(permitReceived(permit)),
       onPoints: points => dispatch(pointsReceived(points)),
+      onPlanChange(planId) {
+        if (`plan/${planId}` in getState().live.watches) {
+          void dispatch(joinRoom(`plan/${planId}`));
+        }
+      },
     });
   };
 }

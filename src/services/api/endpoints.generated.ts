@@ -385,6 +385,49 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['Catalogue'],
       }),
+      createFloorPlan: build.mutation<
+        CreateFloorPlanApiResponse,
+        CreateFloorPlanApiArg
+      >({
+        query: queryArg => ({
+          url: `/floor-plans`,
+          method: 'POST',
+          body: queryArg.floorPlanInput,
+        }),
+        invalidatesTags: ['Catalogue'],
+      }),
+      updateFloorPlan: build.mutation<
+        UpdateFloorPlanApiResponse,
+        UpdateFloorPlanApiArg
+      >({
+        query: queryArg => ({
+          url: `/floor-plans/${queryArg.id}`,
+          method: 'PUT',
+          body: queryArg.floorPlanUpdate,
+        }),
+        invalidatesTags: ['Catalogue'],
+      }),
+      deleteFloorPlan: build.mutation<
+        DeleteFloorPlanApiResponse,
+        DeleteFloorPlanApiArg
+      >({
+        query: queryArg => ({
+          url: `/floor-plans/${queryArg.id}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['Catalogue'],
+      }),
+      confirmFloorPlanReview: build.mutation<
+        ConfirmFloorPlanReviewApiResponse,
+        ConfirmFloorPlanReviewApiArg
+      >({
+        query: queryArg => ({
+          url: `/floor-plans/${queryArg.id}/confirm-review`,
+          method: 'POST',
+          body: queryArg.versioned,
+        }),
+        invalidatesTags: ['Catalogue'],
+      }),
       listEquipment: build.query<ListEquipmentApiResponse, ListEquipmentApiArg>(
         {
           query: queryArg => ({
@@ -470,6 +513,27 @@ const injectedRtkApi = api
           url: `/energy-points`,
           method: 'POST',
           body: queryArg.energyPointInput,
+        }),
+        invalidatesTags: ['Catalogue'],
+      }),
+      setPlanPosition: build.mutation<
+        SetPlanPositionApiResponse,
+        SetPlanPositionApiArg
+      >({
+        query: queryArg => ({
+          url: `/energy-points/${queryArg.id}/plan-position`,
+          method: 'PUT',
+          body: queryArg.planPosition,
+        }),
+        invalidatesTags: ['Catalogue'],
+      }),
+      clearPlanPosition: build.mutation<
+        ClearPlanPositionApiResponse,
+        ClearPlanPositionApiArg
+      >({
+        query: queryArg => ({
+          url: `/energy-points/${queryArg.id}/plan-position`,
+          method: 'DELETE',
         }),
         invalidatesTags: ['Catalogue'],
       }),
@@ -1017,6 +1081,24 @@ export type DeleteLocationApiResponse = unknown;
 export type DeleteLocationApiArg = {
   id: Id;
 };
+export type CreateFloorPlanApiResponse = /** status 201 Created */ FloorPlan;
+export type CreateFloorPlanApiArg = {
+  floorPlanInput: FloorPlanInput;
+};
+export type UpdateFloorPlanApiResponse = /** status 200 OK */ FloorPlan;
+export type UpdateFloorPlanApiArg = {
+  id: Id;
+  floorPlanUpdate: FloorPlanUpdate;
+};
+export type DeleteFloorPlanApiResponse = unknown;
+export type DeleteFloorPlanApiArg = {
+  id: Id;
+};
+export type ConfirmFloorPlanReviewApiResponse = /** status 200 OK */ FloorPlan;
+export type ConfirmFloorPlanReviewApiArg = {
+  id: Id;
+  versioned: Versioned;
+};
 export type ListEquipmentApiResponse = /** status 200 OK */ EquipmentList;
 export type ListEquipmentApiArg = {
   /** Matched as plain text, ignoring letter case and surrounding spaces. */
@@ -1060,6 +1142,15 @@ export type CreateEnergyPointApiResponse =
   /** status 201 Created */ EnergyPoint;
 export type CreateEnergyPointApiArg = {
   energyPointInput: EnergyPointInput;
+};
+export type SetPlanPositionApiResponse = /** status 200 OK */ EnergyPoint;
+export type SetPlanPositionApiArg = {
+  id: Id;
+  planPosition: PlanPosition;
+};
+export type ClearPlanPositionApiResponse = /** status 200 OK */ EnergyPoint;
+export type ClearPlanPositionApiArg = {
+  id: Id;
 };
 export type UpdateEnergyPointApiResponse = /** status 200 OK */ EnergyPoint;
 export type UpdateEnergyPointApiArg = {
@@ -1688,6 +1779,25 @@ export type Versioned = {
   version: number;
 };
 export type LocationUpdate = LocationInput & Versioned;
+export type FloorPlan = {
+  id: Id;
+  locationId: Id;
+  name: string;
+  imageUrl: MediaUrl;
+  widthPx: number;
+  heightPx: number;
+  /** The image was replaced, and nobody has confirmed the positions since. */
+  isReviewRequired: boolean;
+  version: number;
+};
+export type FloorPlanFields = {
+  name: Name;
+  imageUrl: MediaUrl;
+};
+export type FloorPlanInput = FloorPlanFields & {
+  locationId: Id;
+};
+export type FloorPlanUpdate = FloorPlanFields & Versioned;
 export type Equipment = {
   id: Id;
   locationId: Id;
@@ -1773,6 +1883,11 @@ export type EquipmentPoints = {
 };
 export type EnergyPointInput = EnergyPointFields & {
   equipmentId: Id;
+};
+export type PlanPosition = {
+  planId: Id;
+  planX: Fraction;
+  planY: Fraction;
 };
 export type EnergyPointUpdate = EnergyPointFields & Versioned;
 export type Reading = number;
@@ -2106,17 +2221,6 @@ export type Media = {
 };
 export type MediaKind = 'photo' | 'panorama' | 'plan' | 'document';
 export type MediaRendition = 'original' | 'display' | 'thumbnail';
-export type FloorPlan = {
-  id: Id;
-  locationId: Id;
-  name: string;
-  imageUrl: MediaUrl;
-  widthPx: number;
-  heightPx: number;
-  /** The image was replaced, and nobody has confirmed the positions since. */
-  isReviewRequired: boolean;
-  version: number;
-};
 export type Person = {
   id: Id;
   name: string;
@@ -2205,6 +2309,10 @@ export const {
   useCreateLocationMutation,
   useUpdateLocationMutation,
   useDeleteLocationMutation,
+  useCreateFloorPlanMutation,
+  useUpdateFloorPlanMutation,
+  useDeleteFloorPlanMutation,
+  useConfirmFloorPlanReviewMutation,
   useListEquipmentQuery,
   useCreateEquipmentMutation,
   useGetEquipmentQuery,
@@ -2214,6 +2322,8 @@ export const {
   useArchiveEquipmentMutation,
   useRestoreEquipmentMutation,
   useCreateEnergyPointMutation,
+  useSetPlanPositionMutation,
+  useClearPlanPositionMutation,
   useUpdateEnergyPointMutation,
   useCreateTestPointMutation,
   useUpdateTestPointMutation,

@@ -4,3 +4,30 @@ WHERE plan.id = $1 AND locations.site_id = $2;
 
 -- name: ListFloorPlansByID :many
 SELECT * FROM floor_plans WHERE id = ANY(@ids::uuid[]);
+
+-- name: GetFloorPlan :one
+SELECT * FROM floor_plans WHERE id = $1;
+
+-- name: InsertFloorPlan :one
+INSERT INTO floor_plans (location_id, name, image_url, width_px, height_px)
+VALUES ($1, $2, $3, $4, $5)
+RETURNING *;
+
+-- name: UpdateFloorPlan :one
+UPDATE floor_plans
+SET name = $2, image_url = $3, width_px = $4, height_px = $5, is_review_required = $6,
+    version = version + 1
+WHERE id = $1
+RETURNING *;
+
+-- name: ConfirmFloorPlanReview :one
+UPDATE floor_plans SET is_review_required = false, version = version + 1 WHERE id = $1 RETURNING *;
+
+-- name: DeleteFloorPlan :exec
+DELETE FROM floor_plans WHERE id = $1;
+
+-- name: ListPlanPointIDs :many
+SELECT id FROM energy_points WHERE plan_id = @plan_id::uuid;
+
+-- name: SetPlanPosition :exec
+UPDATE energy_points SET plan_id = $2, plan_x = $3, plan_y = $4, version = version + 1 WHERE id = $1;
