@@ -8,6 +8,8 @@ import { NativeDateTimePicker } from './src/device/native/dateTimePicker/NativeD
 import { nativeClipboard } from './src/device/native/nativeClipboard';
 import { nativeDeviceInfo } from './src/device/native/nativeDeviceInfo';
 import { nativeHaptics } from './src/device/native/nativeHaptics';
+import { nativeImagePicker } from './src/device/native/nativeImagePicker';
+import { nativeImageStore } from './src/device/native/nativeImageStore';
 import { nativeNetworkStatus } from './src/device/native/nativeNetworkStatus';
 import { nativeTokenStorage } from './src/device/native/nativeTokenStorage';
 import { createNativeTagIO } from './src/device/native/nfc/createNativeTagIO';
@@ -27,6 +29,8 @@ const dependencies = {
   tagIO: createNativeTagIO(),
   tokenStorage: nativeTokenStorage,
   fileStore: createNativeFileStore(),
+  imageStore: nativeImageStore,
+  imagePicker: nativeImagePicker,
   networkStatus: nativeNetworkStatus,
   haptics: nativeHaptics,
   clipboard: nativeClipboard,

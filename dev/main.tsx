@@ -12,7 +12,9 @@ import { SystemBars } from './preview/SystemBars';
 import { BrowserDateTimePicker } from './standIns/BrowserDateTimePicker';
 import { browserDeviceInfo } from './standIns/browserDeviceInfo';
 import { BrowserFileStore } from './standIns/BrowserFileStore';
+import { BrowserImagePicker } from './standIns/BrowserImagePicker';
 import { browserTokenStorage } from './standIns/browserTokenStorage';
+import { createBrowserImageStore } from './standIns/createBrowserImageStore';
 import { installSimulatedNetwork } from './standIns/installSimulatedNetwork';
 
 declare global {
@@ -25,6 +27,7 @@ declare global {
 
 const networkStatus = installSimulatedNetwork();
 const fileStore = new BrowserFileStore();
+const imagePicker = new BrowserImagePicker();
 const tagIO = new SimulatedTagIO();
 const apiClient = createHttpApiClient({
   tokenStorage: browserTokenStorage,
@@ -41,6 +44,8 @@ const dependencies: Dependencies = {
   tagIO,
   tokenStorage: browserTokenStorage,
   fileStore,
+  imageStore: createBrowserImageStore(fileStore),
+  imagePicker,
   networkStatus,
   haptics: { play: () => undefined },
   clipboard: navigator.clipboard,
@@ -48,7 +53,7 @@ const dependencies: Dependencies = {
   DateTimePicker: BrowserDateTimePicker,
 };
 
-window.deviceSimulator = { networkStatus, fileStore };
+window.deviceSimulator = { networkStatus, fileStore, imagePicker };
 window.tagSimulator = tagIO;
 
 createRoot(document.getElementById('root')!).render(
@@ -67,7 +72,7 @@ if (controlsElement) {
   createRoot(container).render(
     <>
       <LoginPanel dependencies={dependencies} />
-      <DevicePanel networkStatus={networkStatus} fileStore={fileStore} />
+      <DevicePanel {...window.deviceSimulator} />
       <TagSimulatorPanel tagIO={tagIO} apiClient={apiClient} />
     </>,
   );

@@ -69,6 +69,7 @@ function createEmptyStore(device = createFakeDevice()) {
 
   const { apiClient } = dependencies;
   apiClient.respondWith('deleteSession');
+  apiClient.respondWith('downloadMedia', btoa('image'));
   apiClient.respondWith('getChanges', () => buildChanges());
   apiClient.respondWith('listPermitSnapshots', ({ params }) => {
     const { permits, pointSets } = store.getState().permits;

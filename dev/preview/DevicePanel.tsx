@@ -1,16 +1,19 @@
 import type { ReactElement } from 'react';
 import type { BrowserFileStore } from '../standIns/BrowserFileStore';
+import type { BrowserImagePicker } from '../standIns/BrowserImagePicker';
 import type { SimulatedNetworkStatus } from '../standIns/SimulatedNetworkStatus';
 import { useIsConnected } from './useIsConnected';
 
 export interface DeviceSimulator {
   networkStatus: SimulatedNetworkStatus;
   fileStore: BrowserFileStore;
+  imagePicker: BrowserImagePicker;
 }
 
 export function DevicePanel({
   networkStatus,
   fileStore,
+  imagePicker,
 }: DeviceSimulator): ReactElement {
   const isConnected = useIsConnected(networkStatus);
 
@@ -36,6 +39,15 @@ export function DevicePanel({
             }}
           />
           Storage full
+        </label>
+        <label>
+          <input
+            type="checkbox"
+            onChange={event => {
+              imagePicker.isCameraDenied = event.target.checked;
+            }}
+          />
+          Camera denied
         </label>
       </div>
       <p>Reload to restart the app. A private window is a second phone.</p>

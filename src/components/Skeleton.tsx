@@ -8,7 +8,7 @@ import { Card } from './Card';
 import { Pulse } from './Pulse';
 import { RowGroup } from './RowGroup';
 
-const FADE_KEYFRAMES = { from: { opacity: 1 }, to: { opacity: 0.45 } };
+export const FADE_KEYFRAMES = { from: { opacity: 1 }, to: { opacity: 0.45 } };
 
 interface SkeletonProps {
   width?: DimensionValue;

@@ -6,6 +6,8 @@ import type { DateTimePicker } from './DateTimePicker';
 import type { DeviceInfo } from './DeviceInfo';
 import type { FileStore } from './FileStore';
 import type { Haptics } from './Haptics';
+import type { ImagePicker } from './ImagePicker';
+import type { ImageStore } from './ImageStore';
 import type { NetworkStatus } from './NetworkStatus';
 import type { TagIO } from './TagIO';
 import type { TokenStorage } from './TokenStorage';
@@ -18,6 +20,8 @@ export interface Dependencies {
   tagIO: TagIO;
   tokenStorage: TokenStorage;
   fileStore: FileStore;
+  imageStore: ImageStore;
+  imagePicker: ImagePicker;
   networkStatus: NetworkStatus;
   haptics: Haptics;
   clipboard: Clipboard;

@@ -4,6 +4,7 @@ import { catalogueRoutes } from './routes/catalogueRoutes';
 import { homeRoutes } from './routes/homeRoutes';
 import { nfcRoutes } from './routes/nfcRoutes';
 import { permitRoutes } from './routes/permitRoutes';
+import { photoRoutes } from './routes/photoRoutes';
 import { pointActionRoutes } from './routes/pointActionRoutes';
 import { scanRoutes } from './routes/scanRoutes';
 import { AppStack } from './stacks';
@@ -17,6 +18,7 @@ export function AppNavigator(): ReactElement {
       {homeRoutes}
       {nfcRoutes}
       {permitRoutes}
+      {photoRoutes}
       {pointActionRoutes}
       {scanRoutes}
     </AppStack.Navigator>

@@ -16,6 +16,7 @@ import type { FloorPlanRouteParams } from './routes/floorPlanRoutes';
 import type { HomeRouteParams } from './routes/homeRoutes';
 import type { NfcRouteParams } from './routes/nfcRoutes';
 import type { PermitRouteParams } from './routes/permitRoutes';
+import type { PhotoRouteParams } from './routes/photoRoutes';
 import type { PointActionRouteParams } from './routes/pointActionRoutes';
 import type { ScanRouteParams } from './routes/scanRoutes';
 import type { TreeRouteParams } from './routes/treeRoutes';
@@ -39,6 +40,7 @@ export type AppStackParams = {
   HomeRouteParams &
   NfcRouteParams &
   PermitRouteParams &
+  PhotoRouteParams &
   PointActionRouteParams &
   ScanRouteParams &
   TreeRouteParams;

@@ -14,10 +14,12 @@ import {
   disconnectRealtime,
   joinStaleRooms,
 } from './live/thunks';
+import { clearImages } from './media/thunks';
 import { selectMyLocks } from './permits/lockSelectors';
 import { pointsReceived, snapshotsReceived } from './permits/slice';
 import { fetchMissingSnapshots } from './permits/thunks';
 import { selectHasDeferredEntries } from './queue/selectors';
+import { signedOut } from './session/slice';
 import { selectIsOnline, selectShouldConnect } from './sync/selectors';
 import { syncNow } from './sync/thunks';
 import type { AppDispatch, RootState } from './types';
@@ -94,6 +96,11 @@ export function createListeners(): Middleware {
         listenerApi.dispatch(disconnectRealtime());
       }
     },
+  });
+
+  startListening({
+    actionCreator: signedOut,
+    effect: (_, { dispatch }) => dispatch(clearImages()),
   });
 
   startListening({

@@ -2,6 +2,7 @@ import { configureStore, type Store } from '@reduxjs/toolkit';
 import type { Dependencies } from '../device/Dependencies';
 import { api } from '../services/api';
 import { CacheStore } from '../services/CacheStore';
+import { MediaCache } from '../services/MediaCache';
 import { createListeners } from './listeners';
 import { rootReducer } from './rootReducer';
 import { createSerialRunner } from './serialRunner';
@@ -15,6 +16,7 @@ export function createStore(dependencies: Dependencies): AppStore {
   const extra: ThunkExtra = {
     ...dependencies,
     cacheStore: new CacheStore(dependencies.fileStore),
+    mediaCache: new MediaCache(dependencies.apiClient, dependencies.imageStore),
     runSync: createSerialRunner(),
     runReplay: createSerialRunner(),
     runSnapshotFetch: createSerialRunner(),

@@ -6,12 +6,14 @@ import type {
 import type { Dependencies } from '../device/Dependencies';
 import type { ApiError } from '../services/apiError';
 import type { CacheStore } from '../services/CacheStore';
+import type { MediaCache } from '../services/MediaCache';
 import type { ReplayOutcomes } from './queue/replayQueue';
 import type { rootReducer } from './rootReducer';
 import type { SerialRunner } from './serialRunner';
 
 export interface ThunkExtra extends Dependencies {
   cacheStore: CacheStore;
+  mediaCache: MediaCache;
   runSync: SerialRunner<ApiError | undefined>;
   runReplay: SerialRunner<ReplayOutcomes>;
   runSnapshotFetch: SerialRunner<ApiError | undefined>;

@@ -8,6 +8,12 @@ export interface ApiRequest {
   method?: string;
   params?: Record<string, unknown>;
   body?: unknown;
+  /** The response is an image, and the result's data is its content in base64. */
+  isImage?: boolean;
+  /** Replaces the default timeout. */
+  timeoutMs?: number;
+  signal?: AbortSignal;
+  onUploadProgress?(fraction: number): void;
 }
 
 export type ApiResult<Data = unknown> =

@@ -1,8 +1,15 @@
-import axios, { AxiosError, isAxiosError, isCancel } from 'axios';
+import axios, {
+  AxiosError,
+  isAxiosError,
+  isCancel,
+  type AxiosRequestConfig,
+} from 'axios';
 import axiosRetry, { exponentialDelay } from 'axios-retry';
 import { z } from 'zod';
 import type { ApiRequest, ApiResult } from './ApiClient';
 import { isConnectionError, type ApiError } from './apiError';
+import { parseBlobErrorBody, readImageBody } from './imageResponses';
+import { runWithSignals } from './runWithSignals';
 
 const TIMEOUT_MS = 15_000;
 const RETRY_COUNT = 2;
@@ -55,6 +62,20 @@ function serializeParams(params: Record<string, unknown>): string {
     .join('&');
 }
 
+function buildConfig(request: ApiRequest): AxiosRequestConfig {
+  const { onUploadProgress } = request;
+  return {
+    url: request.url,
+    method: request.method,
+    params: request.params,
+    data: request.body,
+    timeout: request.timeoutMs,
+    responseType: request.isImage ? 'blob' : undefined,
+    onUploadProgress:
+      onUploadProgress && (({ progress = 0 }) => onUploadProgress(progress)),
+  };
+}
+
 /** Creates a function that sends one request, with the timeout and backoff. */
 export function createHttpTransport(
   onReachability: (isReachable: boolean) => void,
@@ -78,7 +99,7 @@ export function createHttpTransport(
       );
     }
     return response;
-  });
+  }, parseBlobErrorBody);
 
   function reportError(httpError: unknown): ApiError {
     const error = convertHttpError(httpError);
@@ -97,17 +118,17 @@ export function createHttpTransport(
     onRetry: (_attempt, error) => void reportError(error),
   });
 
-  return async ({ url, method, params, body }, options) => {
+  return async (request, options) => {
     try {
-      const response = await http.request({
-        ...options,
-        url,
-        method,
-        params,
-        data: body,
-      });
+      const response = await runWithSignals(
+        [options.signal, request.signal],
+        signal => http.request({ ...options, ...buildConfig(request), signal }),
+      );
+      const data = request.isImage
+        ? await readImageBody(response)
+        : response.data;
       onReachability(true);
-      return { data: response.data || null };
+      return { data: data || null };
     } catch (error) {
       return { error: reportError(error) };
     }

@@ -4,6 +4,8 @@ import { SimulatedNetworkStatus } from '../../dev/standIns/SimulatedNetworkStatu
 import type { DateTimePickerProps } from '../../src/device/DateTimePicker';
 import type { TokenStorage } from '../../src/device/TokenStorage';
 import { FakeFileStore } from './FakeFileStore';
+import { FakeImagePicker } from './FakeImagePicker';
+import { FakeImageStore } from './FakeImageStore';
 
 function createFakeTokenStorage(): TokenStorage {
   let storedValue: string | undefined;
@@ -33,6 +35,8 @@ export function createFakeDevice() {
     },
     tokenStorage: createFakeTokenStorage(),
     fileStore: new FakeFileStore(),
+    imageStore: new FakeImageStore(),
+    imagePicker: new FakeImagePicker(),
     networkStatus: new SimulatedNetworkStatus(),
     haptics: { play: jest.fn() },
     clipboard: { writeText: jest.fn() },

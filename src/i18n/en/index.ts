@@ -5,6 +5,7 @@ import { errors } from './errors';
 import { format } from './format';
 import { more } from './more';
 import { home } from './home';
+import { media } from './media';
 import { myLocks } from './myLocks';
 import { navigation } from './navigation';
 import { nfc } from './nfc';
@@ -27,6 +28,7 @@ export const en = {
   format,
   more,
   home,
+  media,
   myLocks,
   navigation,
   nfc,
