@@ -1,5 +1,9 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useBottomInset } from '../hooks/useBottomInset';
@@ -10,6 +14,7 @@ export interface ListProps<Item> extends Omit<
   FlashListProps<Item>,
   'onRefresh' | 'refreshing'
 > {
+  ref?: Ref<FlashListRef<Item>>;
   onRefresh?: () => unknown;
   /** Separates the items, for a list of cards. */
   hasGaps?: boolean;

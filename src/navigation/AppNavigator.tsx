@@ -7,6 +7,7 @@ import { permitRoutes } from './routes/permitRoutes';
 import { photoRoutes } from './routes/photoRoutes';
 import { pointActionRoutes } from './routes/pointActionRoutes';
 import { scanRoutes } from './routes/scanRoutes';
+import { treeRoutes } from './routes/treeRoutes';
 import { AppStack } from './stacks';
 import { TabNavigator } from './TabNavigator';
 
@@ -21,6 +22,7 @@ export function AppNavigator(): ReactElement {
       {photoRoutes}
       {pointActionRoutes}
       {scanRoutes}
+      {treeRoutes}
     </AppStack.Navigator>
   );
 }

@@ -19,6 +19,7 @@ import { reading } from './reading';
 import { scan } from './scan';
 import { signIn } from './signIn';
 import { sync } from './sync';
+import { tree } from './tree';
 
 export const en = {
   catalogue,
@@ -42,4 +43,5 @@ export const en = {
   scan,
   signIn,
   sync,
+  tree,
 } as const;

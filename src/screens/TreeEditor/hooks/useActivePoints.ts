@@ -1,0 +1,15 @@
+import { isPointArchived } from '../../../redux/catalogue/isPointArchived';
+import { selectCatalogue } from '../../../redux/catalogue/selectors';
+import { useAppSelector } from '../../../redux/hooks';
+import type { EnergyPoint, TestPoint } from '../../../services/api';
+import { useEquipmentPoints } from '../../EquipmentDetail/useEquipmentPoints';
+
+/** Lists the points of `equipmentId` that are not archived. */
+export function useActivePoints(
+  equipmentId: string,
+): (EnergyPoint | TestPoint)[] {
+  const catalogue = useAppSelector(selectCatalogue);
+  return useEquipmentPoints(equipmentId).filter(
+    point => !isPointArchived(catalogue, point),
+  );
+}
