@@ -2,13 +2,16 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useConfirmation } from './useConfirmation';
+import { useConfirmation, type ConfirmationOptions } from './useConfirmation';
 
 /**
  * Requests confirmation before the screen is removed while `isDirty`. Returns a function
  * that disables the guard; call it after a save and before navigating.
  */
-export function useUnsavedChangesGuard(isDirty: boolean): () => void {
+export function useUnsavedChangesGuard(
+  isDirty: boolean,
+  wording?: ConfirmationOptions,
+): () => void {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
@@ -23,6 +26,7 @@ export function useUnsavedChangesGuard(isDirty: boolean): () => void {
         confirmLabel: t('components.unsavedChanges.discard'),
         cancelLabel: t('components.unsavedChanges.keepEditing'),
         isDestructive: true,
+        ...wording,
       }));
     if (shouldLeave) {
       navigation.dispatch(data.action);

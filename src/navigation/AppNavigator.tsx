@@ -1,5 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { useHasPermission } from '../hooks/useHasPermission';
+import { accountRoutes } from './routes/accountRoutes';
+import { administrationRoutes } from './routes/administrationRoutes';
 import { catalogueRoutes } from './routes/catalogueRoutes';
 import { homeRoutes } from './routes/homeRoutes';
 import { nfcRoutes } from './routes/nfcRoutes';
@@ -12,9 +15,13 @@ import { AppStack } from './stacks';
 import { TabNavigator } from './TabNavigator';
 
 export function AppNavigator(): ReactElement {
+  const isAdministrator = useHasPermission('manage_users');
+
   return (
     <AppStack.Navigator screenOptions={{ headerShown: false }}>
       <AppStack.Screen name="Tabs" component={TabNavigator} />
+      {accountRoutes}
+      {isAdministrator && administrationRoutes}
       {catalogueRoutes}
       {homeRoutes}
       {nfcRoutes}

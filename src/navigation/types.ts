@@ -9,6 +9,7 @@ import type {
 } from '@react-navigation/native-stack';
 
 import type { ScannedTag } from '../domain/tagRecord';
+import type { AccountRouteParams } from './routes/accountRoutes';
 import type { AdministrationRouteParams } from './routes/administrationRoutes';
 import type { AuthRouteParams } from './routes/authRoutes';
 import type { CatalogueRouteParams } from './routes/catalogueRoutes';
@@ -34,7 +35,8 @@ export type AuthStackParams = AuthRouteParams;
 
 export type AppStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-} & AdministrationRouteParams &
+} & AccountRouteParams &
+  AdministrationRouteParams &
   CatalogueRouteParams &
   FloorPlanRouteParams &
   HomeRouteParams &

@@ -1,8 +1,12 @@
 import {
   api,
+  type AuditEntryList,
+  type ListAuditEntriesApiArg,
   type ListPermitsApiArg,
+  type ListUsersApiArg,
   type PermitEventList,
   type PermitList,
+  type UserList,
 } from './api';
 
 export interface PageParam {
@@ -45,10 +49,31 @@ const pagedApi = api.injectEndpoints({
         params: { ...pageParam },
       }),
     }),
+    listUserPages: build.infiniteQuery<UserList, ListUsersApiArg, PageParam>({
+      infiniteQueryOptions: cursorPagination,
+      query: ({ queryArg, pageParam }) => ({
+        url: '/users',
+        params: { ...queryArg, ...pageParam },
+      }),
+      providesTags: ['User'],
+    }),
+    listAuditEntryPages: build.infiniteQuery<
+      AuditEntryList,
+      ListAuditEntriesApiArg,
+      PageParam
+    >({
+      infiniteQueryOptions: cursorPagination,
+      query: ({ queryArg, pageParam }) => ({
+        url: '/audit-log',
+        params: { ...queryArg, ...pageParam },
+      }),
+    }),
   }),
 });
 
 export const {
   useListPermitPagesInfiniteQuery,
   useListPermitEventPagesInfiniteQuery,
+  useListUserPagesInfiniteQuery,
+  useListAuditEntryPagesInfiniteQuery,
 } = pagedApi;

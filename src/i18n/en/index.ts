@@ -1,20 +1,28 @@
+import { account } from './account';
+import { audit } from './audit';
 import { catalogue } from './catalogue';
 import { common } from './common';
 import { components } from './components';
 import { errors } from './errors';
 import { format } from './format';
-import { more } from './more';
+import { forms } from './forms';
 import { home } from './home';
+import { integrations } from './integrations';
 import { media } from './media';
+import { more } from './more';
 import { myLocks } from './myLocks';
 import { navigation } from './navigation';
 import { nfc } from './nfc';
+import { passwords } from './passwords';
+import { people } from './people';
 import { permitDetail } from './permitDetail';
 import { permitForm } from './permitForm';
 import { permitHistory } from './permitHistory';
 import { permitLifecycle } from './permitLifecycle';
 import { permits } from './permits';
 import { pointAction } from './pointAction';
+import { profiles } from './profiles';
+import { qualifications } from './qualifications';
 import { reading } from './reading';
 import { scan } from './scan';
 import { signIn } from './signIn';
@@ -22,23 +30,31 @@ import { sync } from './sync';
 import { tree } from './tree';
 
 export const en = {
+  account,
+  audit,
   catalogue,
   common,
   components,
   errors,
   format,
-  more,
+  forms,
   home,
+  integrations,
   media,
+  more,
   myLocks,
   navigation,
   nfc,
+  passwords,
+  people,
   permitDetail,
   permitForm,
   permitHistory,
   permitLifecycle,
   permits,
   pointAction,
+  profiles,
+  qualifications,
   reading,
   scan,
   signIn,

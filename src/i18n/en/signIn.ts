@@ -2,8 +2,6 @@ export const signIn = {
   tagline: 'Locked. Tested. Then work starts.',
   title: 'Sign in',
   email: 'E-mail',
-  emailRequired: 'Enter your e-mail address.',
-  emailMalformed: 'Enter an address like name@example.com.',
   password: 'Password',
   passwordRequired: 'Enter your password.',
   submit: 'Sign in',

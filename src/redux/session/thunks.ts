@@ -1,4 +1,9 @@
-import { api, type Credentials } from '../../services/api';
+import {
+  api,
+  type Credentials,
+  type PasswordReset,
+  type Session,
+} from '../../services/api';
 import { toApiError, type ApiError } from '../../services/apiError';
 import {
   readServerUrl,
@@ -79,14 +84,12 @@ export function saveServerUrl(serverUrl: string): AppThunk<Promise<void>> {
 }
 
 /** Resolves to the error, or to undefined once signed in. */
-export function signIn(
-  credentials: Credentials,
+function completeSignIn(
+  request: Promise<{ data?: Session; error?: unknown }>,
 ): AppThunk<Promise<ApiError | undefined>> {
   return async (dispatch, getState, { cacheStore, tokenStorage }) => {
     const serverUrl = selectServerUrl(getState());
-    const { data: session, error } = await dispatch(
-      api.endpoints.createSession.initiate({ credentials }, { track: false }),
-    );
+    const { data: session, error } = await request;
     if (!session || !serverUrl) {
       return toApiError(error);
     }
@@ -99,6 +102,27 @@ export function signIn(
       return { code: 'storage_failed' };
     }
   };
+}
+
+export function signIn(
+  credentials: Credentials,
+): AppThunk<Promise<ApiError | undefined>> {
+  const action = api.endpoints.createSession.initiate(
+    { credentials },
+    { track: false },
+  );
+  return dispatch => dispatch(completeSignIn(dispatch(action)));
+}
+
+/** Sets the password with an invitation or reset code, and signs in. */
+export function signInWithCode(
+  passwordReset: PasswordReset,
+): AppThunk<Promise<ApiError | undefined>> {
+  const action = api.endpoints.setPassword.initiate(
+    { passwordReset },
+    { track: false },
+  );
+  return dispatch => dispatch(completeSignIn(dispatch(action)));
 }
 
 /** Works offline: revoking the refresh token is attempted but not awaited. */

@@ -48,7 +48,7 @@ it('normalises the e-mail address and sends the password as typed', async () => 
 });
 
 it.each([
-  ['', 'secret', 'Enter your e-mail address.'],
+  ['', 'secret', 'Enter an e-mail address.'],
   ['ana.example.com', 'secret', 'Enter an address like name@example.com.'],
   ['ana@example.com', '', 'Enter your password.'],
 ])(

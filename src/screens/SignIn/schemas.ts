@@ -1,15 +1,11 @@
 import { z } from 'zod';
 
+import { emailSchema } from '../../domain/accountSchemas';
 import { parseServerUrl } from '../../domain/serverUrl';
 import { i18n } from '../../i18n';
 
 export const credentialsSchema = z.object({
-  email: z
-    .string()
-    .trim()
-    .toLowerCase()
-    .min(1, i18n.t('signIn.emailRequired'))
-    .regex(z.regexes.unicodeEmail, i18n.t('signIn.emailMalformed')),
+  email: emailSchema,
   password: z.string().min(1, i18n.t('signIn.passwordRequired')),
 });
 

@@ -25,6 +25,13 @@ export const useStyles = createThemedStyles(colors => ({
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.surface,
   },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: spacing.xl,
+    paddingVertical: spacing.xs,
+  },
   serverRow: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
+
+import { TextField, type TextFieldProps } from './TextField';
+
+export function EmailField<Values extends FieldValues, Output>(
+  fieldProps: TextFieldProps<Values, Output>,
+): ReactElement {
+  return (
+    <TextField
+      icon="mail-outline"
+      inputMode="email"
+      autoCapitalize="none"
+      autoComplete="username"
+      autoCorrect={false}
+      enterKeyHint="next"
+      submitBehavior="submit"
+      {...fieldProps}
+    />
+  );
+}

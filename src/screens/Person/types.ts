@@ -1,0 +1,6 @@
+import type { User } from '../../services/api';
+
+export interface PersonSheetProps {
+  user: User;
+  onClose: () => void;
+}
