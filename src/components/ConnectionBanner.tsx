@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { formatTimestamp } from '../i18n/format';
 import { useAppSelector } from '../redux/hooks';
+import { selectSessionStatus } from '../redux/session/selectors';
 import {
   selectConnectionStatus,
   selectSyncedAt,
@@ -19,9 +20,10 @@ export function ConnectionBanner(): ReactElement | null {
   const styles = useStyles();
   const status = useAppSelector(selectConnectionStatus);
   const lastSyncedAt = useAppSelector(selectSyncedAt);
+  const isSignedIn = useAppSelector(selectSessionStatus) === 'signedIn';
   const isOnline = status !== 'offline';
 
-  if (status === 'live' || status === 'connecting') {
+  if (!isSignedIn || status === 'live' || status === 'connecting') {
     return null;
   }
   return (
