@@ -6,7 +6,9 @@ import type {
   TreeStep,
 } from '../../src/services/api';
 import type { ApiSession } from './ApiSession';
-import type { MachineDefinition } from './machines/definition';
+import { uploadDrawing } from './images';
+import type { MachineDefinition, PointDefinition } from './machines/definition';
+import { drawPointPicture } from './pictures/drawPointPicture';
 
 export interface MachinePoint extends EnergyPoint {
   tests: TestPoint[];
@@ -32,6 +34,18 @@ async function bindNewTag(
   return energyPoint;
 }
 
+async function addPicture(
+  planner: ApiSession,
+  point: PointDefinition,
+): Promise<PointDefinition> {
+  const picture = drawPointPicture(point);
+  if (!picture) {
+    return point;
+  }
+  const { url } = await uploadDrawing(planner, 'photo', picture);
+  return { ...point, photoUrl: url };
+}
+
 /** Creates the equipment and its points, tags the energy points, and publishes the tree. */
 export async function createMachine(
   planner: ApiSession,
@@ -46,6 +60,9 @@ export async function createMachine(
     name,
     description,
   });
+  const pointDefinitions = await Promise.all(
+    definition.points.map(point => addPicture(planner, point)),
+  );
   const points: MachinePoint[] = [];
   const steps: TreeStep[] = [];
 
@@ -60,7 +77,7 @@ export async function createMachine(
     instruction,
     isUntagged,
     ...fields
-  } of definition.points) {
+  } of pointDefinitions) {
     const created = await planner.post<EnergyPoint>('/energy-points', {
       ...fields,
       equipmentId: equipment.id,

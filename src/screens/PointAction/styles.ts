@@ -2,6 +2,7 @@ import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radius, sizes, spacing } from '../../theme/tokens';
 
 export const useStyles = createThemedStyles(colors => ({
+  photo: { aspectRatio: 2.6 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   headingBody: {
     flex: 1,

@@ -9,6 +9,7 @@ import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
 import { formatList } from '../../../i18n/format';
 import { Identification } from '../components/Identification';
 import { StepInstruction } from '../components/StepInstruction';
+import { StepPhoto } from '../components/StepPhoto';
 import { StepSheet } from '../components/StepSheet';
 import { useActionSubmission } from '../hooks/useActionSubmission';
 import { useLocalRefusal } from '../hooks/useLocalRefusal';
@@ -78,6 +79,7 @@ export function LockSheet(): ReactElement {
         />
       }
     >
+      <StepPhoto />
       <StepInstruction step={lockStep} />
       {otherPermitNumbers.length > 0 && (
         <Notice

@@ -13,6 +13,7 @@ import { useAppSelector } from '../../../redux/hooks';
 import { selectIsOnline } from '../../../redux/sync/selectors';
 import { LockRow } from '../components/LockRow';
 import { ReenergiseWarning } from '../components/ReenergiseWarning';
+import { StepPhoto } from '../components/StepPhoto';
 import { StepSheet } from '../components/StepSheet';
 import { useActionSubmission } from '../hooks/useActionSubmission';
 import { useOrderConfirmation } from '../hooks/useOrderConfirmation';
@@ -59,6 +60,7 @@ export function RemoveSheet({ lock }: { lock: LockView }): ReactElement {
         />
       }
     >
+      <StepPhoto />
       <Text variant="caption" color="textSecondary">
         {joinDetails(
           permit.number,
