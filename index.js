@@ -10,8 +10,10 @@ import { nativeDeviceInfo } from './src/device/native/nativeDeviceInfo';
 import { nativeHaptics } from './src/device/native/nativeHaptics';
 import { nativeImagePicker } from './src/device/native/nativeImagePicker';
 import { nativeImageStore } from './src/device/native/nativeImageStore';
+import { nativeMotionSensor } from './src/device/native/nativeMotionSensor';
 import { nativeNetworkStatus } from './src/device/native/nativeNetworkStatus';
 import { nativeTokenStorage } from './src/device/native/nativeTokenStorage';
+import { NativeWebView } from './src/device/native/NativeWebView';
 import { createNativeTagIO } from './src/device/native/nfc/createNativeTagIO';
 import { createHttpApiClient } from './src/services/httpApiClient';
 import { createSocketRealtimeClient } from './src/services/socketRealtimeClient';
@@ -35,7 +37,9 @@ const dependencies = {
   haptics: nativeHaptics,
   clipboard: nativeClipboard,
   deviceInfo: nativeDeviceInfo,
+  motionSensor: nativeMotionSensor,
   DateTimePicker: NativeDateTimePicker,
+  WebView: NativeWebView,
 };
 
 function Root() {

@@ -8,6 +8,7 @@ import { TagSimulatorPanel } from './nfc/TagSimulatorPanel';
 import { API_PREFIX } from './preview/apiProxy.mts';
 import { DevicePanel, type DeviceSimulator } from './preview/DevicePanel';
 import { LoginPanel } from './preview/LoginPanel';
+import { MotionPanel } from './preview/MotionPanel';
 import { SystemBars } from './preview/SystemBars';
 import { BrowserDateTimePicker } from './standIns/BrowserDateTimePicker';
 import { browserDeviceInfo } from './standIns/browserDeviceInfo';
@@ -15,12 +16,15 @@ import { BrowserFileStore } from './standIns/BrowserFileStore';
 import { BrowserImagePicker } from './standIns/BrowserImagePicker';
 import { browserTokenStorage } from './standIns/browserTokenStorage';
 import { createBrowserImageStore } from './standIns/createBrowserImageStore';
+import { IframeWebView } from './standIns/IframeWebView';
 import { installSimulatedNetwork } from './standIns/installSimulatedNetwork';
+import { SimulatedMotionSensor } from './standIns/SimulatedMotionSensor';
 
 declare global {
   /** End-to-end tests control the stand-ins through these properties. */
   interface Window {
     deviceSimulator: DeviceSimulator;
+    motionSimulator: SimulatedMotionSensor;
     tagSimulator: SimulatedTagIO;
   }
 }
@@ -29,6 +33,7 @@ const networkStatus = installSimulatedNetwork();
 const fileStore = new BrowserFileStore();
 const imagePicker = new BrowserImagePicker();
 const tagIO = new SimulatedTagIO();
+const motionSensor = new SimulatedMotionSensor();
 const apiClient = createHttpApiClient({
   tokenStorage: browserTokenStorage,
   getDeviceId: browserDeviceInfo.getDeviceId,
@@ -50,10 +55,13 @@ const dependencies: Dependencies = {
   haptics: { play: () => undefined },
   clipboard: navigator.clipboard,
   deviceInfo: browserDeviceInfo,
+  motionSensor,
   DateTimePicker: BrowserDateTimePicker,
+  WebView: IframeWebView,
 };
 
 window.deviceSimulator = { networkStatus, fileStore, imagePicker };
+window.motionSimulator = motionSensor;
 window.tagSimulator = tagIO;
 
 createRoot(document.getElementById('root')!).render(
@@ -74,6 +82,7 @@ if (controlsElement) {
       <LoginPanel dependencies={dependencies} />
       <DevicePanel {...window.deviceSimulator} />
       <TagSimulatorPanel tagIO={tagIO} apiClient={apiClient} />
+      <MotionPanel motionSensor={motionSensor} />
     </>,
   );
 }

@@ -8,9 +8,11 @@ import type { FileStore } from './FileStore';
 import type { Haptics } from './Haptics';
 import type { ImagePicker } from './ImagePicker';
 import type { ImageStore } from './ImageStore';
+import type { MotionSensor } from './MotionSensor';
 import type { NetworkStatus } from './NetworkStatus';
 import type { TagIO } from './TagIO';
 import type { TokenStorage } from './TokenStorage';
+import type { WebView } from './WebView';
 
 /** Everything that the entry point passes to App. */
 export interface Dependencies {
@@ -26,5 +28,7 @@ export interface Dependencies {
   haptics: Haptics;
   clipboard: Clipboard;
   deviceInfo: DeviceInfo;
+  motionSensor: MotionSensor;
   DateTimePicker: DateTimePicker;
+  WebView: WebView;
 }

@@ -6,6 +6,7 @@ import { administrationRoutes } from './routes/administrationRoutes';
 import { catalogueRoutes } from './routes/catalogueRoutes';
 import { homeRoutes } from './routes/homeRoutes';
 import { nfcRoutes } from './routes/nfcRoutes';
+import { panoramaRoutes } from './routes/panoramaRoutes';
 import { permitRoutes } from './routes/permitRoutes';
 import { photoRoutes } from './routes/photoRoutes';
 import { pointActionRoutes } from './routes/pointActionRoutes';
@@ -25,6 +26,7 @@ export function AppNavigator(): ReactElement {
       {catalogueRoutes}
       {homeRoutes}
       {nfcRoutes}
+      {panoramaRoutes}
       {permitRoutes}
       {photoRoutes}
       {pointActionRoutes}

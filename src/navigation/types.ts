@@ -16,6 +16,7 @@ import type { CatalogueRouteParams } from './routes/catalogueRoutes';
 import type { FloorPlanRouteParams } from './routes/floorPlanRoutes';
 import type { HomeRouteParams } from './routes/homeRoutes';
 import type { NfcRouteParams } from './routes/nfcRoutes';
+import type { PanoramaRouteParams } from './routes/panoramaRoutes';
 import type { PermitRouteParams } from './routes/permitRoutes';
 import type { PhotoRouteParams } from './routes/photoRoutes';
 import type { PointActionRouteParams } from './routes/pointActionRoutes';
@@ -41,6 +42,7 @@ export type AppStackParams = {
   FloorPlanRouteParams &
   HomeRouteParams &
   NfcRouteParams &
+  PanoramaRouteParams &
   PermitRouteParams &
   PhotoRouteParams &
   PointActionRouteParams &

@@ -1,8 +1,10 @@
 import { createElement } from 'react';
 import { View } from 'react-native';
+import { SimulatedMotionSensor } from '../../dev/standIns/SimulatedMotionSensor';
 import { SimulatedNetworkStatus } from '../../dev/standIns/SimulatedNetworkStatus';
 import type { DateTimePickerProps } from '../../src/device/DateTimePicker';
 import type { TokenStorage } from '../../src/device/TokenStorage';
+import { createFakeWebView } from './createFakeWebView';
 import { FakeFileStore } from './FakeFileStore';
 import { FakeImagePicker } from './FakeImagePicker';
 import { FakeImageStore } from './FakeImageStore';
@@ -44,6 +46,8 @@ export function createFakeDevice() {
       getDeviceId: async () => 'test-device',
       getAppVersion: () => '1.2.3',
     },
+    motionSensor: new SimulatedMotionSensor(),
     DateTimePicker: FakeDateTimePicker,
+    WebView: createFakeWebView(),
   };
 }

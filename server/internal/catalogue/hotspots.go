@@ -13,14 +13,10 @@ import (
 // SetPointHotspot places an energy point in a 360° view at its site, replacing its previous hotspot.
 func (s *Service) SetPointHotspot(ctx context.Context, pointID uuid.UUID, hotspot api.Hotspot) (updated api.EnergyPoint, err error) {
 	err = s.runWrite(ctx, func(tx transaction) error {
-		record, err := tx.changePoint(ctx, pointID, func(point store.Point) error {
+		updated, err = tx.changeEnergyPoint(ctx, pointID, func(point store.Point) error {
 			return tx.setHotspot(ctx, point, hotspot)
 		})
-		if err != nil {
-			return err
-		}
-		updated = *record.EnergyPoint
-		return nil
+		return err
 	})
 	return updated, err
 }
@@ -35,9 +31,6 @@ func (s *Service) ClearPointHotspot(ctx context.Context, pointID uuid.UUID) (upd
 }
 
 func (tx transaction) setHotspot(ctx context.Context, point store.Point, hotspot api.Hotspot) error {
-	if !point.IsEnergyPoint {
-		return apperror.NewNotFound("energy point")
-	}
 	if err := checkPointIsNotArchived(point); err != nil {
 		return err
 	}
@@ -59,13 +52,9 @@ func (tx transaction) clearHotspot(ctx context.Context, pointID uuid.UUID) (api.
 	if err != nil || row.PanoramaID == nil {
 		return ConvertEnergyPoint(row), apperror.MapNoRows(err, "energy point")
 	}
-	record, err := tx.changePoint(ctx, pointID, func(store.Point) error {
+	return tx.changeEnergyPoint(ctx, pointID, func(store.Point) error {
 		return tx.queries.ClearPanoramaPosition(ctx, pointID)
 	})
-	if err != nil {
-		return api.EnergyPoint{}, err
-	}
-	return *record.EnergyPoint, nil
 }
 
 // loadPanoramaAtSite resolves the panoramaId field of a request.

@@ -7,6 +7,7 @@ import (
 
 	"hasp/server/api"
 	"hasp/server/internal/apperror"
+	"hasp/server/internal/media"
 	"hasp/server/internal/store"
 )
 
@@ -21,6 +22,9 @@ func (s *Service) CreatePanorama(ctx context.Context, input api.PanoramaInput) (
 	err = s.runWrite(ctx, func(tx transaction) error {
 		if _, err := tx.queries.GetLocation(ctx, input.LocationID); err != nil {
 			return mapMissingReference(err, "locationId", "This location no longer exists.")
+		}
+		if _, err := media.ResolveReference(ctx, tx.queries, "imageUrl", input.ImageURL, api.MediaKindPanorama); err != nil {
+			return err
 		}
 		params := store.InsertPanoramaParams{LocationID: input.LocationID, Name: name, ImageURL: input.ImageURL}
 		row, err := tx.queries.InsertPanorama(ctx, params)

@@ -15,6 +15,7 @@ import { navigation } from './navigation';
 import { nfc } from './nfc';
 import { passwords } from './passwords';
 import { people } from './people';
+import { panorama } from './panorama';
 import { permitDetail } from './permitDetail';
 import { permitForm } from './permitForm';
 import { permitHistory } from './permitHistory';
@@ -47,6 +48,7 @@ export const en = {
   nfc,
   passwords,
   people,
+  panorama,
   permitDetail,
   permitForm,
   permitHistory,

@@ -58,6 +58,7 @@ const selectEquipmentTable = createTableSelector('equipment');
 const selectEnergyPointTable = createTableSelector('energyPoints');
 const selectTestPointTable = createTableSelector('testPoints');
 const selectFloorPlanTable = createTableSelector('floorPlans');
+const selectPanoramaTable = createTableSelector('panoramas');
 const selectPersonTable = createTableSelector('people');
 
 export const selectCatalogue = (state: RootState): CatalogueTables =>
@@ -71,6 +72,7 @@ export const selectEquipment = createRecordSelector(selectEquipmentTable);
 export const selectEnergyPoint = createRecordSelector(selectEnergyPointTable);
 export const selectTestPoint = createRecordSelector(selectTestPointTable);
 export const selectFloorPlan = createRecordSelector(selectFloorPlanTable);
+export const selectPanorama = createRecordSelector(selectPanoramaTable);
 export const selectPerson = createRecordSelector(selectPersonTable);
 
 export const selectAllLocations = createListSelector(
@@ -85,6 +87,10 @@ export const selectAllFloorPlans = createListSelector(
   selectFloorPlanTable,
   plan => plan.name,
 );
+export const selectAllPanoramas = createListSelector(
+  selectPanoramaTable,
+  panorama => panorama.name,
+);
 export const selectAllPeople = createListSelector(
   selectPersonTable,
   person => person.name,
@@ -93,6 +99,10 @@ export const selectAllPeople = createListSelector(
 export const selectEquipmentEnergyPoints = createIndexSelector(
   selectEnergyPointTable,
   point => point.equipmentId,
+);
+export const selectPanoramaEnergyPoints = createIndexSelector(
+  selectEnergyPointTable,
+  point => point.panoramaId,
 );
 export const selectEnergyPointTests = createIndexSelector(
   selectTestPointTable,

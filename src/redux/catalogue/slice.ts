@@ -78,6 +78,8 @@ const isEnergyPointResponse = isAnyOf(
   endpoints.setPlanPosition.matchFulfilled,
   endpoints.clearPlanPosition.matchFulfilled,
   endpoints.updateEnergyPoint.matchFulfilled,
+  endpoints.setPointHotspot.matchFulfilled,
+  endpoints.clearPointHotspot.matchFulfilled,
 );
 const isTestPointResponse = isAnyOf(
   endpoints.createTestPoint.matchFulfilled,
@@ -90,11 +92,16 @@ const isPointRecordResponse = isAnyOf(
   endpoints.bindTag.matchFulfilled,
   endpoints.unbindTag.matchFulfilled,
 );
+const isPanoramaResponse = isAnyOf(
+  endpoints.createPanorama.matchFulfilled,
+  endpoints.renamePanorama.matchFulfilled,
+);
 const isDeletionResponse = isAnyOf(
   endpoints.deleteLocation.matchFulfilled,
   endpoints.deleteFloorPlan.matchFulfilled,
   endpoints.deleteEquipment.matchFulfilled,
   endpoints.deletePoint.matchFulfilled,
+  endpoints.deletePanorama.matchFulfilled,
 );
 
 export const catalogueSlice = createSlice({
@@ -144,6 +151,9 @@ export const catalogueSlice = createSlice({
         if (payload.testPoint) {
           upsertByVersion(tables.testPoints, payload.testPoint);
         }
+      })
+      .addMatcher(isPanoramaResponse, ({ tables }, { payload }) => {
+        upsertByVersion(tables.panoramas, payload);
       })
       .addMatcher(isDeletionResponse, ({ tables }, { meta }) => {
         for (const name of catalogueTableNames) {

@@ -1,0 +1,93 @@
+export const panorama = {
+  title: '360° view',
+  imageLabel: '360° view of {{name}}',
+  loading: 'Loading the 360° view…',
+  notDownloaded:
+    'This view is not on your phone yet. Connect to the server to download it.',
+  displayFailed: {
+    title: 'Could not show this view',
+    message:
+      'The phone may be short of memory. Close other apps, then try again.',
+  },
+  notFound: {
+    title: 'View not found',
+    message: 'This 360° view has been deleted.',
+  },
+  live: 'Live',
+  notLive: 'Not live',
+  motion: {
+    label: 'Motion',
+    hint: 'Look around by turning the phone.',
+    unavailable: 'This phone has no motion sensor. Drag to look around.',
+  },
+  direction: {
+    ahead: 'Straight ahead',
+    left: '{{angle}}° left',
+    right: '{{angle}}° right',
+    level: 'level',
+    up: '{{angle}}° up',
+    down: '{{angle}}° down',
+  },
+  hotspots: {
+    listLabel: 'Points in this view',
+    count_one: '{{count}} point in this view',
+    count_other: '{{count}} points in this view',
+    hint: 'Drag to look around, or choose one.',
+    emptyTitle: 'No hotspots yet',
+    emptyMessage: 'A safety planner can mark the lockout points in this view.',
+    emptyPlannerMessage:
+      'Mark each valve and breaker, so that lockers find the right one.',
+    add: 'Add hotspot',
+    edit: 'Move or remove {{code}}',
+    choosePoint: 'Choose a point',
+    noCandidates: 'This site has no other energy points to place.',
+    inOtherView: 'Now in {{name}}',
+    place: 'Place {{code}}',
+    move: 'Move {{code}}',
+    aimHint: 'Drag or tap to put the ring on the device.',
+    save: 'Save hotspot',
+    saved: 'Hotspot of {{code}} saved',
+    remove: 'Remove hotspot',
+    removeTitle: 'Remove the hotspot of {{code}}?',
+    removeMessage:
+      'The point stays in the catalogue. You can place it again later.',
+    removed: 'Hotspot of {{code}} removed',
+  },
+  menu: {
+    open: 'More actions',
+    rename: 'Rename view',
+    delete: 'Delete view',
+    deleteTitle: 'Delete {{name}}?',
+    deleteMessage:
+      'The image and its hotspots are deleted. The points stay in the catalogue.',
+    deleted: '{{name}} deleted',
+  },
+  form: {
+    title: 'Add a 360° view',
+    name: 'Name',
+    nameRequired: 'Enter a name for this view.',
+    image: '360° image',
+    imageHint:
+      'Export it from your 360° camera’s app to the gallery first. It must be twice as wide as it is high, and up to 30 MB.',
+    imageRequired: 'Choose a 360° image.',
+    submit: 'Add view',
+    discardTitle: 'Discard this view?',
+    discardMessage: 'It has not been added yet.',
+    discard: 'Discard',
+  },
+  section: {
+    title: '360° views',
+    add: 'Add a 360° view',
+    addHint: 'Show lockers where each point is',
+    hotspotCount_zero: 'No hotspots',
+    hotspotCount_one: '{{count}} hotspot',
+    hotspotCount_other: '{{count}} hotspots',
+  },
+  showPoint: 'Show in 360° view',
+  field: {
+    placeholder: 'Not in a view',
+    chooseView: 'Choose a 360° view',
+    noViews: 'This site has no 360° views yet.',
+    confirm: 'Set hotspot',
+  },
+} as const;

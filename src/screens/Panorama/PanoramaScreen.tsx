@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CatalogueFallback } from '../../components/CatalogueFallback';
+import { EmptyState } from '../../components/EmptyState';
+import { Header } from '../../components/Header';
+import { Screen } from '../../components/Screen';
+import type { AppScreenProps } from '../../navigation/types';
+import { selectPanorama } from '../../redux/catalogue/selectors';
+import { useAppSelector } from '../../redux/hooks';
+import { PanoramaViewer } from './components/PanoramaViewer';
+
+export function PanoramaScreen({
+  navigation,
+  route,
+}: AppScreenProps<'Panorama'>): ReactElement {
+  const { t } = useTranslation();
+  const { panoramaId, pointId } = route.params;
+  const panorama = useAppSelector(state => selectPanorama(state, panoramaId));
+
+  if (panorama) {
+    return (
+      <PanoramaViewer
+        key={panoramaId}
+        panorama={panorama}
+        initialPointId={pointId}
+      />
+    );
+  }
+  return (
+    <Screen
+      header={<Header title={t('panorama.title')} onBack={navigation.goBack} />}
+    >
+      <CatalogueFallback
+        empty={
+          <EmptyState
+            icon="globe-outline"
+            tone="neutral"
+            title={t('panorama.notFound.title')}
+            message={t('panorama.notFound.message')}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../../components/Button';
+import { IconCircle } from '../../../components/IconCircle';
+import { ListRow } from '../../../components/ListRow';
+import type { PageMarker } from '../../../domain/panoramaProtocol';
+import { useHasPermission } from '../../../hooks/useHasPermission';
+import { useOfflineReason } from '../../../hooks/useOfflineReason';
+import { MarkerChips } from './MarkerChips';
+import { SelectedMarkerRow } from './SelectedMarkerRow';
+
+interface BrowsePanelProps {
+  markers: PageMarker[];
+  onSelect: (marker: PageMarker) => void;
+  onOpen: (pointId: string) => void;
+  onEdit: (marker: PageMarker) => void;
+  onAdd: () => void;
+}
+
+export function BrowsePanel({
+  markers,
+  onSelect,
+  onOpen,
+  onEdit,
+  onAdd,
+}: BrowsePanelProps): ReactElement {
+  const { t } = useTranslation();
+  const canEdit = useHasPermission('manage_catalogue');
+  const offlineReason = useOfflineReason();
+  const selectedMarker = markers.find(marker => marker.isSelected);
+
+  if (markers.length === 0) {
+    return (
+      <>
+        <ListRow
+          title={t('panorama.hotspots.emptyTitle')}
+          subtitle={t(
+            canEdit
+              ? 'panorama.hotspots.emptyPlannerMessage'
+              : 'panorama.hotspots.emptyMessage',
+          )}
+          leading={<IconCircle icon="locate" />}
+        />
+        {canEdit && (
+          <Button
+            label={t('panorama.hotspots.add')}
+            icon="add"
+            disabledReason={offlineReason}
+            onPress={onAdd}
+          />
+        )}
+      </>
+    );
+  }
+  return (
+    <>
+      <MarkerChips markers={markers} onSelect={onSelect} />
+      {selectedMarker ? (
+        <SelectedMarkerRow
+          marker={selectedMarker}
+          onOpen={() => onOpen(selectedMarker.pointId)}
+          onEdit={canEdit ? () => onEdit(selectedMarker) : undefined}
+        />
+      ) : (
+        <ListRow
+          title={t('panorama.hotspots.count', { count: markers.length })}
+          subtitle={t('panorama.hotspots.hint')}
+          leading={<IconCircle icon="move" />}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,97 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconCircle } from '../../../components/IconCircle';
+import { ListRow } from '../../../components/ListRow';
+import { RowGroup } from '../../../components/RowGroup';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { useHasPermission } from '../../../hooks/useHasPermission';
+import type { AppNavigation } from '../../../navigation/types';
+import { selectAllPanoramas } from '../../../redux/catalogue/selectors';
+import { useAppSelector } from '../../../redux/hooks';
+import type { Panorama } from '../../../services/api';
+import { selectHotspotPoints } from '../selectors';
+import { AddPanoramaSheet } from './AddPanoramaSheet';
+import { PanoramaThumbnail } from './PanoramaThumbnail';
+
+/** A location's 360° views. Renders nothing if it has none and the user cannot add one. */
+export function PanoramaSection({
+  locationId,
+}: {
+  locationId: string;
+}): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation<AppNavigation>();
+  const canEdit = useHasPermission('manage_catalogue');
+  const [isAdding, setIsAdding] = useState(false);
+  const panoramas = useAppSelector(selectAllPanoramas).filter(
+    panorama => panorama.locationId === locationId,
+  );
+  const isEmpty = panoramas.length === 0;
+
+  function openPanorama(panorama: Panorama): void {
+    navigation.navigate('Panorama', { panoramaId: panorama.id });
+  }
+
+  if (isEmpty && !canEdit) {
+    return null;
+  }
+  return (
+    <>
+      <SectionHeader
+        title={t('panorama.section.title')}
+        action={
+          canEdit && !isEmpty
+            ? { label: t('common.add'), onPress: () => setIsAdding(true) }
+            : undefined
+        }
+      />
+      <RowGroup>
+        {panoramas.map(panorama => (
+          <PanoramaRow
+            key={panorama.id}
+            panorama={panorama}
+            onPress={() => openPanorama(panorama)}
+          />
+        ))}
+        {isEmpty && (
+          <ListRow
+            title={t('panorama.section.add')}
+            titleColor="primary"
+            subtitle={t('panorama.section.addHint')}
+            leading={<IconCircle icon="add" />}
+            onPress={() => setIsAdding(true)}
+          />
+        )}
+      </RowGroup>
+      {isAdding && (
+        <AddPanoramaSheet
+          locationId={locationId}
+          onCreated={openPanorama}
+          onClose={() => setIsAdding(false)}
+        />
+      )}
+    </>
+  );
+}
+
+interface PanoramaRowProps {
+  panorama: Panorama;
+  onPress: () => void;
+}
+
+function PanoramaRow({ panorama, onPress }: PanoramaRowProps): ReactElement {
+  const { t } = useTranslation();
+  const count = useAppSelector(
+    state => selectHotspotPoints(state, panorama.id).length,
+  );
+  return (
+    <ListRow
+      title={panorama.name}
+      subtitle={t('panorama.section.hotspotCount', { count })}
+      leading={<PanoramaThumbnail panorama={panorama} />}
+      onPress={onPress}
+    />
+  );
+}
