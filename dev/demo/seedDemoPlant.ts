@@ -1,6 +1,7 @@
 import { createApiSession, type ListPage } from './ApiSession';
 import { demoLogins } from './logins';
 import { seedCatalogue } from './seedCatalogue';
+import { seedFloorPlans } from './seedFloorPlans';
 import { seedPeople } from './seedPeople';
 import { seedPermits } from './seedPermits';
 
@@ -16,5 +17,6 @@ export async function seedDemoPlant(serverUrl: string): Promise<void> {
   }
   const crew = await seedPeople(serverUrl, administrator);
   const machines = await seedCatalogue(crew.planner);
+  await seedFloorPlans(crew.planner, machines);
   await seedPermits(crew, machines);
 }

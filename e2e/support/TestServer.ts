@@ -13,14 +13,19 @@ const ADMIN_DATABASE_URL =
 export class TestServer {
   readonly url: string;
   log = '';
-  private readonly databaseName = `hasp_e2e_${randomBytes(6).toString('hex')}`;
   private process?: ChildProcess;
 
   constructor(
     port: number,
     private readonly mediaDirectory: string,
+    private readonly databaseName = `hasp_e2e_${randomBytes(6).toString('hex')}`,
   ) {
     this.url = `http://127.0.0.1:${port}`;
+  }
+
+  /** Returns another server on the same database and media, not yet started. */
+  createReplica(port: number): TestServer {
+    return new TestServer(port, this.mediaDirectory, this.databaseName);
   }
 
   async start(): Promise<void> {

@@ -1,5 +1,6 @@
 import type { ListPage } from '../../dev/demo/ApiSession';
 import { seedCatalogue, type DemoMachines } from '../../dev/demo/seedCatalogue';
+import { seedFloorPlans } from '../../dev/demo/seedFloorPlans';
 import type { DemoCrew } from '../../dev/demo/seedPeople';
 import { seedPermits } from '../../dev/demo/seedPermits';
 import type { Permit } from '../../src/services/api';
@@ -11,6 +12,7 @@ export interface DemoPlant {
 
 export async function createDemoPlant(crew: DemoCrew): Promise<DemoPlant> {
   const machines = await seedCatalogue(crew.planner);
+  await seedFloorPlans(crew.planner, machines);
   await seedPermits(crew, machines);
 
   async function findPermit(title: string): Promise<Permit> {

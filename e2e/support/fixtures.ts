@@ -15,6 +15,8 @@ export { expect } from '@playwright/test';
 interface Fixtures {
   /** This test's own server and database, empty but for the administrator. */
   server: TestServer;
+  /** Another server process on the same database. The app does not connect to it. */
+  secondServer: TestServer;
   administrator: ApiSession;
   /** Creates the test logins, each with an API session. */
   crew: DemoCrew;
@@ -40,6 +42,14 @@ export const test = base.extend<Fixtures>({
     if (testInfo.status !== testInfo.expectedStatus) {
       await writeFile(testInfo.outputPath('server.log'), server.log);
     }
+  },
+
+  secondServer: async ({ server }, use) => {
+    const { default: getPort } = await import('get-port');
+    const secondServer = server.createReplica(await getPort());
+    await secondServer.start();
+    await use(secondServer);
+    await secondServer.stop();
   },
 
   baseURL: async ({ server }, use) => {

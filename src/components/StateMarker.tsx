@@ -1,10 +1,10 @@
 import { Ionicons } from '@react-native-vector-icons/ionicons/static';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { formatMarkerState } from '../i18n/formatMarkerState';
 import type { MarkerState } from '../services/api';
-import { markerAppearances } from '../theme/markers';
+import { getStaleColors, markerAppearances } from '../theme/markers';
 import { Circle } from './Circle';
 import { Icon } from './Icon';
 
@@ -20,31 +20,25 @@ export function StateMarker({
   isLive,
   size = 36,
 }: StateMarkerProps): ReactElement {
-  const { t } = useTranslation();
-  const { fill, glyph, icon, tone } = markerAppearances[state];
-  const stateName = t(`common.markerStates.${state}`);
+  const { fill, glyph, icon } = markerAppearances[state];
+  const label = formatMarkerState(state, isLive);
 
   if (!isLive) {
+    const { outline, tone } = getStaleColors(state);
     return (
       <Circle
         accessible
         role="img"
-        aria-label={t('components.lastKnownState', { state: stateName })}
+        aria-label={label}
         size={size}
-        style={[styles.outlined, { borderColor: fill }]}
+        style={[styles.outlined, { borderColor: outline }]}
       >
         <Icon name={`${icon}-outline`} size={size / 2} color={tone} />
       </Circle>
     );
   }
   return (
-    <Circle
-      accessible
-      role="img"
-      aria-label={stateName}
-      size={size}
-      fill={fill}
-    >
+    <Circle accessible role="img" aria-label={label} size={size} fill={fill}>
       <Ionicons aria-hidden name={icon} size={size / 2} color={glyph} />
     </Circle>
   );

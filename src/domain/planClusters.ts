@@ -1,4 +1,10 @@
-import { scaleSize, ZOOM_LEVELS, type Size, type Vector } from './planGeometry';
+import {
+  MAX_ZOOM,
+  scaleSize,
+  ZOOM_LEVELS,
+  type Size,
+  type Vector,
+} from './planGeometry';
 import { toVector, type PlacedPoint } from './planPosition';
 
 /** The points that one marker stands for. */
@@ -69,15 +75,20 @@ export function findSplitZoom(
   );
 }
 
-/** The first zoom level at which the point has its own marker, or undefined if it never has. */
+/** The first zoom level at which `point` shares its marker with as few others as it can. */
 export function findUnclusteredZoom(
-  pointId: string,
+  point: PlacedPoint,
   points: readonly PlacedPoint[],
   sizes: ClusterSizes,
-): number | undefined {
-  return ZOOM_LEVELS.find(level =>
-    clusterPoints(points, sizes, level).some(
-      cluster => cluster.points.length === 1 && cluster.points[0].id === pointId,
-    ),
+): number {
+  function countMembers(zoom: number): number | undefined {
+    return clusterPoints(points, sizes, zoom).find(cluster =>
+      cluster.points.includes(point),
+    )?.points.length;
+  }
+  const minMemberCount = countMembers(MAX_ZOOM);
+  return (
+    ZOOM_LEVELS.find(level => countMembers(level) === minMemberCount) ??
+    MAX_ZOOM
   );
 }

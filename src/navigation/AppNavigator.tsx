@@ -4,6 +4,7 @@ import { useHasPermission } from '../hooks/useHasPermission';
 import { accountRoutes } from './routes/accountRoutes';
 import { administrationRoutes } from './routes/administrationRoutes';
 import { catalogueRoutes } from './routes/catalogueRoutes';
+import { floorPlanRoutes } from './routes/floorPlanRoutes';
 import { homeRoutes } from './routes/homeRoutes';
 import { nfcRoutes } from './routes/nfcRoutes';
 import { panoramaRoutes } from './routes/panoramaRoutes';
@@ -24,6 +25,7 @@ export function AppNavigator(): ReactElement {
       {accountRoutes}
       {isAdministrator && administrationRoutes}
       {catalogueRoutes}
+      {floorPlanRoutes}
       {homeRoutes}
       {nfcRoutes}
       {panoramaRoutes}

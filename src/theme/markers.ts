@@ -1,3 +1,6 @@
+import type { MarkerState } from '../services/api';
+import type { Tone } from './colors';
+
 /** Fills and glyphs of each `markerState`. They are the same in both colour schemes. */
 export const markerAppearances = {
   unlocked: {
@@ -25,3 +28,13 @@ export const markerAppearances = {
     tone: 'danger',
   },
 } as const;
+
+/** The colours of a marker that is not live. Green means tested now, so it becomes grey. */
+export function getStaleColors(state: MarkerState): {
+  outline: string;
+  tone: Tone;
+} {
+  const { fill, tone } =
+    markerAppearances[state === 'tested' ? 'unlocked' : state];
+  return { outline: fill, tone };
+}

@@ -17,6 +17,7 @@ export const home = {
     scan: 'Scan',
     newPermit: 'New permit',
     myLocks: 'My locks',
+    floorPlan: 'Floor plan',
     catalogue: 'Catalogue',
   },
   tasks: {

@@ -4,6 +4,7 @@ import { catalogue } from './catalogue';
 import { common } from './common';
 import { components } from './components';
 import { errors } from './errors';
+import { floorPlan } from './floorPlan';
 import { format } from './format';
 import { forms } from './forms';
 import { home } from './home';
@@ -37,6 +38,7 @@ export const en = {
   common,
   components,
   errors,
+  floorPlan,
   format,
   forms,
   home,

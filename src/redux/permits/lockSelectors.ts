@@ -3,6 +3,7 @@ import {
   getWorstMarkerState,
   type LockView,
   type PermitView,
+  type PermitWithPoints,
   type PointView,
 } from '../../domain/permitView';
 import type { MarkerState } from '../../services/api';
@@ -55,8 +56,10 @@ export const selectOtherPermitLocks = createSelector(
     ),
 );
 
-/** The worst marker of each energy point across open permits. */
-export const selectMarkerStates = createSelector([selectOpenViews], views => {
+/** The worst marker of each energy point across the permits of `views`. */
+export function collectMarkerStates(
+  views: PermitWithPoints[],
+): Map<string, MarkerState> {
   const markerStates = new Map<string, MarkerState>();
   for (const { points = [] } of views) {
     for (const { energyPointId, markerState } of points) {
@@ -69,7 +72,12 @@ export const selectMarkerStates = createSelector([selectOpenViews], views => {
     }
   }
   return markerStates;
-});
+}
+
+export const selectMarkerStates = createSelector(
+  [selectOpenViews],
+  collectMarkerStates,
+);
 
 /** Undefined if no open permit contains the point. */
 export const selectMarkerState = (

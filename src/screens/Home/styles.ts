@@ -1,5 +1,5 @@
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { radius, spacing } from '../../theme/tokens';
+import { radius, sizes, spacing } from '../../theme/tokens';
 
 export const useStyles = createThemedStyles(colors => ({
   counts: { flexDirection: 'row', gap: spacing.sm, marginTop: spacing.sm },
@@ -18,4 +18,15 @@ export const useStyles = createThemedStyles(colors => ({
     marginHorizontal: -spacing.sm,
   },
   shortcut: { alignItems: 'center', gap: spacing.xs, flexGrow: 1 },
+  task: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  taskRow: { flex: 1 },
+  planButton: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: sizes.control,
+    height: sizes.touchTarget,
+    marginRight: -spacing.lg,
+    borderLeftWidth: 1,
+    borderColor: colors.border,
+  },
 }));

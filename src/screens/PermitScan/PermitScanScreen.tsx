@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { OptionSheet } from '../../components/OptionSheet';
+import { ShowOnPlanButton } from '../../components/plan/ShowOnPlanButton';
 import { PointIcon } from '../../components/PointIcon';
 import { Screen } from '../../components/Screen';
 import type { ScanDestination } from '../../domain/resolveScan';
@@ -64,7 +65,11 @@ export function PermitScanScreen({
   }
 
   const header = (
-    <Header title={t('scan.permitTitle')} onBack={navigation.goBack} />
+    <Header
+      title={t('scan.permitTitle')}
+      onBack={navigation.goBack}
+      actions={<ShowOnPlanButton {...route.params} />}
+    />
   );
   const target = permit && <ScanTarget permit={permit} step={intendedStep} />;
 

@@ -1,15 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
+import { PressableScale } from '../../../components/PressableScale';
 import { StateMarker } from '../../../components/StateMarker';
 import type { PointView } from '../../../domain/permitView';
 import type { PointTask } from '../../../domain/tasks';
 import { i18n } from '../../../i18n';
 import { formatReading, joinDetails } from '../../../i18n/format';
+import { selectPointPlan } from '../../../redux/floorPlans/selectors';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectAreOwnPointsLive } from '../../../redux/live/selectors';
 import { selectPermitPoints } from '../../../redux/permits/selectors';
+import { useStyles } from '../styles';
 
 function describePoint({ name, test }: PointView): string | undefined {
   if (!test) {
@@ -25,7 +30,9 @@ function describePoint({ name, test }: PointView): string | undefined {
 export function PointTaskRow({ task }: { task: PointTask }): ReactElement {
   const { type, permit, point } = task;
   const { t } = useTranslation();
+  const styles = useStyles();
   const navigation = useNavigation();
+  const plan = useAppSelector(state => selectPointPlan(state, point.pointId));
   const isLive = useAppSelector(state =>
     selectAreOwnPointsLive(state, permit.id),
   );
@@ -37,23 +44,36 @@ export function PointTaskRow({ task }: { task: PointTask }): ReactElement {
   );
   const titleKey =
     point.state === 'failed' && type === 'test' ? 'retest' : type;
+  const params = { permitId: permit.id, pointId: point.pointId };
 
   return (
-    <ListRow
-      title={t(`home.tasks.${titleKey}`, { name: point.code })}
-      subtitle={joinDetails(describePoint(point), permit.equipmentCode)}
-      leading={
-        markerState && <StateMarker state={markerState} isLive={isLive} />
-      }
-      onPress={() =>
-        navigation.navigate(
-          point.isScanRequired ? 'PermitScan' : 'PointAction',
-          {
-            permitId: permit.id,
-            pointId: point.pointId,
-          },
-        )
-      }
-    />
+    <View style={styles.task}>
+      <View style={styles.taskRow}>
+        <ListRow
+          title={t(`home.tasks.${titleKey}`, { name: point.code })}
+          subtitle={joinDetails(describePoint(point), permit.equipmentCode)}
+          leading={
+            markerState && <StateMarker state={markerState} isLive={isLive} />
+          }
+          onPress={() =>
+            navigation.navigate(
+              point.isScanRequired ? 'PermitScan' : 'PointAction',
+              params,
+            )
+          }
+        />
+      </View>
+      {plan && (
+        <PressableScale
+          label={t('floorPlan.showPointOnPlan', { code: point.code })}
+          onPress={() =>
+            navigation.navigate('FloorPlan', { ...params, planId: plan.id })
+          }
+          style={styles.planButton}
+        >
+          <Icon name="map-outline" size={22} color="primary" />
+        </PressableScale>
+      )}
+    </View>
   );
 }

@@ -43,6 +43,12 @@ const shortcuts: Shortcut[] = [
     openScreen: navigation => navigation.navigate('MyLocks'),
   },
   {
+    name: 'floorPlan',
+    icon: 'map-outline',
+    permissions: ['view', 'manage_catalogue', 'manage_users'],
+    openScreen: navigation => navigation.navigate('FloorPlan', {}),
+  },
+  {
     name: 'catalogue',
     icon: 'cube-outline',
     permissions: ['view', 'manage_catalogue'],

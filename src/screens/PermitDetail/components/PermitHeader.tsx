@@ -8,6 +8,7 @@ import { Header } from '../../../components/Header';
 import { HeaderButton } from '../../../components/HeaderButton';
 import { MarkerProgressBar } from '../../../components/MarkerProgressBar';
 import { getPermitBadgeProps } from '../../../components/PermitBadge';
+import { ShowOnPlanButton } from '../../../components/plan/ShowOnPlanButton';
 import { Text } from '../../../components/Text';
 import type { PermitView } from '../../../domain/permitView';
 import { formatWindow, joinDetails } from '../../../i18n/format';
@@ -35,7 +36,7 @@ export function PermitHeader({
   const navigation = useNavigation();
   const colors = useColors();
 
-  const actions = isBusy ? (
+  const menuButton = isBusy ? (
     <ActivityIndicator
       aria-hidden
       color={colors.onHeader}
@@ -49,6 +50,12 @@ export function PermitHeader({
         onPress={onOpenMenu}
       />
     )
+  );
+  const actions = (
+    <>
+      {permit.isOpen && <ShowOnPlanButton permitId={permit.id} />}
+      {menuButton}
+    </>
   );
 
   return (

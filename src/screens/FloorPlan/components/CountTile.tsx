@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Icon } from '../../../components/Icon';
+import { PressableScale } from '../../../components/PressableScale';
+import { Text } from '../../../components/Text';
+import { formatMarkerState } from '../../../i18n/formatMarkerState';
+import { selectPointsInState } from '../../../redux/floorPlans/markerSelectors';
+import { useAppSelector } from '../../../redux/hooks';
+import type { MarkerState } from '../../../services/api';
+import { getStaleColors, markerAppearances } from '../../../theme/markers';
+import { useColors } from '../../../theme/useColors';
+import { useStyles } from '../styles';
+import type { ScopeProps } from '../types';
+
+// "Unlocked" is the longest label, and four tiles of its width do not fit a 320 dp screen.
+const MIN_WIDTHS = { unlocked: 74, locked: 62, tested: 62, failed: 62 };
+
+interface CountTileProps extends ScopeProps {
+  markerState: MarkerState;
+  onPress: () => void;
+}
+
+export function CountTile({
+  scope,
+  isLive,
+  markerState,
+  onPress,
+}: CountTileProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const colors = useColors();
+  const { fontScale } = useWindowDimensions();
+  const count = useAppSelector(
+    state => selectPointsInState(state, scope, markerState).length,
+  );
+  const { icon, tone } = markerAppearances[markerState];
+  const color = isLive ? tone : getStaleColors(markerState).tone;
+  const fill = colors[`${tone}Container`];
+
+  return (
+    <PressableScale
+      label={`${formatMarkerState(markerState, isLive)}: ${count}`}
+      onPress={onPress}
+      style={[
+        styles.tile,
+        { flexBasis: MIN_WIDTHS[markerState] * fontScale },
+        isLive
+          ? { backgroundColor: fill, borderColor: fill }
+          : styles.staleTile,
+      ]}
+    >
+      <View style={styles.tileCount}>
+        <Icon
+          name={isLive ? icon : `${icon}-outline`}
+          size={16}
+          color={color}
+        />
+        <Text variant="section" color={color}>
+          {count}
+        </Text>
+      </View>
+      <Text variant="captionStrong" color={color}>
+        {t(`floorPlan.counts.${markerState}`)}
+      </Text>
+    </PressableScale>
+  );
+}

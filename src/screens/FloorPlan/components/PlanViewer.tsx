@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge } from '../../../components/Badge';
+import { Notice } from '../../../components/Notice';
+import { PlanCanvas } from '../../../components/plan/PlanCanvas';
+import { usePlanViewport } from '../../../components/plan/usePlanViewport';
+import { usePlanWatch } from '../../../hooks/useLiveWatch';
+import { formatTimestamp } from '../../../i18n/format';
+import type { FloorPlan } from '../../../services/api';
+import { useStyles } from '../styles';
+import { usePlanScope } from '../usePlanScope';
+import { LiveMarkers } from './LiveMarkers';
+import { PermitFilter } from './PermitFilter';
+import { SummaryPanel } from './SummaryPanel';
+
+interface PlanViewerProps {
+  plan: FloorPlan;
+  requestedFilter?: string;
+  highlightedPointId?: string;
+  onFilterChange: (filter: string) => void;
+}
+
+/** Selects no marker state itself, so that a live update renders only the parts that display it. */
+export function PlanViewer({
+  plan,
+  requestedFilter,
+  highlightedPointId,
+  onFilterChange,
+}: PlanViewerProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { isLive, syncedAt } = usePlanWatch(plan.id);
+  const scope = usePlanScope(plan, requestedFilter, highlightedPointId);
+  const viewport = usePlanViewport(plan);
+  const staleLabel = syncedAt
+    ? t('floorPlan.asOf', { time: formatTimestamp(syncedAt) })
+    : t('floorPlan.notLive');
+
+  return (
+    <>
+      <View style={styles.toolbar}>
+        <PermitFilter scope={scope} onChange={onFilterChange} />
+        {isLive ? (
+          <Badge tone="primary" icon="pulse" label={t('floorPlan.live')} />
+        ) : (
+          <Badge isOutlined icon="pause" label={staleLabel} />
+        )}
+      </View>
+      {plan.isReviewRequired && (
+        <View style={styles.notice}>
+          <Notice
+            tone="warning"
+            title={t('floorPlan.review.title')}
+            message={t('floorPlan.review.readerMessage')}
+          />
+        </View>
+      )}
+      <PlanCanvas plan={plan} viewport={viewport}>
+        <LiveMarkers
+          scope={scope}
+          isLive={isLive}
+          viewport={viewport}
+          highlightedPointId={highlightedPointId}
+        />
+      </PlanCanvas>
+      <SummaryPanel scope={scope} isLive={isLive} />
+    </>
+  );
+}
