@@ -37,6 +37,7 @@ export class TestServer {
       env: {
         ...process.env,
         DATABASE_URL: databaseUrl.href,
+        REDIS_URL: process.env.TEST_REDIS_URL,
         LISTEN_ADDRESS: host,
         MEDIA_DIRECTORY: this.mediaDirectory,
       },

@@ -1,5 +1,6 @@
 // Command dev runs the server for development and end-to-end tests. It creates and migrates the
-// database that DATABASE_URL names, and creates an administrator whose password is public.
+// database that DATABASE_URL names, creates an administrator whose password is public, and prints
+// mail instead of sending it.
 package main
 
 import (
@@ -16,6 +17,7 @@ import (
 
 	"hasp/server/api"
 	"hasp/server/internal/app"
+	"hasp/server/internal/jobstest"
 	"hasp/server/migrations"
 )
 
@@ -25,6 +27,7 @@ var defaultEnvironment = map[string]string{
 	"LISTEN_ADDRESS":  "127.0.0.1:8080",
 	"LOG_LEVEL":       "warn",
 	"MEDIA_DIRECTORY": ".dev/media",
+	"REDIS_URL":       "redis://localhost:6379",
 }
 
 var administrator = api.UserInput{Name: "Priya Nair", Email: "admin@example.com", Password: new("hasp-demo-2027")}
@@ -57,16 +60,25 @@ func runServer() error {
 
 	dependencies := app.NewDependencies()
 	dependencies.Hasher.Cost = bcrypt.MinCost
+	dependencies.Mailer = logMailer{}
 	application, err := app.New(ctx, config, dependencies)
 	if err != nil {
 		return err
 	}
 	defer application.Close()
+	defer deleteMailQueue(application, config.RedisURL)
 
 	if err := createFirstAdministrator(ctx, application); err != nil {
 		return fmt.Errorf("create administrator %s: %w", administrator.Email, err)
 	}
 	return application.ListenAndServe(ctx, config.ListenAddress)
+}
+
+// deleteMailQueue loses no mail: the next start enqueues what is pending in the outbox.
+func deleteMailQueue(application *app.App, redisURL string) {
+	if err := jobstest.DeleteMailQueue(context.Background(), application.DB, redisURL); err != nil {
+		slog.Warn("the mail queue was not deleted from Redis", "error", err)
+	}
 }
 
 func createFirstAdministrator(ctx context.Context, application *app.App) error {

@@ -60,7 +60,8 @@ CREATE TABLE sessions (
 CREATE INDEX sessions_user_id_idx ON sessions (user_id);
 
 -- A socket is authorised once, when it connects. These triggers send the id of each session that
--- ends or whose permissions change, so that every server process closes that session's sockets.
+-- ends, whose user is disabled or whose permissions change, so that every server process closes
+-- that session's sockets.
 CREATE FUNCTION notify_session_change() RETURNS trigger
 LANGUAGE plpgsql AS $$
 BEGIN
@@ -82,7 +83,8 @@ CREATE TRIGGER notify_session_change AFTER DELETE ON sessions
 FOR EACH ROW EXECUTE FUNCTION notify_session_change();
 
 CREATE TRIGGER notify_session_change AFTER UPDATE ON users
-FOR EACH ROW WHEN (OLD.profile_id <> NEW.profile_id) EXECUTE FUNCTION notify_session_change();
+FOR EACH ROW WHEN (OLD.profile_id <> NEW.profile_id OR OLD.active <> NEW.active)
+EXECUTE FUNCTION notify_session_change();
 
 CREATE TRIGGER notify_session_change AFTER UPDATE ON profiles
 FOR EACH ROW WHEN (OLD.permissions <> NEW.permissions) EXECUTE FUNCTION notify_session_change();

@@ -15,6 +15,7 @@ import (
 	"github.com/caarlos0/env/v11"
 
 	"hasp/server/internal/app"
+	"hasp/server/internal/mail"
 	"hasp/server/migrations"
 )
 
@@ -29,7 +30,14 @@ Environment:
   LISTEN_ADDRESS   host and port (default :8080)
   LOG_LEVEL        debug, info, warn or error (default info)
   MEDIA_DIRECTORY  directory of the uploaded images (default ./media)
-  TRUSTED_PROXIES  comma-separated CIDR prefixes of the reverse proxies`
+  TRUSTED_PROXIES  comma-separated CIDR prefixes of the reverse proxies
+  PUBLIC_URL       server address that invitations tell users to enter in the app
+  SMTP_HOST        mail relay; without it, no mail is sent
+  SMTP_PORT        port of the relay (default 587)
+  SMTP_SECURITY    starttls, tls or none (default starttls)
+  SMTP_USERNAME    login at the relay, with SMTP_PASSWORD
+  SMTP_FROM        sender address (required with SMTP_HOST)
+  REDIS_URL        Redis URL of the mail queue (required with SMTP_HOST)`
 
 func main() {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
@@ -71,10 +79,17 @@ func runServe(ctx context.Context) error {
 	}
 	slog.SetDefault(slog.New(slog.NewJSONHandler(os.Stderr, &slog.HandlerOptions{Level: config.LogLevel})))
 
+	dependencies := app.NewDependencies()
+	if config.SMTP.Host == "" {
+		slog.WarnContext(ctx, "SMTP_HOST is not set, so no mail is sent")
+	} else if dependencies.Mailer, err = mail.NewSMTPMailer(config.SMTP); err != nil {
+		return err
+	}
+
 	if err := migrations.Apply(config.DatabaseURL); err != nil {
 		return err
 	}
-	application, err := app.New(ctx, config, app.NewDependencies())
+	application, err := app.New(ctx, config, dependencies)
 	if err != nil {
 		return err
 	}

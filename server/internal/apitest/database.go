@@ -50,3 +50,19 @@ func (migrator) Hash() (string, error) {
 func (migrator) Migrate(_ context.Context, _ *sql.DB, config pgtestdb.Config) error {
 	return migrations.Apply(config.URL())
 }
+
+// DumpDatabase returns every row of every table as text.
+func (s *Server) DumpDatabase() string {
+	s.t.Helper()
+	var dump string
+	require.NoError(s.t, s.Pool.QueryRow(s.t.Context(), "SELECT schema_to_xml('public', false, false, '')::text").Scan(&dump))
+	return dump
+}
+
+// CountRows returns the number of rows in the table named tableName.
+func (s *Server) CountRows(tableName string) int {
+	s.t.Helper()
+	var rowCount int
+	require.NoError(s.t, s.Pool.QueryRow(s.t.Context(), "SELECT count(*) FROM "+pgx.Identifier{tableName}.Sanitize()).Scan(&rowCount))
+	return rowCount
+}

@@ -22,8 +22,10 @@ import (
 
 const (
 	// Password is the password of every user that the builders create.
-	Password  = "correct horse battery"
-	jwtSecret = "test-only-secret-of-at-least-32-bytes"
+	Password = "correct horse battery"
+	// NewPassword is the password that SetPassword sets.
+	NewPassword = "a different password"
+	jwtSecret   = "test-only-secret-of-at-least-32-bytes"
 )
 
 // Server is a running server. Its Create and Add methods build test data through the API.
@@ -39,8 +41,11 @@ type Server struct {
 	// Anonymous sends no access token.
 	Anonymous *Client
 
-	t          testing.TB
-	httpClient *http.Client
+	t           testing.TB
+	config      app.Config
+	application *app.App
+	mailer      *recordingMailer
+	httpClient  *http.Client
 	// sequence makes the names that builders generate unique.
 	sequence atomic.Int64
 }
@@ -54,7 +59,11 @@ func NewServer(t testing.TB) *Server {
 	config := app.Config{JWTSecret: jwtSecret, MediaDirectory: t.TempDir()}
 	// A small pool keeps parallel tests within PostgreSQL's default limit of 100 connections.
 	config.DatabaseURL = CreateDatabase(t) + "&pool_max_conns=4"
-	application, err := app.New(t.Context(), config, app.Dependencies{Now: clock.Now, Hasher: password.Hasher{Cost: bcrypt.MinCost}})
+	config.PublicURL = "https://hasp.example.com"
+	// Never connected to, because only StartReplica runs the mail queue.
+	config.RedisURL = GetRedisURL()
+	mailer := &recordingMailer{}
+	application, err := app.New(t.Context(), config, app.Dependencies{Now: clock.Now, Hasher: password.Hasher{Cost: bcrypt.MinCost}, Mailer: mailer})
 	require.NoError(t, err)
 	t.Cleanup(application.Close)
 
@@ -65,6 +74,9 @@ func NewServer(t testing.TB) *Server {
 		Pool:           application.DB.Pool,
 		MediaDirectory: config.MediaDirectory,
 		t:              t,
+		config:         config,
+		application:    application,
+		mailer:         mailer,
 		httpClient:     &http.Client{Transport: &http.Transport{}},
 	}
 	t.Cleanup(server.httpClient.CloseIdleConnections)
@@ -83,13 +95,17 @@ func startServer(t testing.TB, application *app.App) string {
 	t.Helper()
 	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
 	require.NoError(t, err)
+	runUntilCleanup(t, func(ctx context.Context) error { return application.Serve(ctx, listener) })
+	return "http://" + listener.Addr().String()
+}
 
-	ctx, cancel := context.WithCancel(context.Background())
+// runUntilCleanup calls run in a goroutine, cancels it when the test ends, and requires a nil result.
+func runUntilCleanup(t testing.TB, run func(context.Context) error) {
+	ctx, cancel := context.WithCancel(context.WithoutCancel(t.Context()))
 	result := make(chan error)
-	go func() { result <- application.Serve(ctx, listener) }()
+	go func() { result <- run(ctx) }()
 	t.Cleanup(func() {
 		cancel()
 		require.NoError(t, <-result)
 	})
-	return "http://" + listener.Addr().String()
 }

@@ -112,3 +112,23 @@ func (s *Server) AddHealthCertificate(worker *Client, isFit bool, validFrom, val
 		"validTo":       validTo,
 	}))
 }
+
+// InviteUser creates a locker named Ana Silva, with the address ana@example.com and no password.
+func (s *Server) InviteUser() api.User {
+	s.t.Helper()
+	return Decode[api.User](s.Admin.Post("/users", Object{
+		"name": "Ana Silva", "email": "ana@example.com", "profileId": s.GetProfile(LockerProfile).ID,
+	}))
+}
+
+// CreateAccessCode issues, as Admin, a code for user without mail.
+func (s *Server) CreateAccessCode(user api.User) string {
+	s.t.Helper()
+	return Decode[api.AccessCode](s.Admin.Post("/users/"+user.ID.String()+"/access-code", nil)).Code
+}
+
+// SetPassword uses code to set the password of the user with the address email to NewPassword.
+func (s *Server) SetPassword(email, code string) *Response {
+	s.t.Helper()
+	return s.Anonymous.Post("/auth/set-password", Object{"email": email, "code": code, "password": NewPassword})
+}

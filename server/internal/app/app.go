@@ -13,6 +13,8 @@ import (
 	"hasp/server/internal/catalogue"
 	"hasp/server/internal/devicesync"
 	"hasp/server/internal/httpapi"
+	"hasp/server/internal/jobs"
+	"hasp/server/internal/mail"
 	"hasp/server/internal/media"
 	"hasp/server/internal/password"
 	"hasp/server/internal/permit"
@@ -25,6 +27,8 @@ import (
 type Dependencies struct {
 	Now    func() time.Time
 	Hasher password.Hasher
+	// Mailer is nil if no mail is to be sent. Redis is then not used.
+	Mailer mail.Mailer
 }
 
 // NewDependencies returns the production dependencies.
@@ -38,10 +42,13 @@ func NewDependencies() Dependencies {
 
 // App is one server process.
 type App struct {
-	DB     *store.DB
-	Users  *user.Service
-	router http.Handler
-	hub    *realtime.Hub
+	DB        *store.DB
+	Users     *user.Service
+	Mail      *mail.Service
+	Scheduler *jobs.Scheduler
+	mailQueue *jobs.MailQueue
+	router    http.Handler
+	hub       *realtime.Hub
 }
 
 // New builds an App on a database that is already migrated. The caller must Close it.
@@ -53,11 +60,18 @@ func New(ctx context.Context, config Config, dependencies Dependencies) (*App, e
 	if err != nil {
 		return nil, err
 	}
+	application, err := buildApp(db, config, dependencies)
+	if err != nil {
+		db.Close()
+		return nil, err
+	}
+	return application, nil
+}
 
+func buildApp(db *store.DB, config Config, dependencies Dependencies) (*App, error) {
 	now := dependencies.Now
 	mediaService, err := media.NewService(db, now, config.MediaDirectory)
 	if err != nil {
-		db.Close()
 		return nil, err
 	}
 	handler := &httpapi.Handler{
@@ -73,12 +87,13 @@ func New(ctx context.Context, config Config, dependencies Dependencies) (*App, e
 
 	router, err := httpapi.NewRouter(handler, config.TrustedProxies)
 	if err != nil {
-		db.Close()
 		return nil, err
 	}
 	hub := realtime.NewHub(db, now, handler.Auth, handler.Permits)
 	router.Handle("/socket.io/*", hub)
-	return &App{DB: db, Users: handler.Users, router: router, hub: hub}, nil
+
+	application := &App{DB: db, Users: handler.Users, router: router, hub: hub}
+	return application, application.configureJobs(handler, config, dependencies)
 }
 
 // Close releases the database connections.

@@ -4,6 +4,8 @@ import (
 	"fmt"
 	"log/slog"
 	"net/netip"
+
+	"hasp/server/internal/mail"
 )
 
 const minJWTSecretBytes = 32
@@ -23,6 +25,10 @@ type Config struct {
 	MediaDirectory string `env:"MEDIA_DIRECTORY" envDefault:"media"`
 	// TrustedProxies lists the CIDR prefixes of the reverse proxies that set X-Forwarded-For.
 	TrustedProxies []string `env:"TRUSTED_PROXIES"`
+	// PublicURL is the server address that users enter in the app.
+	PublicURL string          `env:"PUBLIC_URL"`
+	RedisURL  string          `env:"REDIS_URL"`
+	SMTP      mail.SMTPConfig `envPrefix:"SMTP_"`
 }
 
 func validateConfig(config Config) error {

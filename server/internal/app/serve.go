@@ -19,14 +19,18 @@ const (
 	shutdownTimeout   = 15 * time.Second
 )
 
-// ListenAndServe calls Serve with a TCP listener on address.
+// ListenAndServe runs Serve with a TCP listener on address, and RunJobs beside it.
 func (a *App) ListenAndServe(ctx context.Context, address string) error {
 	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", address)
 	if err != nil {
 		return fmt.Errorf("LISTEN_ADDRESS: %w", err)
 	}
 	slog.InfoContext(ctx, "listening", "address", listener.Addr().String())
-	return a.Serve(ctx, listener)
+
+	group, ctx := errgroup.WithContext(ctx)
+	group.Go(func() error { return a.Serve(ctx, listener) })
+	group.Go(func() error { return a.RunJobs(ctx) })
+	return group.Wait()
 }
 
 // Serve handles requests until ctx is cancelled, then waits up to shutdownTimeout for those in progress.

@@ -210,3 +210,14 @@ func TestProfileChangeAppliesToNextRequest(t *testing.T) {
 
 	deputy.Get("/users").RequireError(http.StatusForbidden, "permission_denied")
 }
+
+func TestRefreshReportsDisabledAccount(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	worker := server.CreateUser(apitest.LockerProfile)
+	session := server.SignIn(worker.User)
+
+	server.UpdateUser(worker, apitest.Object{"active": false}).RequireStatus(http.StatusOK)
+
+	postRefresh(server, session).RequireError(http.StatusForbidden, "disabled")
+}

@@ -1,6 +1,10 @@
 package mail
 
-import "time"
+import (
+	"time"
+
+	"hasp/server/internal/store"
+)
 
 // Content holds the values of a template as they were when the message was queued. Each Kind uses
 // some of the fields. It is stored as JSON, so a later release must still read these field names.
@@ -23,6 +27,20 @@ type Permit struct {
 	LockCount     int       `json:"lockCount"`
 	// TimeZone is the IANA name of the site's zone, in which the message gives every time.
 	TimeZone string `json:"timeZone"`
+}
+
+// DescribePermit returns the Permit of row, whose site is in timeZone.
+func DescribePermit(row store.Permit, timeZone string) Permit {
+	return Permit{
+		Number:        row.Number,
+		Title:         row.Title,
+		EquipmentCode: row.EquipmentCode,
+		EquipmentName: row.EquipmentName,
+		PlannedStart:  row.PlannedStart,
+		PlannedEnd:    row.PlannedEnd,
+		LockCount:     row.LockCount,
+		TimeZone:      timeZone,
+	}
 }
 
 // Failure describes a failed zero-energy test.

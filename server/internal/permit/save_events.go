@@ -26,10 +26,11 @@ type requestDetails struct {
 func (p *lockedPermit) queueEvents(ctx context.Context, batch *store.Queries, events []isolation.Event) (err error) {
 	details := p.details
 	for _, event := range events {
+		payload := p.buildPayload(ctx, details.payload, event)
 		err = errors.Join(err, batch.InsertPermitEvent(ctx, store.InsertPermitEventParams{
 			PermitID:   p.row.ID,
 			Type:       api.PermitEventType(event.Type),
-			Payload:    p.buildPayload(ctx, details.payload, event),
+			Payload:    payload,
 			UserID:     p.request.Actor.UserID,
 			APIKeyName: lo.EmptyableToPtr(identity.GetCaller(ctx).APIKeyName),
 			DeviceID:   lo.EmptyableToPtr(p.request.Actor.DeviceID),
@@ -37,6 +38,7 @@ func (p *lockedPermit) queueEvents(ctx context.Context, batch *store.Queries, ev
 			At:         p.request.Now,
 			DeviceTime: details.deviceTime,
 		}))
+		err = errors.Join(err, p.queueMail(ctx, batch, event, payload))
 		details = requestDetails{}
 
 		if event.Type == isolation.EventLockOverridden {

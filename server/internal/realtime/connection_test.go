@@ -8,6 +8,7 @@ import (
 	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/require"
 
+	"hasp/server/api"
 	"hasp/server/internal/apitest"
 )
 
@@ -146,4 +147,25 @@ func TestChangeThatCannotBeLoadedMakesClientsReconnect(t *testing.T) {
 
 	socket.requireClosed()
 	connectSocket(t, server, server.Admin.GetAccessToken())
+}
+
+func TestSocketClosesWhenPasswordIsReset(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	worker := server.CreateUser(apitest.LockerProfile)
+	socket := connectSocket(t, server, worker.GetAccessToken())
+
+	server.SetPassword(worker.User.Email, server.CreateAccessCode(worker.User)).RequireStatus(http.StatusOK)
+
+	socket.requireClosed()
+}
+
+func TestConnectionRefusesAPIKey(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	key := server.CreateAPIKey(server.Admin, api.APIKeyScopePermitsRead)
+
+	actual := openSocket(t, server, key.Key).requirePacket(connectErrorPacket)
+
+	require.Contains(t, actual, "unauthenticated")
 }

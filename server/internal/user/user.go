@@ -101,7 +101,9 @@ func (s *Service) changeUser(ctx context.Context, id uuid.UUID, buildUpdate func
 		if err := checkAdministratorRemains(ctx, queries); err != nil {
 			return err
 		}
-		if !input.Active {
+		// A disabled user's sessions and codes are refused, but kept until the user is enabled again,
+		// so that the refusal can say that the account is disabled.
+		if input.Active && !previous.Active {
 			if err := errors.Join(queries.DeleteUserSessions(ctx, id), queries.DeleteUserAccessCodes(ctx, id)); err != nil {
 				return err
 			}

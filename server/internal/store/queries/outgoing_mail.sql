@@ -25,3 +25,7 @@ UPDATE outgoing_mail SET status = $2 WHERE id = $1;
 
 -- name: DeleteMailCreatedBefore :exec
 DELETE FROM outgoing_mail WHERE created_at < $1;
+
+-- name: GetMailQueueName :one
+-- The same for all processes on this database, and different for any other database or cluster.
+SELECT concat_ws(':', 'hasp-mail', (pg_control_system()).system_identifier, current_database())::text;
