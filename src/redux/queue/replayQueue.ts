@@ -64,8 +64,8 @@ function buildConflict(
 
 /**
  * A conflict is not overlaid, so the cache must first hold the failure or
- * padlock that the server stored. If the connection fails before that, `entry`
- * stays pending, and its next replay returns the same refusal.
+ * padlock that the server stored. If the connection fails before that, a
+ * failure stays pending, and so red; its next replay returns the same refusal.
  */
 function storeConflict(
   entry: QueueEntry,
@@ -80,7 +80,7 @@ function storeConflict(
       await dispatch(saveCache());
     } catch (fetchError) {
       const error = toApiError(fetchError);
-      if (isConnectionError(error)) {
+      if (entry.isFailure && isConnectionError(error)) {
         return { status: 'notRecorded', error };
       }
     }
