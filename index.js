@@ -4,6 +4,7 @@ import { AppRegistry } from 'react-native';
 import { App } from './App';
 import { name as appName } from './app.json';
 import { createNativeFileStore } from './src/device/native/createNativeFileStore';
+import { createNativeNotifications } from './src/device/native/createNativeNotifications';
 import { NativeDateTimePicker } from './src/device/native/dateTimePicker/NativeDateTimePicker';
 import { nativeClipboard } from './src/device/native/nativeClipboard';
 import { nativeDeviceInfo } from './src/device/native/nativeDeviceInfo';
@@ -34,6 +35,7 @@ const dependencies = {
   imageStore: nativeImageStore,
   imagePicker: nativeImagePicker,
   networkStatus: nativeNetworkStatus,
+  notifications: createNativeNotifications(),
   haptics: nativeHaptics,
   clipboard: nativeClipboard,
   deviceInfo: nativeDeviceInfo,

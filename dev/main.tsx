@@ -9,6 +9,7 @@ import { API_PREFIX } from './preview/apiProxy.mts';
 import { DevicePanel, type DeviceSimulator } from './preview/DevicePanel';
 import { LoginPanel } from './preview/LoginPanel';
 import { MotionPanel } from './preview/MotionPanel';
+import { ReminderPanel } from './preview/ReminderPanel';
 import { SystemBars } from './preview/SystemBars';
 import { BrowserDateTimePicker } from './standIns/BrowserDateTimePicker';
 import { browserDeviceInfo } from './standIns/browserDeviceInfo';
@@ -19,12 +20,14 @@ import { createBrowserImageStore } from './standIns/createBrowserImageStore';
 import { IframeWebView } from './standIns/IframeWebView';
 import { installSimulatedNetwork } from './standIns/installSimulatedNetwork';
 import { SimulatedMotionSensor } from './standIns/SimulatedMotionSensor';
+import { SimulatedNotifications } from './standIns/SimulatedNotifications';
 
 declare global {
   /** End-to-end tests control the stand-ins through these properties. */
   interface Window {
     deviceSimulator: DeviceSimulator;
     motionSimulator: SimulatedMotionSensor;
+    notificationSimulator: SimulatedNotifications;
     tagSimulator: SimulatedTagIO;
   }
 }
@@ -32,6 +35,7 @@ declare global {
 const networkStatus = installSimulatedNetwork();
 const fileStore = new BrowserFileStore();
 const imagePicker = new BrowserImagePicker();
+const notifications = new SimulatedNotifications();
 const tagIO = new SimulatedTagIO();
 const motionSensor = new SimulatedMotionSensor();
 const apiClient = createHttpApiClient({
@@ -52,6 +56,7 @@ const dependencies: Dependencies = {
   imageStore: createBrowserImageStore(fileStore),
   imagePicker,
   networkStatus,
+  notifications,
   haptics: { play: () => undefined },
   clipboard: navigator.clipboard,
   deviceInfo: browserDeviceInfo,
@@ -62,6 +67,7 @@ const dependencies: Dependencies = {
 
 window.deviceSimulator = { networkStatus, fileStore, imagePicker };
 window.motionSimulator = motionSensor;
+window.notificationSimulator = notifications;
 window.tagSimulator = tagIO;
 
 createRoot(document.getElementById('root')!).render(
@@ -83,6 +89,7 @@ if (controlsElement) {
       <DevicePanel {...window.deviceSimulator} />
       <TagSimulatorPanel tagIO={tagIO} apiClient={apiClient} />
       <MotionPanel motionSensor={motionSensor} />
+      <ReminderPanel notifications={notifications} />
     </>,
   );
 }

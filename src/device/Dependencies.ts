@@ -10,6 +10,7 @@ import type { ImagePicker } from './ImagePicker';
 import type { ImageStore } from './ImageStore';
 import type { MotionSensor } from './MotionSensor';
 import type { NetworkStatus } from './NetworkStatus';
+import type { Notifications } from './Notifications';
 import type { TagIO } from './TagIO';
 import type { TokenStorage } from './TokenStorage';
 import type { WebView } from './WebView';
@@ -25,6 +26,7 @@ export interface Dependencies {
   imageStore: ImageStore;
   imagePicker: ImagePicker;
   networkStatus: NetworkStatus;
+  notifications: Notifications;
   haptics: Haptics;
   clipboard: Clipboard;
   deviceInfo: DeviceInfo;

@@ -17,6 +17,7 @@ import { darkColors, lightColors } from '../theme/colors';
 import { AppNavigator } from './AppNavigator';
 import { AuthNavigator } from './AuthNavigator';
 import { navigationRef } from './navigationRef';
+import { ReminderPressHandler } from './ReminderPressHandler';
 import { useLaunchTag } from './useLaunchTag';
 
 const lightTheme: Theme = {
@@ -44,6 +45,7 @@ export function RootNavigator(): ReactElement {
       <OverlayProvider>
         {sessionStatus === 'signedIn' ? <AppNavigator /> : <AuthNavigator />}
         {sessionStatus === 'signedIn' && <StopWorkAlarms />}
+        {sessionStatus === 'signedIn' && <ReminderPressHandler />}
       </OverlayProvider>
     </NavigationContainer>
   );

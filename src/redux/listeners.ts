@@ -19,6 +19,7 @@ import { selectMyLocks } from './permits/lockSelectors';
 import { pointsReceived, snapshotsReceived } from './permits/slice';
 import { fetchMissingSnapshots } from './permits/thunks';
 import { selectHasDeferredEntries } from './queue/selectors';
+import { selectReminderSources, updateReminders } from './reminders/thunks';
 import { signedOut } from './session/slice';
 import { selectIsOnline, selectShouldConnect } from './sync/selectors';
 import { syncNow } from './sync/thunks';
@@ -158,6 +159,11 @@ export function createListeners(): Middleware {
       subscribe();
       await dispatch(saveCache());
     },
+  });
+
+  startListening({
+    predicate: matchChange(selectReminderSources),
+    effect: (_, { dispatch }) => dispatch(updateReminders()),
   });
 
   return middleware as Middleware;

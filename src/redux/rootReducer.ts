@@ -4,6 +4,7 @@ import { catalogueSlice } from './catalogue/slice';
 import { liveSlice } from './live/slice';
 import { permitsSlice } from './permits/slice';
 import { queueSlice } from './queue/slice';
+import { remindersSlice } from './reminders/slice';
 import { sessionSlice } from './session/slice';
 import { syncSlice } from './sync/slice';
 
@@ -13,6 +14,7 @@ export const rootReducer = combineSlices(
   liveSlice,
   permitsSlice,
   queueSlice,
+  remindersSlice,
   sessionSlice,
   syncSlice,
 );

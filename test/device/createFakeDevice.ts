@@ -2,27 +2,13 @@ import { createElement } from 'react';
 import { View } from 'react-native';
 import { SimulatedMotionSensor } from '../../dev/standIns/SimulatedMotionSensor';
 import { SimulatedNetworkStatus } from '../../dev/standIns/SimulatedNetworkStatus';
+import { SimulatedNotifications } from '../../dev/standIns/SimulatedNotifications';
 import type { DateTimePickerProps } from '../../src/device/DateTimePicker';
-import type { TokenStorage } from '../../src/device/TokenStorage';
+import { createFakeTokenStorage } from './createFakeTokenStorage';
 import { createFakeWebView } from './createFakeWebView';
 import { FakeFileStore } from './FakeFileStore';
 import { FakeImagePicker } from './FakeImagePicker';
 import { FakeImageStore } from './FakeImageStore';
-
-function createFakeTokenStorage(): TokenStorage {
-  let storedValue: string | undefined;
-  return {
-    async read() {
-      return storedValue;
-    },
-    async write(value) {
-      storedValue = value;
-    },
-    async clear() {
-      storedValue = undefined;
-    },
-  };
-}
 
 /** Pick a date with `fireEvent(picker, 'confirm', date)`. */
 function FakeDateTimePicker(props: DateTimePickerProps) {
@@ -40,6 +26,7 @@ export function createFakeDevice() {
     imageStore: new FakeImageStore(),
     imagePicker: new FakeImagePicker(),
     networkStatus: new SimulatedNetworkStatus(),
+    notifications: new SimulatedNotifications(),
     haptics: { play: jest.fn() },
     clipboard: { writeText: jest.fn() },
     deviceInfo: {

@@ -76,7 +76,7 @@ export const selectOpenViews = createSelector(
   views => views.filter(view => view.permit.isOpen),
 );
 
-const selectMyViews = createSelector(
+export const selectMyViews = createSelector(
   [selectOpenAndDraftViews, selectUserId],
   (views, userId) => views.filter(view => isUserInvolved(view, userId)),
 );

@@ -11,6 +11,7 @@ import { useAppSelector } from '../../redux/hooks';
 import { selectShouldConnect } from '../../redux/sync/selectors';
 import { PendingCaption } from './components/PendingCaption';
 import { QueueItem } from './components/QueueItem';
+import { RemindersNotice } from './components/RemindersNotice';
 import { SentPanel } from './components/SentPanel';
 import { SyncNotices } from './components/SyncNotices';
 import { selectListItems } from './listItems';
@@ -50,6 +51,7 @@ export function SyncScreen({
         ListFooterComponent={
           <View style={styles.listFooter}>
             <PendingCaption />
+            <RemindersNotice />
           </View>
         }
       />
