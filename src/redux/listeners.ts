@@ -7,6 +7,7 @@ import {
 } from '@reduxjs/toolkit';
 import { api } from '../services/api';
 import { saveCache, selectCacheContent } from './cache/thunks';
+import { catalogueCacheRead } from './catalogue/slice';
 import { selectHasStaleRooms } from './live/selectors';
 import { connectionDelayed, connectionRequested } from './live/slice';
 import {
@@ -15,6 +16,7 @@ import {
   joinStaleRooms,
 } from './live/thunks';
 import { clearImages } from './media/thunks';
+import { prefetchPermitImages } from './offlineUse/thunks';
 import { selectMyLocks } from './permits/lockSelectors';
 import { pointsReceived, snapshotsReceived } from './permits/slice';
 import { fetchMissingSnapshots } from './permits/thunks';
@@ -22,6 +24,7 @@ import { selectHasDeferredEntries } from './queue/selectors';
 import { selectReminderSources, updateReminders } from './reminders/thunks';
 import { signedOut } from './session/slice';
 import { selectIsOnline, selectShouldConnect } from './sync/selectors';
+import { checkpointReached } from './sync/slice';
 import { syncNow } from './sync/thunks';
 import type { AppDispatch, RootState } from './types';
 
@@ -164,6 +167,11 @@ export function createListeners(): Middleware {
   startListening({
     predicate: matchChange(selectReminderSources),
     effect: (_, { dispatch }) => dispatch(updateReminders()),
+  });
+
+  startListening({
+    matcher: isAnyOf(catalogueCacheRead, checkpointReached, snapshotsReceived),
+    effect: (_, { dispatch }) => dispatch(prefetchPermitImages()),
   });
 
   return middleware as Middleware;

@@ -21,6 +21,7 @@ export function createStore(dependencies: Dependencies): AppStore {
     runReplay: createSerialRunner(),
     runSnapshotFetch: createSerialRunner(),
     runCacheSave: createSerialRunner(),
+    runImagePrefetch: createSerialRunner(),
     runReminderUpdate: createSerialRunner(),
   };
   const store = configureStore({

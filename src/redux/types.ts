@@ -18,6 +18,7 @@ export interface ThunkExtra extends Dependencies {
   runReplay: SerialRunner<ReplayOutcomes>;
   runSnapshotFetch: SerialRunner<ApiError | undefined>;
   runCacheSave: SerialRunner<void>;
+  runImagePrefetch: SerialRunner<void>;
   runReminderUpdate: SerialRunner<void>;
 }
 

@@ -74,16 +74,9 @@ export const sync = {
   },
   offlineUse: {
     heading: 'Your permits on this phone',
-    titles: {
-      ready: 'Ready for offline use',
-      downloading: 'Saving for offline use',
-      incomplete: 'Not fully saved for offline use',
-    },
-    messages: {
-      ready: 'Steps, photos and plans are on this phone.',
-      downloading: 'Stay connected for a moment.',
-      incomplete: 'The rest is saved at the next sync.',
-    },
+    ready: 'Ready for offline use',
+    downloading: 'Saving for offline use…',
+    incomplete: 'Not fully saved for offline use',
   },
   reminders: {
     channel: 'Reminders',

@@ -7,6 +7,7 @@ import {
   catalogueTableNames,
   type CatalogueTables,
 } from '../catalogue/slice';
+import { cacheSaved, cacheSaveFailed } from '../offlineUse/slice';
 import { permitCacheRead } from '../permits/slice';
 import type { PermitTables } from '../permits/tables';
 import { selectSessionGeneration } from '../session/selectors';
@@ -51,7 +52,7 @@ export const selectCacheContent = createSelector(
  * after sign-out. A failure is logged, and the next save repeats the work.
  */
 export function saveCache(): AppThunk<Promise<void>> {
-  return (_dispatch, getState, { cacheStore, runCacheSave }) =>
+  return (dispatch, getState, { cacheStore, runCacheSave }) =>
     runCacheSave(async () => {
       const content = selectCacheContent(getState());
       if (content) {
@@ -60,10 +61,14 @@ export function saveCache(): AppThunk<Promise<void>> {
         }
         // The manifest holds the cursor, which must never be ahead of the data.
         await cacheStore.writeFile(MANIFEST_NAME, content.manifest);
+        dispatch(cacheSaved());
       } else if (getState().session.status === 'signedOut') {
         await cacheStore.clear();
       }
-    }).catch(error => console.warn('cache save failed', error));
+    }).catch(error => {
+      console.warn('cache save failed', error);
+      dispatch(cacheSaveFailed());
+    });
 }
 
 /** Loads what Home needs. Resolves to the cached account of `userId`, if any. */

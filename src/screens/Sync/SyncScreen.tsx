@@ -9,6 +9,7 @@ import { Screen } from '../../components/Screen';
 import type { AppScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../redux/hooks';
 import { selectShouldConnect } from '../../redux/sync/selectors';
+import { OfflinePermitSection } from './components/OfflinePermitSection';
 import { PendingCaption } from './components/PendingCaption';
 import { QueueItem } from './components/QueueItem';
 import { RemindersNotice } from './components/RemindersNotice';
@@ -52,6 +53,7 @@ export function SyncScreen({
           <View style={styles.listFooter}>
             <PendingCaption />
             <RemindersNotice />
+            <OfflinePermitSection />
           </View>
         }
       />

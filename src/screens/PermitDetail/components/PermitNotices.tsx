@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../../components/Notice';
+import { OfflineReadinessLabel } from '../../../components/OfflineReadinessLabel';
 import { isPermitActive } from '../../../domain/permitView';
 import { useIssuerCall } from '../../../hooks/useIssuerCall';
 import { useNow } from '../../../hooks/useNow';
@@ -59,6 +60,7 @@ export function PermitNotices(permitProps: PermitProps): ReactElement {
           message={t('permitDetail.status.otherPermitsMessage')}
         />
       )}
+      <OfflineReadinessLabel permitId={permit.id} />
     </>
   );
 }
