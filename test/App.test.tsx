@@ -3,7 +3,8 @@ import { act, render, screen } from '@testing-library/react-native';
 import { App } from '../App';
 import { writeSession } from '../src/services/sessionStorage';
 import { SimulatedTagIO } from '../dev/nfc/SimulatedTagIO';
-import { buildSession } from './builders';
+import { buildSession, buildSnapshot, ids } from './builders';
+import { createTestStore } from './createTestStore';
 import { createFakeDevice } from './device/createFakeDevice';
 import { FakeApiClient } from './FakeApiClient';
 import { FakeRealtimeClient } from './FakeRealtimeClient';
@@ -63,5 +64,18 @@ it('offers a restart after an unhandled error', async () => {
 
   expect(
     await screen.findByRole('button', { name: 'Sign in' }),
+  ).toBeOnTheScreen();
+});
+
+it('opens the permit of the reminder that launched the app', async () => {
+  const fixture = await createTestStore({ permits: [buildSnapshot()] });
+  fixture.terminate();
+  fixture.networkStatus.setConnected(false);
+  fixture.notifications.pressNotification(ids.permit);
+
+  await renderApp(fixture.device);
+
+  expect(
+    await screen.findByRole('heading', { name: 'WP-2027-0142' }),
   ).toBeOnTheScreen();
 });

@@ -12,6 +12,7 @@ const ADMIN_DATABASE_URL =
 /** The Go server's dev entry point, which creates its own database and administrator. */
 export class TestServer {
   readonly url: string;
+  readonly jwtSecret = randomBytes(32).toString('hex');
   log = '';
   private process?: ChildProcess;
 
@@ -38,6 +39,7 @@ export class TestServer {
         ...process.env,
         DATABASE_URL: databaseUrl.href,
         REDIS_URL: process.env.TEST_REDIS_URL,
+        JWT_SECRET: this.jwtSecret,
         LISTEN_ADDRESS: host,
         MEDIA_DIRECTORY: this.mediaDirectory,
       },

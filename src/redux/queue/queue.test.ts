@@ -395,6 +395,17 @@ describe('the stored queue', () => {
     });
   });
 
+  it('keeps an accepted action whose effect could not be cached', async () => {
+    const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
+    const fixture = await createOfflineFixture(buildLockInput());
+    fixture.fileStore.isWriteFailing = true;
+
+    await restoreNetwork(fixture);
+
+    expect(listQueuePaths(fixture)).toHaveLength(1);
+    warn.mockRestore();
+  });
+
   it('is sent when its user signs in again', async () => {
     const fixture = await createOfflineFixture(buildLockInput());
     await fixture.store.dispatch(signOut());

@@ -91,11 +91,24 @@ function storeConflict(
   };
 }
 
+/**
+ * The file stays until the cache holds the action's effect. Replaying it after
+ * a restart returns the first outcome.
+ */
+function removeAcceptedFile(entry: QueueEntry): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const queueStore = dispatch(getQueueStore());
+    await dispatch(saveCache());
+    if (!getState().offlineUse.hasCacheSaveFailed) {
+      await queueStore.removeEntry(entry).catch(console.warn);
+    }
+  };
+}
+
 function replayEntry(entry: QueueEntry): AppThunk<Promise<SendOutcome>> {
   return async (dispatch, getState) => {
     const { action, permitId } = entry;
     const generation = selectSessionGeneration(getState());
-    const queueStore = dispatch(getQueueStore());
     // Once the sheet has stopped waiting, the user has acted without an answer.
     const isRecordedOffline = !selectIsActionAwaited(
       getState(),
@@ -110,11 +123,7 @@ function replayEntry(entry: QueueEntry): AppThunk<Promise<SendOutcome>> {
 
     if (outcome.status === 'accepted') {
       dispatch(entryRemoved(action.actionId));
-      // The file stays until the cache holds the action's effect. Replaying it
-      // after a crash returns the first outcome.
-      dispatch(saveCache())
-        .then(() => queueStore.removeEntry(entry))
-        .catch(console.warn);
+      void dispatch(removeAcceptedFile(entry));
     }
     if (outcome.status !== 'refused') {
       return outcome;

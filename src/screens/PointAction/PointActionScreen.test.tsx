@@ -435,3 +435,20 @@ describe('removal', () => {
     ]);
   });
 });
+
+it('replaces the result of a queued lock when the server refuses it', async () => {
+  const { apiClient, networkStatus } = await renderSheet({ isOnline: false });
+  await pressButton('Apply lock');
+  apiClient.failWith('recordAction', {
+    status: 409,
+    code: 'permit_state_changed',
+    reason: 'The permit changed in the meantime.',
+  });
+
+  act(() => networkStatus.setConnected(true));
+
+  expect(
+    await screen.findByText('The permit changed in the meantime.'),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText('Q-101 is locked')).toBeNull();
+});
