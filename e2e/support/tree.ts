@@ -68,3 +68,11 @@ export async function publishTree(page: Page, version = 1): Promise<void> {
     .click();
   await expect(page.getByText(`Version ${version} published`)).toBeVisible();
 }
+
+export async function openTreeEditor(
+  page: Page,
+  equipmentCode: string,
+): Promise<void> {
+  await openTree(page, equipmentCode);
+  await page.getByRole('button', { name: 'Edit tree' }).click();
+}

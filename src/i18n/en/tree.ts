@@ -41,8 +41,8 @@ export const tree = {
     unchanged: 'Nothing has changed since version {{version}}.',
     offline:
       'Saving needs a connection. Keep this screen open to keep your changes.',
-    descendants_one: 'With {{count}} step under it',
-    descendants_other: 'With {{count}} steps under it',
+    descendants_one: '+{{count}} step',
+    descendants_other: '+{{count}} steps',
     empty: {
       title: 'No steps yet',
       message:

@@ -29,8 +29,12 @@ export const useStyles = createThemedStyles(colors => ({
     pointerEvents: 'none',
   },
   liftedCard: { borderColor: colors.track, boxShadow: shadows.raised },
+  descendantBadge: {
+    position: 'absolute',
+    top: -spacing.md,
+    right: HANDLE_WIDTH,
+  },
   cardFooter: {
-    alignItems: 'flex-start',
     paddingLeft: spacing.md,
     paddingBottom: spacing.md,
   },

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   type SharedValue,
@@ -42,17 +43,18 @@ export function LiftedStep({
         hasHandle
         step={{ ...drag.step, number }}
         style={styles.liftedCard}
-      >
-        {drag.descendantCount > 0 && (
+      />
+      {drag.descendantCount > 0 && (
+        <View style={styles.descendantBadge}>
           <Badge
+            isOutlined
             tone="primary"
-            icon="return-down-forward"
             label={t('tree.editor.descendants', {
               count: drag.descendantCount,
             })}
           />
-        )}
-      </EditorStepCard>
+        </View>
+      )}
     </Animated.View>
   );
 }

@@ -7,19 +7,17 @@ import {
 } from '../../../domain/treeOutline';
 import type { TreeOverview } from '../../../services/api';
 
-interface UnsavedEdits {
-  /** The content after each edit, oldest first. Never empty. */
-  history: TreeContent[];
-  baseRevision: number;
-}
-
-export interface TreeDraft {
+interface DraftState {
   content: TreeContent;
   /** The server revision that `content` is based on. */
   baseRevision: number;
+}
+
+export interface TreeDraft extends DraftState {
   /** The version that publishing creates. */
   version: number;
   isDirty: boolean;
+  canUndo: boolean;
   /** True if there is a saved draft or an unsaved edit. */
   hasUnpublishedChanges: boolean;
   /** True if the server's tree changed after the first unsaved edit. */
@@ -27,7 +25,7 @@ export interface TreeDraft {
   updateContent: (update: (content: TreeContent) => TreeContent) => void;
   updateOutline: (update: (outline: Outline) => Outline) => void;
   undoEdit: () => void;
-  /** Takes the server's content as an edit, so that undoEdit restores the local content. */
+  /** Replaces the unsaved edits, which undoEdit restores. */
   loadServerContent: () => void;
   markSaved: (savedContent: TreeContent, revision: number) => void;
 }
@@ -36,61 +34,46 @@ export interface TreeDraft {
 export function useTreeDraft(overview: TreeOverview): TreeDraft {
   const serverTree = overview.draft ?? overview.published;
   const serverContent = useMemo(() => toTreeContent(serverTree), [serverTree]);
-  const [edits, setEdits] = useState<UnsavedEdits>();
-  const baseRevision = edits?.baseRevision ?? overview.revision;
+  const serverState = {
+    content: serverContent,
+    baseRevision: overview.revision,
+  };
+  // The state after each edit, oldest first. An undefined entry stands for serverState.
+  const [history, setHistory] = useState<(DraftState | undefined)[]>([]);
+  const { content, baseRevision } = history.at(-1) ?? serverState;
+  const isDirty = content !== serverContent;
 
   function updateContent(update: (content: TreeContent) => TreeContent): void {
-    setEdits(current => {
-      const history = current?.history ?? [];
-      return {
-        history: [...history, update(history.at(-1) ?? serverContent)],
-        baseRevision: current?.baseRevision ?? overview.revision,
-      };
+    setHistory(current => {
+      const state = current.at(-1) ?? serverState;
+      return [...current, { ...state, content: update(state.content) }];
     });
   }
 
-  function undoEdit(): void {
-    setEdits(current =>
-      current && current.history.length > 1
-        ? { ...current, history: current.history.slice(0, -1) }
-        : undefined,
-    );
-  }
-
-  function loadServerContent(): void {
-    setEdits(
-      current =>
-        current && {
-          history: [...current.history, serverContent],
-          baseRevision: overview.revision,
-        },
-    );
-  }
-
   function markSaved(savedContent: TreeContent, revision: number): void {
-    // An edit made during the request remains unsaved.
-    setEdits(current =>
-      current && current.history.at(-1) !== savedContent
-        ? { ...current, baseRevision: revision }
-        : undefined,
-    );
+    setHistory(current => {
+      const state = current.at(-1);
+      const isEditedDuringSave = state && state.content !== savedContent;
+      return isEditedDuringSave ? [{ ...state, baseRevision: revision }] : [];
+    });
   }
 
   return {
-    content: edits?.history.at(-1) ?? serverContent,
+    content,
     baseRevision,
     version: overview.draft?.version ?? (overview.published?.version ?? 0) + 1,
-    isDirty: edits !== undefined,
-    hasUnpublishedChanges: edits !== undefined || overview.draft !== undefined,
+    isDirty,
+    canUndo: history.length > 0,
+    hasUnpublishedChanges: isDirty || overview.draft !== undefined,
     hasConflict: baseRevision !== overview.revision,
     updateContent,
     updateOutline: update =>
-      updateContent(content => ({
-        ...content,
-        outline: update(content.outline),
+      updateContent(current => ({
+        ...current,
+        outline: update(current.outline),
       })),
-    undoEdit,
-    loadServerContent,
+    undoEdit: () => setHistory(current => current.slice(0, -1)),
+    loadServerContent: () => setHistory(current => [...current, undefined]),
     markSaved,
   };
 }
