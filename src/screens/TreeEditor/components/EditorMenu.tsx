@@ -42,7 +42,7 @@ export function EditorMenu({
           {
             label: t('tree.editor.undo'),
             icon: 'arrow-undo-outline',
-            disabledReason: draft.isDirty
+            disabledReason: draft.canUndo
               ? undefined
               : t('tree.editor.nothingToUndo'),
             onPress: draft.undoEdit,
