@@ -5,7 +5,7 @@ import {
 } from '../../dev/demo/machines/definition';
 import { boiler, feedPump } from '../../dev/demo/machines/utilities';
 import { captureScreen } from '../support/captureScreen';
-import { setOffline, signIn } from '../support/device';
+import { restartApp, setOffline, signIn } from '../support/device';
 import { expect, test } from '../support/fixtures';
 import {
   dragStep,
@@ -113,6 +113,13 @@ test('long tree', async ({ page, plant }) => {
   await captureScreen(page, 'long');
   await page.getByRole('searchbox', { name: 'Search steps' }).fill('108');
   await captureScreen(page, 'search');
+
+  await getStep(page, 'Test TP-108').click();
+  await pressButton(page, 'Outdent');
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Show step 9');
+  await expect(getStep(page, 'Test TP-108')).toBeInViewport();
+  await captureScreen(page, 'long-error');
 });
 
 test('viewer without a tree', async ({ page, crew, plant }) => {
@@ -122,16 +129,18 @@ test('viewer without a tree', async ({ page, crew, plant }) => {
     name: 'Condensate pump',
   });
   await signIn(page, demoLogins.locker);
-  const treeRoute = new Promise(resolve =>
-    page.route(/\/tree$/, resolve, { times: 1 }),
-  );
+  await page.route(/\/tree$/, () => {});
   await openTree(page, 'P-103');
   await captureScreen(page, 'viewer-loading');
-  await (await treeRoute).fulfill({ status: 400, body: '' });
+
+  await page.unrouteAll();
+  await setOffline(page, true);
+  await restartApp(page);
+  await openTree(page, 'P-103');
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await captureScreen(page, 'viewer-error');
-  await pressButton(page, 'Back');
-  await pressButton(page, /^LOTO tree/);
+
+  await setOffline(page, false);
   await expect(page.getByText('No published tree')).toBeVisible();
   await captureScreen(page, 'viewer-empty');
 });

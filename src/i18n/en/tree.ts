@@ -1,7 +1,7 @@
 export const tree = {
   title: 'LOTO tree',
   searchLabel: 'Search steps',
-  searchPlaceholder: 'Point code, name or instruction',
+  searchPlaceholder: 'Code, name or instruction',
   stepTitles: { lock: 'Lock {{code}}', test: 'Test {{code}}' },
   unknownPoint: 'Unknown point',
   otherEquipment: 'On {{code}}',

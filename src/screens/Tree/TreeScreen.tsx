@@ -86,6 +86,7 @@ export function TreeScreen({
       }
     >
       <List
+        ref={steps.listRef}
         data={steps.matches}
         keyExtractor={step => step.id}
         renderItem={({ item }) => (

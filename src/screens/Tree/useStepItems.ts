@@ -1,4 +1,5 @@
-import { useMemo, useState } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useMemo, useRef, useState, type RefObject } from 'react';
 
 import {
   numberSteps,
@@ -26,6 +27,8 @@ export interface StepItems {
   matches: readonly StepItem[];
   query: string;
   setQuery: (query: string) => void;
+  /** For the list of `matches`, which scrolls to its top when `query` changes. */
+  listRef: RefObject<FlashListRef<StepItem> | null>;
 }
 
 /** The detail names the point's equipment if that is not `equipmentId`. */
@@ -69,6 +72,7 @@ function getSearchFields(item: StepItem): (string | undefined)[] {
 
 export function useStepItems(outline: Outline, equipmentId: string): StepItems {
   const catalogue = useAppSelector(selectCatalogue);
+  const listRef = useRef<FlashListRef<StepItem>>(null);
   const [query, setQuery] = useState('');
   const items = useMemo(
     () =>
@@ -79,5 +83,11 @@ export function useStepItems(outline: Outline, equipmentId: string): StepItems {
     [outline, catalogue, equipmentId],
   );
   const matches = useSearchResults(items, getSearchFields, query);
-  return { items, matches, query, setQuery };
+
+  function changeQuery(text: string): void {
+    listRef.current?.scrollToTop({ animated: false });
+    setQuery(text);
+  }
+
+  return { items, matches, query, setQuery: changeQuery, listRef };
 }

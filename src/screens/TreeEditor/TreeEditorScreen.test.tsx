@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import {
   buildAccount,
@@ -177,6 +178,43 @@ describe('editing a step', () => {
 
     await pressButton('Tree options');
     await pressButton('Undo last change');
+
+    expect(listSteps()).toEqual(originalOrder);
+  });
+});
+
+describe('dragging', () => {
+  /** Every row is 100 points high in Jest. fireGestureHandler would end the drag before it renders. */
+  async function dragHandle(startY, end, { isCompleted = true } = {}) {
+    const { handlers } = getByGestureTestId('step-drag');
+    await act(async () => {
+      handlers.onBegin({ x: 0, y: startY });
+      handlers.onStart(end);
+    });
+    await act(async () => handlers.onEnd(end, isCompleted));
+    await act(flushPromises);
+  }
+
+  it('moves a lock with its test', async () => {
+    await renderEditor();
+
+    await dragHandle(250, { x: 0, y: 50 });
+
+    expect(listSteps()).toEqual(swappedOrder);
+  });
+
+  it('outdents a test that is dragged left', async () => {
+    await renderEditor();
+
+    await dragHandle(350, { x: -30, y: 350 });
+
+    expect(listSteps()).toContain('3 Test TP-2');
+  });
+
+  it('changes nothing if the system cancels the touch', async () => {
+    await renderEditor();
+
+    await dragHandle(250, { x: 0, y: 50 }, { isCompleted: false });
 
     expect(listSteps()).toEqual(originalOrder);
   });

@@ -38,5 +38,6 @@ export const useStyles = createThemedStyles(colors => ({
     paddingLeft: spacing.md,
     paddingBottom: spacing.md,
   },
+  notices: { gap: spacing.sm },
   listFooter: { gap: spacing.md, paddingTop: spacing.xs },
 }));

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Badge } from '../../../components/Badge';
 import { Header } from '../../../components/Header';
@@ -13,6 +13,9 @@ import { useStyles } from '../styles';
 import type { StepItems } from '../useStepItems';
 
 const MIN_SEARCHABLE_STEP_COUNT = 16;
+
+// With larger text, the equipment's name would displace the steps.
+const MAX_NAME_FONT_SCALE = 1.4;
 
 interface TreeHeaderProps {
   equipment?: Equipment;
@@ -34,6 +37,8 @@ export function TreeHeader({
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
+  const { fontScale } = useWindowDimensions();
+  const name = fontScale > MAX_NAME_FONT_SCALE ? undefined : equipment?.name;
 
   return (
     <Header
@@ -43,7 +48,7 @@ export function TreeHeader({
     >
       <View style={styles.headerLine}>
         <Text color="onHeaderSecondary" style={styles.equipmentName}>
-          {joinDetails(equipment?.code, equipment?.name)}
+          {joinDetails(equipment?.code, name)}
         </Text>
         {tree && (
           <Badge

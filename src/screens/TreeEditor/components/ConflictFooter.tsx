@@ -10,6 +10,7 @@ import { useToast } from '../../../hooks/useToast';
 import { getErrorMessage } from '../../../services/errorMessages';
 import type { TreeCommands } from '../hooks/useTreeCommands';
 import type { TreeDraft } from '../hooks/useTreeDraft';
+import { FooterNotices } from './FooterNotices';
 
 interface ConflictFooterProps {
   draft: TreeDraft;
@@ -38,10 +39,12 @@ export function ConflictFooter({
 
   return (
     <>
-      {error && error.code !== 'version_conflict' && (
-        <Notice tone="danger" message={getErrorMessage(error)} />
-      )}
-      <Notice tone="warning" title={title} message={message} />
+      <FooterNotices>
+        {error && error.code !== 'version_conflict' && (
+          <Notice tone="danger" message={getErrorMessage(error)} />
+        )}
+        <Notice tone="warning" title={title} message={message} />
+      </FooterNotices>
       <ButtonRow>
         <Button
           variant="secondary"

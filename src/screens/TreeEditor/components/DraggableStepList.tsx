@@ -44,12 +44,15 @@ export function DraggableStepList({
   );
   const placeholderRow = drag && rows[drag.position.index];
 
-  // The invisible card gives the placeholder its height, at any text size.
+  // The invisible card gives the placeholder its height, at any text size. Its wrapper is never
+  // flattened, because an opacity change would then reparent the touched native view.
   function renderRow(row: StepItem): ReactElement {
     const isPlaceholder = row === placeholderRow;
     return (
       <View>
-        <View style={isPlaceholder && styles.invisible}>{renderStep(row)}</View>
+        <View collapsable={false} style={isPlaceholder && styles.invisible}>
+          {renderStep(row)}
+        </View>
         {isPlaceholder && (
           <View style={[styles.placeholder, { left: getIndent(row.depth) }]} />
         )}

@@ -12,6 +12,7 @@ import { getErrorMessage } from '../../../services/errorMessages';
 import type { StepItem } from '../../Tree/useStepItems';
 import type { TreeCommands } from '../hooks/useTreeCommands';
 import type { TreeDraft } from '../hooks/useTreeDraft';
+import { FooterNotices } from './FooterNotices';
 
 interface ValidationNoticeProps {
   items: readonly StepItem[];
@@ -40,10 +41,17 @@ export function EditorFooter({
 
   return (
     <>
-      {commands.error && (
-        <Notice tone="danger" message={getErrorMessage(commands.error)} />
-      )}
-      <ValidationNotice {...validation} />
+      <FooterNotices>
+        {commands.error && (
+          <Notice tone="danger" message={getErrorMessage(commands.error)} />
+        )}
+        <ValidationNotice {...validation} />
+        {disabledReason && (
+          <Text variant="caption" color="textSecondary" isCentered>
+            {disabledReason}
+          </Text>
+        )}
+      </FooterNotices>
       <ButtonRow>
         <Button
           variant="secondary"
@@ -54,16 +62,13 @@ export function EditorFooter({
         <Button
           label={t('tree.publish.action')}
           isDisabled={
-            disabledReason !== undefined || validation.errors.length > 0
+            disabledReason !== undefined ||
+            commands.isSaving ||
+            validation.errors.length > 0
           }
           onPress={onPublish}
         />
       </ButtonRow>
-      {disabledReason && (
-        <Text variant="caption" color="textSecondary" isCentered>
-          {disabledReason}
-        </Text>
-      )}
     </>
   );
 }

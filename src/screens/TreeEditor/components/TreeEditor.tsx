@@ -1,5 +1,5 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useKeyboard } from '@react-native-community/hooks';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
@@ -44,8 +44,8 @@ export function TreeEditor({
   const errors = useTreeValidation(equipment.id, content.outline);
   const commands = useTreeCommands(equipment, draft);
   const { addPoints, getMissingTestFix } = useStepInsertion(draft);
-  const listRef = useRef<FlashListRef<StepItem>>(null);
-  const scrollToStep = useScrollToStep(listRef, steps.matches);
+  const { keyboardShown } = useKeyboard();
+  const scrollToStep = useScrollToStep(steps);
   const [sheet, setSheet] = useState<'add' | 'publish'>();
   const [instructionField, setInstructionField] =
     useState<InstructionFieldName>();
@@ -80,6 +80,10 @@ export function TreeEditor({
   }
 
   function renderFooter(): ReactNode {
+    // Above the keyboard, the footer would cover the search results.
+    if (keyboardShown || (isEmpty && !hasUnpublishedChanges)) {
+      return null;
+    }
     if (draft.hasConflict) {
       return (
         <ConflictFooter
@@ -88,9 +92,6 @@ export function TreeEditor({
           serverRevision={overview.revision}
         />
       );
-    }
-    if (isEmpty && !hasUnpublishedChanges) {
-      return null;
     }
     return (
       <EditorFooter
@@ -136,7 +137,7 @@ export function TreeEditor({
       footer={renderFooter()}
     >
       <DraggableStepList
-        listRef={listRef}
+        listRef={steps.listRef}
         items={steps.matches}
         isDraggable={isWholeTreeListed}
         renderStep={renderStep}

@@ -1,22 +1,21 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useState, type RefObject } from 'react';
+import { useEffect, useState } from 'react';
 
-import type { StepItem } from '../../Tree/useStepItems';
+import type { StepItems } from '../../Tree/useStepItems';
 
 /** Returns a function that scrolls to the step of `pointId`, after the edits of the same event render. */
-export function useScrollToStep(
-  listRef: RefObject<FlashListRef<StepItem> | null>,
-  items: readonly StepItem[],
-): (pointId: string | undefined) => void {
+export function useScrollToStep({
+  listRef,
+  matches,
+}: StepItems): (pointId: string | undefined) => void {
   const [pointId, setPointId] = useState<string>();
 
   useEffect(() => {
-    const index = items.findIndex(item => item.pointId === pointId);
+    const index = matches.findIndex(item => item.pointId === pointId);
     if (index !== -1) {
       listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
     }
     setPointId(undefined);
-  }, [listRef, items, pointId]);
+  }, [listRef, matches, pointId]);
 
   return setPointId;
 }

@@ -20,6 +20,7 @@ import type { TreeDraft } from './useTreeDraft';
 /** The commands never reject; a failure sets `error` until the next command. */
 export interface TreeCommands {
   error?: ApiError;
+  isSaving: boolean;
   clearError: () => void;
   saveDraft: (revision: number) => Promise<void>;
   publishDraft: () => Promise<void>;
@@ -36,7 +37,7 @@ export function useTreeCommands(
   const showToast = useToast();
   const requestConfirmation = useConfirmation();
   const allowLeaving = useUnsavedChangesGuard(draft.isDirty);
-  const [saveTreeDraft] = useSaveTreeDraftMutation();
+  const [saveTreeDraft, { isLoading: isSaving }] = useSaveTreeDraftMutation();
   const [publishTree] = usePublishTreeMutation();
   const [deleteTreeDraft] = useDeleteTreeDraftMutation();
   const [error, setError] = useState<ApiError>();
@@ -70,8 +71,11 @@ export function useTreeCommands(
 
   function closeEditor(message: string): void {
     showToast({ message });
-    allowLeaving();
-    navigation.goBack();
+    // The user can navigate away during the request.
+    if (navigation.isFocused()) {
+      allowLeaving();
+      navigation.goBack();
+    }
   }
 
   async function saveDraft(revision: number): Promise<void> {
@@ -100,6 +104,7 @@ export function useTreeCommands(
 
   return {
     error,
+    isSaving,
     clearError: () => setError(undefined),
     saveDraft: revision => runCommand(() => saveDraft(revision)),
     publishDraft: () => runCommand(publishDraft),
