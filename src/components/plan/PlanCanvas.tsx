@@ -62,7 +62,12 @@ export function PlanCanvas({
           <View collapsable={false} style={StyleSheet.absoluteFill}>
             <GestureDetector gesture={tap}>
               <View collapsable={false} style={StyleSheet.absoluteFill}>
-                <PlanImage plan={plan} uri={uri} viewport={viewport} />
+                <PlanImage
+                  plan={plan}
+                  label={t('floorPlan.imageLabel', { name: plan.name })}
+                  uri={uri}
+                  viewport={viewport}
+                />
               </View>
             </GestureDetector>
             {children}

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Image, PixelRatio, StyleSheet, useColorScheme } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
@@ -15,17 +14,18 @@ import type { PlanViewport } from './usePlanViewport';
 const MAX_SIDE_PX = 4096;
 
 interface PlanImageProps {
-  plan: FloorPlan;
+  plan: Pick<FloorPlan, 'widthPx' | 'heightPx'>;
+  label: string;
   uri: string;
   viewport: PlanViewport;
 }
 
 export function PlanImage({
   plan,
+  label,
   uri,
   viewport,
 }: PlanImageProps): ReactElement {
-  const { t } = useTranslation();
   const isDark = useColorScheme() === 'dark';
   const { camera, layout } = viewport;
   // Both platforms decode an image at its layout size. One image pixel per screen pixel,
@@ -49,7 +49,7 @@ export function PlanImage({
   return (
     <Animated.View style={[styles.frame, size, transformStyle]}>
       <Image
-        aria-label={t('floorPlan.imageLabel', { name: plan.name })}
+        aria-label={label}
         source={{ uri }}
         resizeMethod="none"
         style={[size, isDark && styles.dimmed]}

@@ -1,7 +1,6 @@
 export const media = {
   pointPhoto: 'Photo of {{code}}',
   enlargeHint: 'Opens it full screen',
-  zoomHint: 'Pinch or double-tap to zoom',
   notDownloaded: 'Not on this phone yet. It loads when you’re back online.',
   loadFailed: 'Couldn’t load this image.',
   takePhoto: 'Take photo',

@@ -1,27 +1,28 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Header } from '../../components/Header';
-import { RemoteImage } from '../../components/RemoteImage';
+import { ImagePlaceholder } from '../../components/ImagePlaceholder';
 import { Screen } from '../../components/Screen';
+import { useCachedImage } from '../../hooks/useCachedImage';
 import type { AppScreenProps } from '../../navigation/types';
+import { PhotoCanvas } from './components/PhotoCanvas';
 
 export function PhotoScreen({
   navigation,
   route,
 }: AppScreenProps<'Photo'>): ReactElement {
   const { url, title } = route.params;
+  const image = useCachedImage(url, 'display');
   return (
     <Screen
       header={<Header title={title} onBack={navigation.goBack} />}
       isScrollable={false}
     >
-      <RemoteImage
-        url={url}
-        label={title}
-        resizeMode="contain"
-        style={StyleSheet.absoluteFill}
-      />
+      {image.uri ? (
+        <PhotoCanvas uri={image.uri} label={title} />
+      ) : (
+        <ImagePlaceholder image={image} />
+      )}
     </Screen>
   );
 }
