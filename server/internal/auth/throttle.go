@@ -21,7 +21,7 @@ const (
 var errTooManyAttempts = &apperror.Error{
 	Kind:   apperror.KindRateLimited,
 	Code:   api.ErrorCodeTooManyRequests,
-	Reason: fmt.Sprintf("Too many failed attempts. Try again in %.0f minutes.", throttleWindow.Minutes()),
+	Reason: fmt.Sprintf("Too many attempts. Try again in %.0f minutes.", throttleWindow.Minutes()),
 }
 
 // throttle limits the attempts at one operation within throttleWindow, across server processes.
