@@ -207,3 +207,28 @@ it('cancels a retry when another user signs in', async () => {
   expect(error).toEqual({ code: 'cancelled' });
   expect(requests).toHaveLength(1);
 });
+
+it("does not accept a captive portal's page as an image", async () => {
+  const { sendRequest } = createFixture(() => ({
+    status: 200,
+    data: '<html>',
+  }));
+
+  expect(await sendRequest({ ...readRequest, isImage: true })).toEqual({
+    error: { code: 'unexpected_response' },
+  });
+});
+
+it('cancels a request whose own signal is aborted', async () => {
+  const controller = new AbortController();
+  const { sendRequest } = createFixture(() => {
+    controller.abort();
+    return success;
+  });
+
+  expect(
+    await sendRequest({ ...startRequest, signal: controller.signal }),
+  ).toEqual({
+    error: { code: 'cancelled' },
+  });
+});

@@ -1,53 +1,9 @@
+import {
+  mockFiles,
+  mockMoveFile,
+  mockWriteFile,
+} from '../../../test/device/mockNativeFileSystem';
 import { createNativeFileStore } from './createNativeFileStore';
-
-const mockFiles = new Map<string, string>();
-const mockMoveFile = jest.fn();
-const mockWriteFile = jest.fn();
-
-jest.mock('react-native/Libraries/TurboModule/TurboModuleRegistry', () => {
-  const registry = jest.requireActual(
-    'react-native/Libraries/TurboModule/TurboModuleRegistry',
-  );
-  const fileSystemModule = {
-    getConstants: () => ({
-      DocumentDirectoryPath: '/documents',
-      FileTypeRegular: 'file',
-      FileTypeDirectory: 'directory',
-    }),
-    addListener() {},
-    removeListeners() {},
-    mkdir: async () => {},
-    exists: async path =>
-      [...mockFiles.keys()].some(
-        filePath => filePath === path || filePath.startsWith(`${path}/`),
-      ),
-    readDir: async directory =>
-      [...mockFiles.keys()]
-        .filter(path => path.startsWith(`${directory}/`))
-        .map(path => ({
-          path,
-          name: path.slice(directory.length + 1),
-          type: 'file',
-        })),
-    readFile: async path => mockFiles.get(path),
-    unlink: async path => mockFiles.delete(path),
-    writeFile: (path, content) => mockWriteFile(path, content),
-    moveFile: (source, target) => mockMoveFile(source, target),
-  };
-  return {
-    ...registry,
-    getEnforcing: name =>
-      name === 'ReactNativeFs' ? fileSystemModule : registry.getEnforcing(name),
-  };
-});
-
-async function moveFileLikeIos(source, target) {
-  if (mockFiles.has(target)) {
-    throw new Error(`EEXIST: ${target}`);
-  }
-  mockFiles.set(target, mockFiles.get(source));
-  mockFiles.delete(source);
-}
 
 async function interruptWriteBetweenMoves(fileStore, path) {
   mockMoveFile
@@ -61,14 +17,6 @@ async function buildStoreWithFile(path, content) {
   await fileStore.write(path, content);
   return fileStore;
 }
-
-beforeEach(() => {
-  mockFiles.clear();
-  mockMoveFile.mockImplementation(moveFileLikeIos);
-  mockWriteFile.mockImplementation(async (path, content) => {
-    mockFiles.set(path, content);
-  });
-});
 
 it('reads back non-ASCII content', async () => {
   const fileStore = await buildStoreWithFile('queue/1', 'Válvula 40 °C 🔒');
