@@ -40,7 +40,7 @@ jest.mock('react-native/Libraries/TurboModule/TurboModuleRegistry', () => {
   };
 });
 
-async function moveFileLikeIos(source, target) {
+export async function moveFileLikeIos(source, target) {
   if (mockFiles.has(target)) {
     throw new Error(`EEXIST: ${target}`);
   }

@@ -2,6 +2,7 @@ import {
   mockFiles,
   mockMoveFile,
   mockWriteFile,
+  moveFileLikeIos,
 } from '../../../test/device/mockNativeFileSystem';
 import { createNativeFileStore } from './createNativeFileStore';
 
