@@ -7,6 +7,7 @@ import { expect, test } from '../support/fixtures';
 test('equipment and points', async ({ page, demoPlant: _demoPlant }) => {
   await signIn(page, demoLogins.planner);
   await openTab(page, 'Plant');
+  await page.getByRole('button', { name: 'Equipment', exact: true }).click();
   await expect(page.getByRole('button', { name: /^B-201/ })).toBeVisible();
   await captureScreen(page, 'list');
 
@@ -75,6 +76,6 @@ test('first download', async ({ page }) => {
   await setOffline(page, false);
   await restartApp(page);
   await openTab(page, 'Plant');
-  await expect(page.getByText('No equipment yet')).toBeVisible();
+  await expect(page.getByText('Add your first site')).toBeVisible();
   await captureScreen(page, 'list-empty');
 });

@@ -20,7 +20,7 @@ async function waitForSession(page: Page): Promise<void> {
   await page.waitForFunction(() => window.tagSimulator?.getState().isListening);
 }
 
-async function tapTag(page: Page, tag: SimulatedTag): Promise<void> {
+export async function tapTag(page: Page, tag: SimulatedTag): Promise<void> {
   await waitForSession(page);
   await page.evaluate(tappedTag => window.tagSimulator.tapTag(tappedTag), tag);
 }

@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { createThemedStyles } from '../theme/createThemedStyles';
-import { radius, sizes, spacing } from '../theme/tokens';
+import { spacing } from '../theme/tokens';
+import { Chip } from './Chip';
 import type { SingleChoiceProps } from './choices';
-import { PressableScale } from './PressableScale';
-import { Text } from './Text';
 
 export function FilterChips<Value extends string>({
   label,
@@ -13,7 +11,6 @@ export function FilterChips<Value extends string>({
   value,
   onChange,
 }: SingleChoiceProps<Value>): ReactElement {
-  const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label}>
       <ScrollView
@@ -22,47 +19,24 @@ export function FilterChips<Value extends string>({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
-        {options.map(option => {
-          const isSelected = option.value === value;
-          return (
-            <PressableScale
-              key={option.value}
-              role="radio"
-              label={option.label}
-              aria-checked={isSelected}
-              onPress={() => onChange(option.value)}
-              style={styles.touchTarget}
-            >
-              <View style={[styles.chip, isSelected && styles.selectedChip]}>
-                <Text variant="label" color={isSelected ? 'onPrimary' : 'text'}>
-                  {option.label}
-                </Text>
-              </View>
-            </PressableScale>
-          );
-        })}
+        {options.map(option => (
+          <Chip
+            key={option.value}
+            role="radio"
+            label={option.label}
+            isSelected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
       </ScrollView>
     </View>
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   content: {
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.md,
   },
-  touchTarget: { justifyContent: 'center', minHeight: sizes.touchTarget },
-  chip: {
-    paddingHorizontal: spacing.lg,
-    paddingVertical: 9,
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: radius.pill,
-    backgroundColor: colors.surface,
-  },
-  selectedChip: {
-    borderColor: colors.primary,
-    backgroundColor: colors.primary,
-  },
-}));
+});

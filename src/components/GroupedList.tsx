@@ -6,12 +6,16 @@ import { GroupedRow } from './GroupedRow';
 import { List, type ListProps } from './List';
 import { SectionHeader } from './SectionHeader';
 import { Text } from './Text';
+import type { LinkAction } from './TextLink';
 
 export interface Section<Item> {
   id: string;
   title: string;
   subtitle?: string;
+  action?: LinkAction;
   items: readonly Item[];
+  /** Displayed if `items` is empty. */
+  emptyRow?: ReactElement;
 }
 
 type Entry<Item> =
@@ -22,7 +26,7 @@ interface GroupedListProps<Item> extends Pick<
   ListProps<Item>,
   'onRefresh' | 'ListHeaderComponent' | 'ListEmptyComponent'
 > {
-  /** Sections without items are omitted. */
+  /** Sections with neither `items` nor `emptyRow` are omitted. */
   sections: readonly Section<Item>[];
   renderRow: (item: Item) => ReactElement;
 }
@@ -31,7 +35,7 @@ function flattenSections<Item extends { id: string }>(
   sections: readonly Section<Item>[],
 ): Entry<Item>[] {
   return sections
-    .filter(section => section.items.length > 0)
+    .filter(section => section.items.length > 0 || section.emptyRow)
     .flatMap<Entry<Item>>(section => [
       { type: 'header', id: section.id, section },
       ...section.items.map<Entry<Item>>((item, index) => ({
@@ -60,12 +64,22 @@ export function GroupedList<Item extends { id: string }>({
       renderItem={({ item: entry, index }) =>
         entry.type === 'header' ? (
           <View style={[styles.header, index > 0 && styles.separated]}>
-            <SectionHeader title={entry.section.title} />
+            <SectionHeader
+              title={entry.section.title}
+              action={entry.section.action}
+            />
             {entry.section.subtitle ? (
               <Text variant="detail" color="textSecondary">
                 {entry.section.subtitle}
               </Text>
             ) : null}
+            {entry.section.items.length === 0 && (
+              <View style={styles.separated}>
+                <GroupedRow isFirst isLast>
+                  {entry.section.emptyRow}
+                </GroupedRow>
+              </View>
+            )}
           </View>
         ) : (
           <GroupedRow isFirst={entry.isFirst} isLast={entry.isLast}>

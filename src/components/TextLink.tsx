@@ -8,6 +8,8 @@ import { Text } from './Text';
 
 export interface LinkAction {
   label: string;
+  /** Distinguishes links with the same `label`. It must contain `label`. */
+  accessibleName?: string;
   onPress: () => void;
 }
 
@@ -19,12 +21,17 @@ interface TextLinkProps extends LinkAction {
 /** An inline action. Its negative margin keeps a full touch target in a compact line. */
 export function TextLink({
   label,
+  accessibleName = label,
   onPress,
   tone = 'primary',
   isUnderlined = false,
 }: TextLinkProps): ReactElement {
   return (
-    <PressableScale label={label} onPress={onPress} style={styles.link}>
+    <PressableScale
+      label={accessibleName}
+      onPress={onPress}
+      style={styles.link}
+    >
       <Text
         variant="label"
         color={tone}

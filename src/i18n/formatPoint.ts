@@ -18,7 +18,9 @@ export function formatEnergy(point: EnergyPoint): string {
 }
 
 /** "0 V ± 0.5" or "Pass or fail". */
-export function formatTestLimits(point: TestPoint): string {
+export function formatTestLimits(
+  point: Pick<TestPoint, 'kind' | 'expectedValue' | 'unit' | 'tolerance'>,
+): string {
   if (point.kind === 'pass_fail') {
     return i18n.t('catalogue.passFail');
   }

@@ -1,10 +1,10 @@
 import type { ComponentType } from 'react';
 
 import type { IconName } from '../components/Icon';
-import { EquipmentListScreen } from '../screens/EquipmentList/EquipmentListScreen';
 import { HomeScreen } from '../screens/Home/HomeScreen';
 import { MoreScreen } from '../screens/More/MoreScreen';
 import { PermitListScreen } from '../screens/PermitList/PermitListScreen';
+import { PlantScreen } from '../screens/Plant/PlantScreen';
 import { ScanScreen } from '../screens/Scan/ScanScreen';
 import type { Permission } from '../services/api';
 import type { TabParams } from './types';
@@ -41,7 +41,7 @@ export const tabs: TabDefinition[] = [
   },
   {
     name: 'Plant',
-    component: EquipmentListScreen,
+    component: PlantScreen,
     icon: 'business-outline',
     activeIcon: 'business',
     permissions: ['view', 'manage_catalogue', 'manage_users'],

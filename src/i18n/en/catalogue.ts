@@ -11,8 +11,33 @@ export const catalogue = {
   locksOn_other: '{{count}} locks on',
   notDownloaded:
     'The catalogue is not on this phone yet. Connect to the server to download it.',
+  actionsFor: 'Actions for {{name}}',
+  commands: {
+    archive: {
+      action: 'Archive',
+      title: 'Archive {{name}}?',
+      equipment:
+        'It and its points can’t be used in new permits. Its history is kept, and you can restore it.',
+      energyPoint:
+        'A LOTO tree that contains this point or its tests can’t be used in new permits. You can restore it.',
+      testPoint:
+        'A LOTO tree that contains this test can’t be used in new permits. You can restore it.',
+      inUse: 'It is in use by {{permitNumbers}}.',
+      done: '{{name}} archived',
+    },
+    restore: { action: 'Restore', done: '{{name}} restored' },
+    delete: {
+      title: 'Delete {{name}}?',
+      equipment:
+        'Its points and its draft LOTO tree are deleted with it. This can’t be undone.',
+      energyPoint: 'Its tests are deleted with it. This can’t be undone.',
+      testPoint: 'This can’t be undone.',
+      published:
+        'It is part of a published LOTO tree, so it can only be archived.',
+      done: '{{name}} deleted',
+    },
+  },
   list: {
-    plantTitle: 'Plant',
     title: 'Equipment',
     searchLabel: 'Search equipment',
     searchPlaceholder: 'Code, name or location',
@@ -25,6 +50,7 @@ export const catalogue = {
     empty: {
       all: {
         title: 'No equipment yet',
+        editorMessage: 'Add the machines that you lock out.',
         message:
           'Equipment appears here once a safety planner adds it to the catalogue.',
       },
@@ -52,11 +78,18 @@ export const catalogue = {
       title: 'Equipment not found',
       message: 'It is no longer in the catalogue.',
     },
+    noTests: {
+      title: 'No tests yet',
+      message: 'Each energy point needs a test that proves it is safe.',
+    },
     noPoints: {
       title: 'No energy points yet',
       message:
         'A safety planner adds a point for each source of energy that feeds this equipment.',
+      editorMessage:
+        'Add a point for each source of energy that feeds this equipment.',
     },
+    newPermit: 'New permit',
     workStopped: 'Work stopped',
     testFailed: 'A test has failed',
     permitStates: {
@@ -87,6 +120,8 @@ export const catalogue = {
     rejectedLock: 'Not accepted',
     unconfirmedLock: 'Needs a scan',
     permits: 'Open permits',
+    photo: 'Photo of {{code}}',
+    position: 'Where to find {{code}}',
     isolation: 'How to isolate',
     test: 'How to test',
     device: 'Device',
@@ -97,6 +132,7 @@ export const catalogue = {
     tests: 'Zero-energy tests',
     workAtPoint: 'Lock, test or unlock',
     belongsTo: 'Belongs to',
+    notEditable: 'An archived point can’t be edited.',
     archivedMessage: 'This point is no longer used for isolation.',
     notFound: {
       title: 'Point not found',

@@ -1,6 +1,7 @@
 import { account } from './account';
 import { audit } from './audit';
 import { catalogue } from './catalogue';
+import { catalogueForms } from './catalogueForms';
 import { common } from './common';
 import { components } from './components';
 import { errors } from './errors';
@@ -22,6 +23,7 @@ import { permitForm } from './permitForm';
 import { permitHistory } from './permitHistory';
 import { permitLifecycle } from './permitLifecycle';
 import { permits } from './permits';
+import { plant } from './plant';
 import { pointAction } from './pointAction';
 import { profiles } from './profiles';
 import { qualifications } from './qualifications';
@@ -35,6 +37,7 @@ export const en = {
   account,
   audit,
   catalogue,
+  catalogueForms,
   common,
   components,
   errors,
@@ -56,6 +59,7 @@ export const en = {
   permitHistory,
   permitLifecycle,
   permits,
+  plant,
   pointAction,
   profiles,
   qualifications,

@@ -1,7 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
-  buildAccount,
   buildEnergyPoint,
   buildEquipment,
   buildId,
@@ -10,10 +9,11 @@ import {
   buildTestPoint,
   ids,
 } from '../../../test/builders';
+import { planner } from '../../../test/builders/plant';
+import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/renderScreen';
 import { EquipmentDetailScreen } from './EquipmentDetailScreen';
 
-const planner = buildAccount({ permissions: ['view', 'manage_catalogue'] });
 const breaker = buildEnergyPoint({ tagUid: '04000000000001' });
 const valve = buildEnergyPoint({
   id: buildId(900),
@@ -166,4 +166,103 @@ it('reports equipment that is not in the catalogue', async () => {
   await renderDetail({ params: { equipmentId: buildId(999) } });
 
   expect(screen.getByText('Equipment not found')).toBeOnTheScreen();
+});
+
+describe('for a planner', () => {
+  const ownDraft = buildEquipment({
+    treeVersion: undefined,
+    createdBy: ids.user,
+  });
+
+  async function renderMenu(options) {
+    const fixture = await renderDetail({ account: planner, ...options });
+    await pressButton('Actions for P-101');
+    return fixture;
+  }
+
+  it.each([
+    ['Add energy point', 'EnergyPointForm'],
+    ['Add test point', 'TestPointForm'],
+    [/^LOTO tree/, 'Tree'],
+  ])('opens %s', async (label, name) => {
+    const { getCurrentRoute } = await renderDetail({ account: planner });
+
+    await pressButton(label);
+
+    expect(getCurrentRoute()).toEqual({
+      name,
+      params: { equipmentId: ids.equipment },
+    });
+  });
+
+  it('opens the editor of an unpublished tree', async () => {
+    const { getCurrentRoute } = await renderDetail({
+      account: planner,
+      equipment: ownDraft,
+    });
+
+    await pressButton(/^LOTO tree/);
+
+    expect(getCurrentRoute().name).toBe('TreeEditor');
+  });
+
+  it('archives after confirmation', async () => {
+    const { apiClient } = await renderMenu();
+    apiClient.respondWith(
+      'archiveEquipment',
+      buildEquipment({ archived: true, version: 2 }),
+    );
+    await pressButton('Archive');
+
+    await pressButton('Archive');
+
+    expect(screen.getByText(/kept for its history/)).toBeOnTheScreen();
+  });
+
+  it('names the open permit that prevents archiving', async () => {
+    await renderMenu({ permits: [buildSnapshot()] });
+
+    expect(
+      screen.getByHintText('It is in use by WP-2027-0142.'),
+    ).toBeDisabled();
+  });
+
+  it('restores archived equipment', async () => {
+    const { apiClient } = await renderMenu({
+      equipment: buildEquipment({ archived: true }),
+    });
+    apiClient.respondWith('restoreEquipment', buildEquipment({ version: 2 }));
+
+    await pressButton('Restore');
+
+    expect(
+      screen.getByRole('button', { name: 'Add energy point' }),
+    ).toBeOnTheScreen();
+  });
+
+  it('deletes their own draft and leaves the screen', async () => {
+    const { apiClient, getCurrentRoute } = await renderMenu({
+      equipment: ownDraft,
+    });
+    apiClient.respondWith('deleteEquipment');
+    await pressButton('Delete');
+
+    await pressButton('Delete');
+
+    expect(getCurrentRoute().name).toBe('Previous');
+  });
+
+  it('disables deletion once a tree is published', async () => {
+    await renderMenu({ equipment: { ...ownDraft, treeVersion: 1 } });
+
+    expect(screen.getByRole('button', { name: 'Delete' })).toBeDisabled();
+  });
+
+  it('does not offer to delete another planner’s draft', async () => {
+    await renderMenu({ equipment: { ...ownDraft, createdBy: ids.issuer } });
+
+    expect(
+      screen.queryByRole('button', { name: 'Delete' }),
+    ).not.toBeOnTheScreen();
+  });
 });

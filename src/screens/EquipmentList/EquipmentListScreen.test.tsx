@@ -3,27 +3,21 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import {
   buildEquipment,
   buildId,
-  buildLocation,
   buildSnapshot,
   ids,
 } from '../../../test/builders';
+import {
+  buildEquipmentList,
+  locations,
+  planner,
+  pumpHouse,
+  utilities,
+} from '../../../test/builders/plant';
 import { renderScreen } from '../../../test/renderScreen';
 import { EquipmentListScreen } from './EquipmentListScreen';
 
-const utilities = buildLocation({
-  id: buildId(900),
-  parentId: ids.site,
-  name: 'Utilities',
-  path: 'Riverside Mill › Utilities',
-});
-const pumpHouse = buildLocation({
-  id: buildId(901),
-  parentId: utilities.id,
-  name: 'Pump house',
-  path: 'Riverside Mill › Utilities › Pump house',
-});
 const catalogue = {
-  locations: [buildLocation(), utilities, pumpHouse],
+  locations,
   equipment: [
     buildEquipment({ locationId: pumpHouse.id }),
     buildEquipment({
@@ -148,4 +142,35 @@ it('offers a retry when offline before the first download', async () => {
   await renderScreen(EquipmentListScreen, { isSynced: false, isOnline: false });
 
   expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});
+
+it('adds equipment to the listed location', async () => {
+  const params = { locationId: utilities.id };
+  const { getCurrentRoute } = await renderScreen(EquipmentListScreen, {
+    catalogue,
+    params,
+    account: planner,
+  });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Add equipment' }));
+
+  expect(getCurrentRoute()).toEqual({ name: 'EquipmentForm', params });
+});
+
+describe('with 5,000 items', () => {
+  const largeCatalogue = { locations, equipment: buildEquipmentList(5000) };
+
+  it('mounts only the rows near the viewport', async () => {
+    await renderScreen(EquipmentListScreen, { catalogue: largeCatalogue });
+
+    expect(screen.getAllByText(/^M-\d+$/).length).toBeLessThan(50);
+  });
+
+  it('finds the last item', async () => {
+    await renderScreen(EquipmentListScreen, { catalogue: largeCatalogue });
+
+    fireEvent.changeText(screen.getByRole('searchbox'), 'm5000');
+
+    expect(screen.getByText(/^M-\d+$/)).toHaveTextContent('M-5000');
+  });
 });

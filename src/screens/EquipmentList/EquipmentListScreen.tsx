@@ -1,4 +1,3 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,11 +6,13 @@ import { EmptyState } from '../../components/EmptyState';
 import { FilterChips } from '../../components/FilterChips';
 import { GroupedList } from '../../components/GroupedList';
 import { Header } from '../../components/Header';
+import { HeaderButton } from '../../components/HeaderButton';
 import { NoResultsState } from '../../components/NoResultsState';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
+import { useHasPermission } from '../../hooks/useHasPermission';
 import { usePermitListWatch } from '../../hooks/useLiveWatch';
-import type { AppScreenProps, TabScreenProps } from '../../navigation/types';
+import type { AppScreenProps } from '../../navigation/types';
 import {
   selectAllEquipment,
   selectLocation,
@@ -22,15 +23,13 @@ import { EquipmentRow } from './components/EquipmentRow';
 import { equipmentFilters, type EquipmentFilter } from './equipmentItems';
 import { useEquipmentSections } from './useEquipmentSections';
 
-type EquipmentListRoute =
-  AppScreenProps<'EquipmentList'>['route'] | TabScreenProps<'Plant'>['route'];
-
-export function EquipmentListScreen(): ReactElement {
-  const navigation = useNavigation();
-  const route = useRoute<EquipmentListRoute>();
+export function EquipmentListScreen({
+  navigation,
+  route,
+}: AppScreenProps<'EquipmentList'>): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const isTab = route.name === 'Plant';
+  const canAdd = useHasPermission('manage_catalogue');
   const locationId = route.params?.locationId;
   const location = useAppSelector(state =>
     locationId ? selectLocation(state, locationId) : undefined,
@@ -46,15 +45,17 @@ export function EquipmentListScreen(): ReactElement {
     locationId,
   );
   const { isLive } = usePermitListWatch();
+  const addAction = {
+    label: t('plant.addEquipment'),
+    icon: 'add',
+    onPress: (): void => navigation.navigate('EquipmentForm', { locationId }),
+  } as const;
 
   const header = (
     <Header
-      title={
-        location?.name ??
-        t(isTab ? 'catalogue.list.plantTitle' : 'catalogue.list.title')
-      }
-      isLarge={isTab}
-      onBack={isTab ? undefined : navigation.goBack}
+      title={location?.name ?? t('catalogue.list.title')}
+      onBack={navigation.goBack}
+      actions={canAdd && <HeaderButton {...addAction} />}
     >
       <SearchField
         isOnHeader
@@ -65,13 +66,19 @@ export function EquipmentListScreen(): ReactElement {
       />
     </Header>
   );
+  const isAddOffered = canAdd && filter === 'all';
   const emptyState = query.trim() ? (
     <NoResultsState onClear={() => setQuery('')} />
   ) : (
     <EmptyState
       icon="cube-outline"
       title={t(`catalogue.list.empty.${filter}.title`)}
-      message={t(`catalogue.list.empty.${filter}.message`)}
+      message={t(
+        isAddOffered
+          ? 'catalogue.list.empty.all.editorMessage'
+          : `catalogue.list.empty.${filter}.message`,
+      )}
+      action={isAddOffered ? addAction : undefined}
     />
   );
 

@@ -1,4 +1,5 @@
 import type { Section } from '../../components/GroupedList';
+import { collectSubtreeIds } from '../../domain/locationTree';
 import type { Equipment, Location, Permit } from '../../services/api';
 
 export const equipmentFilters = ['all', 'underPermit', 'archived'] as const;
@@ -19,17 +20,12 @@ export function listEquipmentItems(
   rootLocationId?: string,
 ): EquipmentItem[] {
   const locationsById = indexLocations(locations);
-  const includedIds = new Set(rootLocationId ? [rootLocationId] : []);
-  // A Set's iterator also visits the values added during iteration: a breadth-first traversal.
-  for (const parentId of includedIds) {
-    locations
-      .filter(location => location.parentId === parentId)
-      .forEach(child => includedIds.add(child.id));
-  }
+  const includedIds =
+    rootLocationId && collectSubtreeIds(locations, rootLocationId);
 
   return equipment.flatMap(item => {
     const location = locationsById.get(item.locationId);
-    return location && (!rootLocationId || includedIds.has(location.id))
+    return location && (!includedIds || includedIds.has(location.id))
       ? { ...item, location }
       : [];
   });

@@ -7,6 +7,7 @@ import { AttentionSection } from './components/AttentionSection';
 import { HomeEmptyState } from './components/HomeEmptyState';
 import { HomeHeader } from './components/HomeHeader';
 import { PermitListWatcher, PermitSection } from './components/PermitSection';
+import { SetupGuide } from './components/SetupGuide';
 import { Shortcuts } from './components/Shortcuts';
 import { StatusNotices } from './components/StatusNotices';
 import { TaskSection } from './components/TaskSection';
@@ -30,7 +31,11 @@ export function HomeScreen(): ReactElement {
         {...firstSync}
         hasData={data.permits.length > 0}
         skeleton={<CardsSkeleton />}
-        empty={<HomeEmptyState isOverview={data.isOverview} />}
+        empty={
+          <SetupGuide
+            fallback={<HomeEmptyState isOverview={data.isOverview} />}
+          />
+        }
       >
         <TaskSection tasks={data.tasks} />
         <PermitSection permits={data.permits} isOverview={data.isOverview} />

@@ -12,6 +12,9 @@ import {
   buildTestPoint,
   ids,
 } from '../../../test/builders';
+import { buildMedia } from '../../../test/builders/media';
+import { planner } from '../../../test/builders/plant';
+import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/renderScreen';
 import { PointDetailScreen } from './PointDetailScreen';
 
@@ -133,4 +136,85 @@ it('reports a point that is not in the catalogue', async () => {
   await renderDetail({ pointId: buildId(999) });
 
   expect(screen.getByText('Point not found')).toBeOnTheScreen();
+});
+
+it('shows the photo of the energy point', async () => {
+  await renderDetail({ energyPoint: { photoUrl: buildMedia().url } });
+
+  expect(
+    screen.getByRole('button', { name: /Photo of Q-101/ }),
+  ).toBeOnTheScreen();
+});
+
+describe('for a planner', () => {
+  async function renderMenu(options) {
+    const fixture = await renderDetail({ account: planner, ...options });
+    await pressButton(/^Actions for/);
+    return fixture;
+  }
+
+  it.each([
+    ['EnergyPointForm', ids.energyPoint],
+    ['TestPointForm', ids.testPoint],
+  ])('edits the point in %s', async (name, pointId) => {
+    const { getCurrentRoute } = await renderMenu({ pointId });
+
+    await pressButton('Edit');
+
+    expect(getCurrentRoute()).toEqual({
+      name,
+      params: { equipmentId: ids.equipment, pointId },
+    });
+  });
+
+  it('adds a test to the energy point', async () => {
+    const { getCurrentRoute } = await renderDetail({ account: planner });
+
+    await pressButton('Add test point');
+
+    expect(getCurrentRoute()).toEqual({
+      name: 'TestPointForm',
+      params: { equipmentId: ids.equipment, energyPointId: ids.energyPoint },
+    });
+  });
+
+  it('archives after confirmation', async () => {
+    const { apiClient } = await renderMenu();
+    apiClient.respondWith('archivePoint', {
+      energyPoint: buildEnergyPoint({ archived: true, version: 2 }),
+    });
+    await pressButton('Archive');
+
+    await pressButton('Archive');
+
+    expect(screen.getByText(/no longer used for isolation/)).toBeOnTheScreen();
+  });
+
+  it('restores an archived point', async () => {
+    const { apiClient } = await renderMenu({ energyPoint: { archived: true } });
+    apiClient.respondWith('restorePoint', {
+      energyPoint: buildEnergyPoint({ version: 2 }),
+    });
+
+    await pressButton('Restore');
+
+    expect(screen.getByText('Q-101 restored')).toBeOnTheScreen();
+  });
+
+  it('shows why the server refuses a deletion', async () => {
+    const reason = 'Q-101 is used in a LOTO tree, so it can only be archived.';
+    const { apiClient } = await renderMenu({
+      energyPoint: { createdBy: ids.user },
+    });
+    apiClient.failWith('deletePoint', {
+      status: 409,
+      code: 'point_in_use',
+      reason,
+    });
+    await pressButton('Delete');
+
+    await pressButton('Delete');
+
+    expect(screen.getByText(reason)).toBeOnTheScreen();
+  });
 });

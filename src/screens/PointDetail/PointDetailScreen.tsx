@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 
-import { CatalogueFallback } from '../../components/CatalogueFallback';
-import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { HeaderSummary } from '../../components/HeaderSummary';
+import { MissingRecordScreen } from '../../components/MissingRecordScreen';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
+import { useHasPermission } from '../../hooks/useHasPermission';
 import { joinDetails } from '../../i18n/format';
 import { formatEnergy, formatPointName } from '../../i18n/formatPoint';
 import type { AppScreenProps } from '../../navigation/types';
@@ -22,6 +22,8 @@ import { syncNow } from '../../redux/sync/thunks';
 import { selectMatchingPermits } from '../Scan/selectMatchingPermits';
 import { TagSection } from '../TagWriter/components/TagSection';
 import { PointLocks } from './components/PointLocks';
+import { PointMenu } from './components/PointMenu';
+import { PointPosition } from './components/PointPosition';
 import { PointProcedure } from './components/PointProcedure';
 import { PointRelations } from './components/PointRelations';
 import { PointStateBadge } from './components/PointStateBadge';
@@ -34,6 +36,7 @@ export function PointDetailScreen({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { pointId } = route.params;
+  const canEdit = useHasPermission('manage_catalogue');
   const catalogue = useAppSelector(selectCatalogue);
   const point = useAppSelector(state => selectPoint(state, pointId));
   const isTestPoint = point !== undefined && 'energyPointId' in point;
@@ -47,30 +50,30 @@ export function PointDetailScreen({
 
   if (!point || !energyPoint) {
     return (
-      <Screen
-        header={
-          <Header
-            title={t('catalogue.point.title')}
-            onBack={navigation.goBack}
-          />
-        }
-      >
-        <CatalogueFallback
-          empty={
-            <EmptyState
-              icon="flash-outline"
-              tone="neutral"
-              title={t('catalogue.point.notFound.title')}
-              message={t('catalogue.point.notFound.message')}
-            />
-          }
-        />
-      </Screen>
+      <MissingRecordScreen
+        headerTitle={t('catalogue.point.title')}
+        icon="flash-outline"
+        title={t('catalogue.point.notFound.title')}
+        message={t('catalogue.point.notFound.message')}
+      />
     );
   }
 
+  const isArchived = isPointArchived(catalogue, point);
   const header = (
-    <Header title={point.code} onBack={navigation.goBack}>
+    <Header
+      title={point.code}
+      onBack={navigation.goBack}
+      actions={
+        canEdit && (
+          <PointMenu
+            point={point}
+            equipmentId={energyPoint.equipmentId}
+            isArchived={isArchived}
+          />
+        )
+      }
+    >
       <HeaderSummary
         title={formatPointName(point)}
         subtitle={
@@ -93,7 +96,7 @@ export function PointDetailScreen({
       }
       onRefresh={() => dispatch(syncNow())}
     >
-      {isPointArchived(catalogue, point) && (
+      {isArchived && (
         <Notice
           tone="neutral"
           icon="archive"
@@ -104,7 +107,12 @@ export function PointDetailScreen({
       <PointLocks energyPointId={energyPoint.id} />
       <TagSection pointId={pointId} />
       <PointProcedure point={point} />
-      <PointRelations pointId={pointId} energyPoint={energyPoint} />
+      <PointPosition point={energyPoint} />
+      <PointRelations
+        pointId={pointId}
+        energyPoint={energyPoint}
+        canAddTest={canEdit && !isTestPoint && !isArchived}
+      />
     </Screen>
   );
 }

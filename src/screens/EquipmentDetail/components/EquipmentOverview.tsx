@@ -8,6 +8,7 @@ import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
 import { RowGroup } from '../../../components/RowGroup';
 import { Text } from '../../../components/Text';
+import { useHasPermission } from '../../../hooks/useHasPermission';
 import { usePermitListWatch } from '../../../hooks/useLiveWatch';
 import { joinDetails } from '../../../i18n/format';
 import { useAppSelector } from '../../../redux/hooks';
@@ -87,6 +88,8 @@ function OpenPermitRow({ permit }: { permit: Permit }): ReactElement {
 
 function TreeRow({ equipment }: { equipment: Equipment }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const canEdit = useHasPermission('manage_catalogue') && !equipment.archived;
   const { treeVersion, treeStepCount = 0, hasTreeDraft } = equipment;
 
   return (
@@ -101,6 +104,11 @@ function TreeRow({ equipment }: { equipment: Equipment }): ReactElement {
           : t('catalogue.equipment.tree.unpublished')
       }
       leading={<IconCircle icon="git-network-outline" />}
+      onPress={() =>
+        navigation.navigate(canEdit && !treeVersion ? 'TreeEditor' : 'Tree', {
+          equipmentId: equipment.id,
+        })
+      }
       trailing={
         treeVersion ? (
           <Badge

@@ -12,11 +12,14 @@ import type { Equipment } from '../../../services/api';
 interface EquipmentRowProps {
   equipment: Equipment;
   isLive: boolean;
+  /** Uses less width, for an indented row. */
+  isCompact?: boolean;
 }
 
 export function EquipmentRow({
   equipment,
   isLive,
+  isCompact = false,
 }: EquipmentRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -40,13 +43,13 @@ export function EquipmentRow({
         equipment.archived ? (
           <IconCircle icon="archive-outline" tone="neutral" />
         ) : (
-          <IconCircle icon="cube-outline" />
+          <IconCircle icon="cube-outline" size={isCompact ? 36 : undefined} />
         )
       }
       trailing={
         lockSummary && (
           <Badge
-            label={lockSummary}
+            label={isCompact ? String(lockCount) : lockSummary}
             tone="warning"
             icon="lock-closed"
             isOutlined={!isLive}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { CataloguePointRow } from '../../../components/CataloguePointRow';
 import { IconCircle } from '../../../components/IconCircle';
 import { ListRow } from '../../../components/ListRow';
+import { NoTestsRow } from '../../../components/NoTestsRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { joinDetails } from '../../../i18n/format';
@@ -20,12 +21,14 @@ interface PointRelationsProps {
   pointId: string;
   /** The point itself, or the energy point of a test point. */
   energyPoint: EnergyPoint;
+  canAddTest: boolean;
 }
 
 /** Links to the point's tests or energy point, and to its equipment. */
 export function PointRelations({
   pointId,
   energyPoint,
+  canAddTest,
 }: PointRelationsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -38,13 +41,26 @@ export function PointRelations({
   const location = useAppSelector(
     state => equipment && selectLocation(state, equipment.locationId),
   );
+  const addTestAction = {
+    label: t('common.add'),
+    accessibleName: t('catalogueForms.testPoint.createTitle'),
+    onPress: (): void =>
+      navigation.navigate('TestPointForm', {
+        equipmentId: energyPoint.equipmentId,
+        energyPointId: energyPoint.id,
+      }),
+  };
 
   return (
     <>
-      {testPoints.length > 0 && (
+      {(testPoints.length > 0 || canAddTest) && (
         <>
-          <SectionHeader title={t('catalogue.point.tests')} />
+          <SectionHeader
+            title={t('catalogue.point.tests')}
+            action={canAddTest ? addTestAction : undefined}
+          />
           <RowGroup>
+            {testPoints.length === 0 && <NoTestsRow />}
             {testPoints.map(testPoint => (
               <CataloguePointRow key={testPoint.id} point={testPoint} />
             ))}

@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+import { createThemedStyles } from '../theme/createThemedStyles';
+import { radius, sizes, spacing } from '../theme/tokens';
+import { Icon, type IconName } from './Icon';
+import { PressableScale } from './PressableScale';
+import { Text } from './Text';
+
+interface ChipProps {
+  label: string;
+  role?: 'button' | 'radio' | 'checkbox';
+  icon?: IconName;
+  isSelected?: boolean;
+  onPress: () => void;
+}
+
+export function Chip({
+  label,
+  role,
+  icon,
+  isSelected,
+  onPress,
+}: ChipProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <PressableScale
+      role={role}
+      label={label}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={styles.touchTarget}
+    >
+      <View style={[styles.chip, isSelected && styles.selectedChip]}>
+        {icon && (
+          <Icon
+            name={icon}
+            size={16}
+            color={isSelected ? 'onPrimary' : 'primary'}
+          />
+        )}
+        <Text
+          variant="label"
+          color={isSelected ? 'onPrimary' : 'text'}
+          style={styles.label}
+        >
+          {label}
+        </Text>
+      </View>
+    </PressableScale>
+  );
+}
+
+/** Lays chips out in rows that wrap. */
+export function ChipGroup(props: Omit<ViewProps, 'style'>): ReactElement {
+  return <View {...props} style={useStyles().group} />;
+}
+
+const useStyles = createThemedStyles(colors => ({
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  touchTarget: { justifyContent: 'center', minHeight: sizes.touchTarget },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 9,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.pill,
+    backgroundColor: colors.surface,
+  },
+  selectedChip: {
+    borderColor: colors.primary,
+    backgroundColor: colors.primary,
+  },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,96 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { GroupedList } from '../../components/GroupedList';
+import { ListRow } from '../../components/ListRow';
+import { LocationIcon } from '../../components/LocationIcon';
+import { MissingRecordScreen } from '../../components/MissingRecordScreen';
+import { Screen } from '../../components/Screen';
+import { useHasPermission } from '../../hooks/useHasPermission';
+import { formatLocationKind } from '../../i18n/formatLocationKind';
+import type { AppScreenProps } from '../../navigation/types';
+import {
+  selectAllLocations,
+  selectLocation,
+} from '../../redux/catalogue/selectors';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { syncNow } from '../../redux/sync/thunks';
+import { LocationPlansSection } from '../FloorPlan/embedded/LocationPlansSection';
+import { PanoramaSection } from '../Panorama/components/PanoramaSection';
+import { EquipmentSection } from './components/EquipmentSection';
+import { LocationHeader } from './components/LocationHeader';
+import { styles } from './styles';
+
+export function LocationScreen({
+  navigation,
+  route,
+}: AppScreenProps<'Location'>): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { locationId } = route.params;
+  const location = useAppSelector(state => selectLocation(state, locationId));
+  const locations = useAppSelector(selectAllLocations);
+  const canEdit = useHasPermission('manage_users', 'manage_catalogue');
+
+  if (!location) {
+    return (
+      <MissingRecordScreen
+        headerTitle={t('plant.location.title')}
+        icon="location-outline"
+        title={t('plant.location.notFound.title')}
+        message={t('plant.location.notFound.message')}
+      />
+    );
+  }
+
+  const editorParts = {
+    action: {
+      label: t('common.add'),
+      accessibleName: t('plant.addLocation'),
+      onPress: (): void =>
+        navigation.navigate('LocationForm', { parentId: locationId }),
+    },
+    emptyRow: (
+      <ListRow
+        title={t('plant.location.noLocations')}
+        subtitle={t('plant.location.noLocationsHint')}
+        leading={<LocationIcon kind="unit" />}
+      />
+    ),
+  };
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={<LocationHeader location={location} canEdit={canEdit} />}
+    >
+      <GroupedList
+        sections={[
+          {
+            id: 'locations',
+            title: t('plant.location.locations'),
+            items: locations.filter(child => child.parentId === locationId),
+            ...(canEdit && editorParts),
+          },
+        ]}
+        renderRow={({ id, name, kind }) => (
+          <ListRow
+            title={name}
+            subtitle={formatLocationKind(kind)}
+            leading={<LocationIcon kind={kind} />}
+            onPress={() => navigation.push('Location', { locationId: id })}
+          />
+        )}
+        onRefresh={() => dispatch(syncNow())}
+        ListHeaderComponent={
+          <View style={styles.sections}>
+            <EquipmentSection locationId={locationId} />
+            <LocationPlansSection locationId={locationId} />
+            <PanoramaSection locationId={locationId} />
+          </View>
+        }
+      />
+    </Screen>
+  );
+}

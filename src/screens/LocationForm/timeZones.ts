@@ -1,0 +1,38 @@
+import { rawTimeZones } from '@vvo/tzdb';
+
+import type { Option } from '../../components/OptionSheet';
+import { sortNaturally } from '../../domain/naturalOrder';
+import { joinDetails } from '../../i18n/format';
+
+export function getDeviceTimeZone(): string {
+  return Intl.DateTimeFormat().resolvedOptions().timeZone;
+}
+
+/** "New York" for "America/New_York". */
+export function getCityName(timeZone: string): string {
+  return timeZone.replace(/^.*\//, '').replace(/_/g, ' ');
+}
+
+function toOption(timeZone: string): Option {
+  const zone = rawTimeZones.find(({ group }) => group.includes(timeZone));
+  return {
+    value: timeZone,
+    label: joinDetails(getCityName(timeZone), zone?.countryName),
+    description: joinDetails(
+      zone?.alternativeName,
+      zone?.mainCities.join(', '),
+    ),
+  };
+}
+
+/**
+ * Lists the time zones, starting with `firstTimeZone`, which may be an alias. The list is
+ * static data, because Hermes does not implement Intl.supportedValuesOf.
+ */
+export function listTimeZoneOptions(firstTimeZone: string): Option[] {
+  const names = sortNaturally(
+    [...rawTimeZones.map(zone => zone.name), 'UTC'],
+    getCityName,
+  );
+  return [...new Set([firstTimeZone, ...names])].map(toOption);
+}
