@@ -23,13 +23,21 @@ export async function renderSvg(svgText: string): Promise<Buffer> {
   return image.asPng();
 }
 
+export function uploadImage(
+  session: ApiSession,
+  kind: MediaKind,
+  content: Buffer,
+): Promise<Media> {
+  const form = new FormData();
+  form.append('kind', kind);
+  form.append('file', new Blob([new Uint8Array(content)]));
+  return session.post('/media', form);
+}
+
 export async function uploadDrawing(
   session: ApiSession,
   kind: MediaKind,
   svgText: string,
 ): Promise<Media> {
-  const form = new FormData();
-  form.append('kind', kind);
-  form.append('file', new Blob([new Uint8Array(await renderSvg(svgText))]));
-  return session.post('/media', form);
+  return uploadImage(session, kind, await renderSvg(svgText));
 }

@@ -2,6 +2,7 @@ import { createApiSession, type ListPage } from './ApiSession';
 import { demoLogins } from './logins';
 import { seedCatalogue } from './seedCatalogue';
 import { seedFloorPlans } from './seedFloorPlans';
+import { seedPanorama } from './seedPanorama';
 import { seedPeople } from './seedPeople';
 import { seedPermits } from './seedPermits';
 
@@ -18,5 +19,10 @@ export async function seedDemoPlant(serverUrl: string): Promise<void> {
   const crew = await seedPeople(serverUrl, administrator);
   const machines = await seedCatalogue(crew.planner);
   await seedFloorPlans(crew.planner, machines);
+  await seedPanorama(
+    crew.planner,
+    machines.feedPump.locationId,
+    Object.values(machines),
+  );
   await seedPermits(crew, machines);
 }

@@ -1,6 +1,7 @@
 import type { ListPage } from '../../dev/demo/ApiSession';
 import { seedCatalogue, type DemoMachines } from '../../dev/demo/seedCatalogue';
 import { seedFloorPlans } from '../../dev/demo/seedFloorPlans';
+import { seedPanorama } from '../../dev/demo/seedPanorama';
 import type { DemoCrew } from '../../dev/demo/seedPeople';
 import { seedPermits } from '../../dev/demo/seedPermits';
 import type { Permit } from '../../src/services/api';
@@ -13,6 +14,11 @@ export interface DemoPlant {
 export async function createDemoPlant(crew: DemoCrew): Promise<DemoPlant> {
   const machines = await seedCatalogue(crew.planner);
   await seedFloorPlans(crew.planner, machines);
+  await seedPanorama(
+    crew.planner,
+    machines.feedPump.locationId,
+    Object.values(machines),
+  );
   await seedPermits(crew, machines);
 
   async function findPermit(title: string): Promise<Permit> {

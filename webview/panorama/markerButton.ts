@@ -10,7 +10,7 @@ import {
 } from 'ionicons/icons';
 
 import type { PageMarker } from '../../src/domain/panoramaProtocol';
-import { markerAppearances } from '../../src/theme/markers';
+import { getStaleColors, markerAppearances } from '../../src/theme/markers';
 import { sendEvent } from './bridge';
 
 const iconDataUrls = {
@@ -50,6 +50,7 @@ export function createMarkerButton(marker: PageMarker): HTMLElement {
   button.classList.toggle('selected', marker.isSelected);
   button.style.setProperty('--fill', fill);
   button.style.setProperty('--glyph', glyph);
+  button.style.setProperty('--outline', getStaleColors(marker.state).outline);
   button.setAttribute('aria-label', marker.accessibleName);
   button.append(
     createSpan('disc', createIcon(marker.isLive ? filled : outlined)),

@@ -73,18 +73,13 @@ body {
 }
 
 .stale .disc {
-  border-color: var(--fill);
+  border-color: var(--outline);
   background: #fff;
   color: #566173;
 }
 
-/* Green means tested now, so a stale marker has none. */
-.stale.tested .disc {
-  border-color: currentColor;
-}
-
 .stale.failed .disc {
-  color: var(--fill);
+  color: var(--outline);
 }
 
 .selected .disc {

@@ -54,9 +54,10 @@ export function AddPanoramaSheet({
     const canClose =
       !(isDirty || isUploadPending) ||
       (await requestConfirmation({
-        title: t('panorama.form.discardTitle'),
-        message: t('panorama.form.discardMessage'),
-        confirmLabel: t('panorama.form.discard'),
+        title: t('components.unsavedChanges.title'),
+        message: t('components.unsavedChanges.message'),
+        confirmLabel: t('components.unsavedChanges.discard'),
+        cancelLabel: t('components.unsavedChanges.keepEditing'),
         isDestructive: true,
       }));
     if (canClose) {

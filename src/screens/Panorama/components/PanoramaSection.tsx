@@ -28,25 +28,17 @@ export function PanoramaSection({
   const panoramas = useAppSelector(selectAllPanoramas).filter(
     panorama => panorama.locationId === locationId,
   );
-  const isEmpty = panoramas.length === 0;
 
   function openPanorama(panorama: Panorama): void {
     navigation.navigate('Panorama', { panoramaId: panorama.id });
   }
 
-  if (isEmpty && !canEdit) {
+  if (panoramas.length === 0 && !canEdit) {
     return null;
   }
   return (
     <>
-      <SectionHeader
-        title={t('panorama.section.title')}
-        action={
-          canEdit && !isEmpty
-            ? { label: t('common.add'), onPress: () => setIsAdding(true) }
-            : undefined
-        }
-      />
+      <SectionHeader title={t('panorama.section.title')} />
       <RowGroup>
         {panoramas.map(panorama => (
           <PanoramaRow
@@ -55,11 +47,10 @@ export function PanoramaSection({
             onPress={() => openPanorama(panorama)}
           />
         ))}
-        {isEmpty && (
+        {canEdit && (
           <ListRow
             title={t('panorama.section.add')}
             titleColor="primary"
-            subtitle={t('panorama.section.addHint')}
             leading={<IconCircle icon="add" />}
             onPress={() => setIsAdding(true)}
           />

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 
 import {
@@ -8,6 +7,7 @@ import {
 } from '../../../domain/hotspot';
 import type { PageMarker } from '../../../domain/panoramaProtocol';
 import { usePointsWatch } from '../../../hooks/useLiveWatch';
+import { formatMarkerState } from '../../../i18n/formatMarkerState';
 import { formatPointName } from '../../../i18n/formatPoint';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectMarkerState } from '../../../redux/permits/lockSelectors';
@@ -17,7 +17,6 @@ export function usePageMarkers(
   points: HotspotPoint[],
   selectedPointId?: string,
 ): { markers: PageMarker[]; isLive: boolean } {
-  const { t } = useTranslation();
   const pointIds = useMemo(() => points.map(point => point.id), [points]);
   const { isLive } = usePointsWatch(pointIds);
   const markerStates = useAppSelector(
@@ -30,10 +29,7 @@ export function usePageMarkers(
       points.map((point, index): PageMarker => {
         const name = formatPointName(point);
         const state = markerStates[index] ?? 'unlocked';
-        const stateName = t(`common.markerStates.${state}`);
-        const statusText = isLive
-          ? stateName
-          : t('components.lastKnownState', { state: stateName });
+        const statusText = formatMarkerState(state, isLive);
         return {
           pointId: point.id,
           code: point.code,
@@ -46,7 +42,7 @@ export function usePageMarkers(
           isSelected: point.id === selectedPointId,
         };
       }),
-    [points, markerStates, isLive, selectedPointId, t],
+    [points, markerStates, isLive, selectedPointId],
   );
   return { markers, isLive };
 }
