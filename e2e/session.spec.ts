@@ -79,7 +79,9 @@ test('signs out a user whose account is disabled', async ({
 
   await disableLocker(crew);
 
-  await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
+  await expect(page.getByRole('alert')).toContainText(
+    'This account is disabled',
+  );
 });
 
 test('refuses a disabled account', async ({ page, crew }) => {

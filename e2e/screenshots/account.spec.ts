@@ -1,8 +1,14 @@
 import { demoLogins } from '../../dev/demo/logins';
+import {
+  fillField,
+  openFromMore,
+  pressButton,
+} from '../support/administration';
 import { captureScreen } from '../support/captureScreen';
 import {
   openApp,
   openTab,
+  restartApp,
   setOffline,
   signIn,
   submitCredentials,
@@ -53,4 +59,46 @@ test('more', async ({ page, plant }) => {
   await page.getByRole('button', { name: 'Sign out' }).click();
   await page.getByText('Sign out of Hasp?').waitFor();
   await captureScreen(page, 'sign-out');
+});
+
+test('forgotten password', async ({ page }) => {
+  await openApp(page);
+  await pressButton(page, 'Forgot password?');
+  await captureScreen(page, 'forgot-password');
+
+  await fillField(page, 'E-mail', 'ana.souza@example.com');
+  await pressButton(page, 'Send code');
+  await page.getByText('Check your e-mail').waitFor();
+  await captureScreen(page, 'set-password');
+
+  await fillField(page, 'Code', 'K7QM-4XTD');
+  await fillField(page, 'New password', 'copper kettle orbit');
+  await pressButton(page, 'Save and sign in');
+  await page.getByRole('alert').waitFor();
+  await captureScreen(page, 'set-password-refused');
+
+  await setOffline(page, true);
+  await pressButton(page, 'Save and sign in');
+  await page.getByText(/reach the server/).waitFor();
+  await captureScreen(page, 'set-password-offline');
+});
+
+test('own account', async ({ page, plant: _plant }) => {
+  await signIn(page, demoLogins.secondLocker);
+  await openFromMore(page, 'Account');
+  await page.getByText('May lock today').waitFor();
+  await captureScreen(page, 'account');
+
+  await pressButton(page, 'Change password');
+  await fillField(page, 'Current password', 'incorrect');
+  await fillField(page, 'New password', 'copper kettle orbit');
+  await pressButton(page, 'Change password');
+  await page.getByText('Check the marked fields.').waitFor();
+  await captureScreen(page, 'change-password-refused');
+
+  await setOffline(page, true);
+  await restartApp(page);
+  await openFromMore(page, 'Account');
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await captureScreen(page, 'account-offline');
 });

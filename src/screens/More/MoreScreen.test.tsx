@@ -1,6 +1,7 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildLockedRow, buildSnapshot, ids } from '../../../test/builders';
+import { buildAdministratorAccount } from '../../../test/builders/administration';
 import { renderScreen } from '../../../test/renderScreen';
 import { submitAction } from '../../redux/queue/submitAction';
 import { selectSessionStatus } from '../../redux/session/selectors';
@@ -81,4 +82,25 @@ it('warns of unsent actions before signing out', async () => {
   expect(
     await screen.findByText(/^1 action has not been sent/),
   ).toBeOnTheScreen();
+});
+
+it('hides administration from other users', async () => {
+  await renderScreen(MoreScreen);
+
+  expect(screen.queryByText('Administration')).not.toBeOnTheScreen();
+});
+
+it.each([
+  [/^Sync/, 'Sync'],
+  [/^Account,/, 'Account'],
+  [/^People/, 'People'],
+  [/^Audit log/, 'AuditLog'],
+])('leads an administrator from %s to %s', async (rowName, expectedRoute) => {
+  const { getCurrentRoute } = await renderScreen(MoreScreen, {
+    account: buildAdministratorAccount(),
+  });
+
+  await pressButton(rowName);
+
+  expect(getCurrentRoute().name).toBe(expectedRoute);
 });

@@ -141,3 +141,18 @@ it('says that an expired session has ended', async () => {
 
   expect(screen.getByText('Your session has ended')).toBeOnTheScreen();
 });
+
+it.each([
+  ['Forgot password?', 'ForgotPassword'],
+  ['I have a code', 'SetPassword'],
+])('passes the typed address on from "%s"', async (link, expectedRoute) => {
+  const { getCurrentRoute } = await renderSignIn();
+  fireEvent.changeText(screen.getByLabelText('E-mail'), 'ana@example.com');
+
+  await pressButton(link);
+
+  expect(getCurrentRoute()).toEqual({
+    name: expectedRoute,
+    params: { email: 'ana@example.com' },
+  });
+});

@@ -1,0 +1,41 @@
+import type { Page } from '@playwright/test';
+
+import { openTab } from './device';
+import { pressSheetButton } from './permits';
+
+/** A string must match the whole name. */
+export async function pressButton(
+  page: Page,
+  name: string | RegExp,
+): Promise<void> {
+  await page.getByRole('button', { name, exact: true }).click();
+}
+
+export async function fillField(
+  page: Page,
+  name: string,
+  text: string,
+): Promise<void> {
+  await page.getByRole('textbox', { name, exact: true }).fill(text);
+}
+
+export async function openFromMore(page: Page, title: string): Promise<void> {
+  await openTab(page, 'More');
+  await pressButton(page, new RegExp(`^${title},`));
+}
+
+export async function openPerson(page: Page, name: string): Promise<void> {
+  await openFromMore(page, 'People');
+  await pressButton(page, new RegExp(`^${name}`));
+  await page.getByRole('heading', { name: 'Training' }).waitFor();
+}
+
+/** Starts on the Person screen, and leaves the code's sheet open. */
+export async function issueAccessCode(page: Page): Promise<string> {
+  await pressButton(page, /^Give a code/);
+  await pressSheetButton(page, 'Create code');
+  return page
+    .getByRole('dialog')
+    .getByText(/^\w{4}-\w{4}$/)
+    .innerText();
+}
