@@ -55,7 +55,7 @@ test('integrations', async ({ page, crew }) => {
   await crew.administrator.post(`/api-keys/${id}/revoke`);
   await pressButton(page, 'Create key');
   await fillField(page, 'Name', 'Maintenance system');
-  await page.getByRole('checkbox', { name: 'Change permits' }).click();
+  await page.getByRole('checkbox', { name: 'Write' }).click();
   await pressButton(page, /^Acts as/);
   await pressSheetButton(page, 'Grace Okafor');
   await captureScreen(page, 'key-form');
@@ -90,7 +90,7 @@ test('audit log', async ({ page, crew, plant }) => {
   await captureScreen(page, 'audit-change');
 
   await pressSheetButton(page, 'Close');
-  await pressButton(page, /^LOTO tree published/);
+  await pressButton(page, /^LOTO tree added/);
   await captureScreen(page, 'audit-tree');
 
   await pressSheetButton(page, 'Close');

@@ -30,9 +30,9 @@ export async function openPerson(page: Page, name: string): Promise<void> {
   await page.getByRole('heading', { name: 'Training' }).waitFor();
 }
 
-/** Starts on the Person screen, and leaves the code's sheet open. */
+/** Starts on an invited person's screen, and leaves the code's sheet open. */
 export async function issueAccessCode(page: Page): Promise<string> {
-  await pressButton(page, /^Give a code/);
+  await pressButton(page, 'No e-mail? Give a code');
   await pressSheetButton(page, 'Create code');
   return page
     .getByRole('dialog')

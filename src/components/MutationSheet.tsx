@@ -1,14 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { useOfflineReason } from '../hooks/useOfflineReason';
 import { Button, type ButtonProps } from './Button';
 import { Notice } from './Notice';
 import { Sheet } from './Sheet';
-import { useOfflineReason } from '../hooks/useOfflineReason';
 
 interface MutationSheetProps {
   title: string;
   submitButton: ButtonProps;
   errorMessage?: string;
+  hasCancelButton?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
@@ -18,9 +20,11 @@ export function MutationSheet({
   title,
   submitButton,
   errorMessage,
+  hasCancelButton = false,
   onClose,
   children,
 }: MutationSheetProps): ReactElement {
+  const { t } = useTranslation();
   const offlineReason = useOfflineReason();
 
   return (
@@ -38,6 +42,13 @@ export function MutationSheet({
             {...submitButton}
             disabledReason={offlineReason ?? submitButton.disabledReason}
           />
+          {hasCancelButton && (
+            <Button
+              variant="secondary"
+              label={t('common.cancel')}
+              onPress={onClose}
+            />
+          )}
         </>
       }
     >

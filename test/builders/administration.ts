@@ -6,6 +6,7 @@ import type {
   QualificationType,
   Training,
   UserDetail,
+  UserLock,
 } from '../../src/services/api';
 import { buildAccount, buildUser } from './account';
 import { buildId, ids } from './ids';
@@ -91,6 +92,19 @@ export function buildUserDetail(
     trainings: [buildTraining()],
     healthCertificates: [buildHealthCertificate()],
     locks: [],
+    ...overrides,
+  };
+}
+
+export function buildUserLock(overrides: Partial<UserLock> = {}): UserLock {
+  return {
+    id: ids.lock,
+    permitId: ids.permit,
+    permitNumber: 'WP-2027-0142',
+    pointId: ids.energyPoint,
+    pointCode: 'Q-101',
+    lockNumber: '0417',
+    appliedAt: '2027-01-08T09:12:00Z',
     ...overrides,
   };
 }

@@ -18,13 +18,13 @@ export const integrations = {
   lastUsedAt: 'Last used',
   scopes: {
     read: {
-      label: 'Read permits',
+      label: 'Read',
       description: 'See permits and the state of their points.',
     },
     write: {
-      label: 'Change permits',
+      label: 'Write',
       description:
-        'Act in one person’s name, within that person’s permissions. It can never override a lock.',
+        'Act on permits in one person’s name. It can never override a lock.',
     },
   },
   revocation: {
@@ -39,10 +39,10 @@ export const integrations = {
     title: 'New API key',
     name: 'Name',
     namePlaceholder: 'Maintenance system',
-    nameHint: 'Permit history shows this name beside what the key does.',
+    nameHint: 'Appears in permit history.',
     scopesRequired: 'Choose what the key may do.',
     userPlaceholder: 'Choose a person',
-    userHint: 'Their profile, training and assignments apply to the key.',
+    userHint: 'Their profile, training and assignments apply.',
     userRequired: 'Choose the person that the key acts as.',
   },
   created: {

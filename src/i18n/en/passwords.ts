@@ -1,6 +1,6 @@
 export const passwords = {
   newPassword: 'New password',
-  hint: 'At least {{minLength}} characters. A few unrelated words work well.',
+  hint: 'At least {{minLength}} characters. Try three random words.',
   tooShort: 'Use at least {{minLength}} characters.',
   change: {
     title: 'Change password',
@@ -48,7 +48,7 @@ export const passwords = {
     create: 'Create code',
     copy: 'Copy code',
     instructions:
-      'On the sign-in screen, they choose “I have a code” and enter it with {{email}}.',
+      'On the sign-in screen, they choose “I\u00A0have a code” and enter it with {{email}}.',
     expiry: 'It works once and expires {{time}}. It is not shown again.',
   },
 } as const;

@@ -41,6 +41,7 @@ export const people = {
     mailFailed: 'This phone has no mail app. The address is {{email}}.',
     locks: 'Locks on equipment',
     lockNumber: 'Lock {{lockNumber}}',
+    showAllLocks: 'Show all {{lockCount}} locks',
     access: 'Access',
     disabledNotice: {
       title: 'This account is disabled',
@@ -48,13 +49,13 @@ export const people = {
     },
     invitedNotice: {
       title: 'Invited',
-      message:
-        '{{name}} has not set a password yet. If the e-mail has not arrived, give them a code yourself.',
+      message: '{{name}} has not set a password yet.',
+      action: 'No e-mail? Give a code',
     },
   },
   disable: {
     action: 'Disable account',
-    title: 'Disable {{name}}?',
+    title: 'Disable {{name}}’s account?',
     message:
       'They are signed out everywhere at once and cannot sign in. Their history and records stay.',
     ownMessage:
@@ -62,12 +63,12 @@ export const people = {
     locksTitle_one: '{{count}} lock stays on equipment',
     locksTitle_other: '{{count}} locks stay on equipment',
     locksMessage:
-      'Once the account is disabled, only an administrator’s override can remove its locks.',
-    done: '{{name}} is disabled.',
+      'Removing a disabled account’s lock takes an administrator’s override.',
+    done: '{{name}} can no longer sign in.',
   },
   enable: {
     action: 'Enable account',
-    title: 'Enable {{name}}?',
+    title: 'Enable {{name}}’s account?',
     message: 'They can sign in again, with the {{profileName}} profile.',
     done: '{{name}} can sign in again.',
   },
@@ -76,7 +77,7 @@ export const people = {
     editTitle: 'Edit person',
     name: 'Full name',
     email: 'E-mail',
-    inviteHint: 'They get an e-mail with a code to set their own password.',
+    inviteHint: 'They get a code here to set their password.',
     emailHint: 'They sign in with this address.',
     phone: 'Phone (optional)',
     phoneHint: 'Colleagues on a permit can call this number.',

@@ -41,7 +41,7 @@ export const qualifications = {
   training: {
     title: 'Training',
     emptyTitle: 'No training recorded',
-    emptyMessage: 'Needed to lock or test each energy type.',
+    emptyMessage: 'Needed to lock or test.',
     add: 'Add training',
     type: 'Qualification',
     typePlaceholder: 'Choose a qualification',
@@ -65,11 +65,12 @@ export const qualifications = {
     result: 'Result',
     resultRequired: 'Choose the result on the certificate.',
     fit: 'Fit for lockout',
-    fitDescription: 'May lock what they are trained for.',
+    fitDescription: 'May lock, if trained.',
     unfit: 'Not fit for lockout',
     unfitDescription: 'May not lock, even with an older certificate.',
     validFrom: 'Valid from',
     validTo: 'Valid until',
+    validToHint: 'Check this against the certificate.',
     privacy:
       'Only this person and administrators see health records. Issuers see only what someone may lock.',
     saved: 'Health certificate added.',

@@ -3,13 +3,20 @@ import { useTranslation } from 'react-i18next';
 
 import { Header } from '../../components/Header';
 import { HeaderUser } from '../../components/HeaderUser';
+import { Notice } from '../../components/Notice';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { SignOutButton } from '../../components/SignOutButton';
+import { Text } from '../../components/Text';
+import { formatServerUrl } from '../../domain/serverUrl';
 import type { AppScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../redux/hooks';
-import { selectCurrentUser } from '../../redux/session/selectors';
+import {
+  selectCurrentUser,
+  selectServerUrl,
+} from '../../redux/session/selectors';
 import { useGetAccountDetailQuery } from '../../services/api';
+import { getErrorMessage } from '../../services/errorMessages';
 import { Qualifications } from '../Person/components/Qualifications';
 import { DetailsSection } from './components/DetailsSection';
 
@@ -18,6 +25,7 @@ export function AccountScreen({
 }: AppScreenProps<'Account'>): ReactElement {
   const { t } = useTranslation();
   const user = useAppSelector(selectCurrentUser);
+  const serverUrl = useAppSelector(selectServerUrl) ?? '';
   const query = useGetAccountDetailQuery();
 
   return (
@@ -30,10 +38,22 @@ export function AccountScreen({
       }
     >
       {user && <DetailsSection user={user} />}
-      <QueryContent query={query}>
-        {detail => <Qualifications detail={detail} />}
-      </QueryContent>
+      {query.isError && !query.currentData ? (
+        <Notice
+          tone="warning"
+          title={t('account.qualificationsFailed')}
+          message={getErrorMessage(query.error)}
+          action={{ label: t('common.retry'), onPress: query.refetch }}
+        />
+      ) : (
+        <QueryContent query={query}>
+          {detail => <Qualifications detail={detail} />}
+        </QueryContent>
+      )}
       <SignOutButton />
+      <Text variant="caption" color="textSecondary" isCentered>
+        {t('account.server', { address: formatServerUrl(serverUrl) })}
+      </Text>
     </Screen>
   );
 }

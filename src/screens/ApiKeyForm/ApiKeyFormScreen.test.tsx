@@ -32,7 +32,7 @@ it('creates a read-only key by default', async () => {
 it('requires a person for a write key', async () => {
   await renderNamedForm();
 
-  await pressOption('checkbox', 'Change permits');
+  await pressOption('checkbox', 'Write');
   await pressButton('Create key');
 
   expect(
@@ -43,7 +43,7 @@ it('requires a person for a write key', async () => {
 it('creates a write key that acts as the chosen person', async () => {
   const { apiClient } = await renderNamedForm();
 
-  await pressOption('checkbox', 'Change permits');
+  await pressOption('checkbox', 'Write');
   await pressButton(/^Acts as/);
   await pressButton('Ana Souza');
   await pressButton('Create key');

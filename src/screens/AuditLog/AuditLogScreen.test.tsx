@@ -43,7 +43,7 @@ it.each([
   ['date', ['2027-09-14'], '14 Sep 2027'],
   ['permission', ['manage_users', 'view'], 'View, Administer'],
   ['energy_type', ['thermal', 'chemical'], 'Thermal, Chemical'],
-  ['api_key_scope', ['permits:read'], 'Read permits'],
+  ['api_key_scope', ['permits:read'], 'Read'],
   ['test_kind', ['pass_fail'], 'Pass or fail'],
 ])('words a value of type %s', async (valueType, newValues, expectedText) => {
   await renderLog({

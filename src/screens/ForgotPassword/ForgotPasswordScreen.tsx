@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 
 import { EmailField } from '../../components/form/EmailField';
 import { Notice } from '../../components/Notice';
-import { ResultPanel } from '../../components/ResultPanel';
 import { accessCodeRequestSchema } from '../../domain/accountSchemas';
 import type { AuthScreenProps } from '../../navigation/types';
 import { useRequestAccessCodeMutation } from '../../services/api';
@@ -36,6 +35,11 @@ export function ForgotPasswordScreen({
   return (
     <AuthFormScreen
       title={t('passwords.forgot.title')}
+      introduction={{
+        icon: 'mail-outline',
+        title: t('passwords.forgot.heading'),
+        message: t('passwords.forgot.message'),
+      }}
       errorMessage={errors.root?.server?.message}
       submitButton={{
         label: t('passwords.forgot.submit'),
@@ -43,12 +47,6 @@ export function ForgotPasswordScreen({
         onPress: submitForm,
       }}
     >
-      <ResultPanel
-        icon="mail-outline"
-        tone="primary"
-        title={t('passwords.forgot.heading')}
-        message={t('passwords.forgot.message')}
-      />
       <EmailField
         control={form.control}
         name="email"

@@ -88,6 +88,7 @@ export function HealthCertificateFormScreen({
         control={control}
         name="validTo"
         label={t('qualifications.health.validTo')}
+        hint={t('qualifications.health.validToHint')}
       />
       <Notice
         tone="neutral"

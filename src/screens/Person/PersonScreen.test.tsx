@@ -1,10 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { buildId, buildUser, ids } from '../../../test/builders';
 import {
   buildAdministratorAccount,
   buildTraining,
   buildUserDetail,
+  buildUserLock,
 } from '../../../test/builders/administration';
 import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/renderScreen';
@@ -86,6 +87,31 @@ describe('qualifications', () => {
   );
 });
 
+describe('locks', () => {
+  it('shows the rest of a long list on request', async () => {
+    const locks = Array.from({ length: 9 }, (_, index) =>
+      buildUserLock({ id: buildId(index) }),
+    );
+    await renderPerson({ locks });
+
+    await pressButton('Show all 9 locks');
+
+    expect(screen.getAllByText('Q-101 · Lock 0417')).toHaveLength(9);
+  });
+
+  it('drops a lock that was removed on the permit’s screen', async () => {
+    const { apiClient, navigation } = await renderPerson({
+      locks: [buildUserLock()],
+    });
+    await pressButton(/^Q-101/);
+    apiClient.respondWith('getUser', buildUserDetail());
+
+    await act(async () => navigation.goBack());
+
+    expect(screen.queryByText('Q-101 · Lock 0417')).not.toBeOnTheScreen();
+  });
+});
+
 describe('contact', () => {
   it.each([
     [/^Call/, 'tel:+447700900103'],
@@ -107,14 +133,10 @@ describe('contact', () => {
 describe('access', () => {
   it('lists a lock applied since the screen opened before disabling', async () => {
     const { apiClient } = await renderPerson();
-    const lock = {
-      id: ids.lock,
-      permitNumber: 'WP-2027-0142',
-      pointCode: 'Q-101',
-      lockNumber: '0417',
-      appliedAt: '2027-01-08T09:12:00Z',
-    };
-    apiClient.respondWith('getUser', buildUserDetail({ locks: [lock] }));
+    apiClient.respondWith(
+      'getUser',
+      buildUserDetail({ locks: [buildUserLock()] }),
+    );
 
     await pressButton('Disable account');
 

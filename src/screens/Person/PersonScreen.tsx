@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Header } from '../../components/Header';
@@ -23,10 +23,17 @@ export function PersonScreen({
   const { userId } = route.params;
   const query = useGetUserQuery({ id: userId });
   const user = query.currentData?.user;
+  const { refetch } = query;
+
+  // Overriding a lock on the permit's screen does not invalidate this query.
+  useEffect(
+    () => navigation.addListener('focus', () => refetch()),
+    [navigation, refetch],
+  );
 
   return (
     <Screen
-      onRefresh={query.refetch}
+      onRefresh={refetch}
       header={
         <Header
           title={t('people.person.title')}

@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { EmailField } from '../../components/form/EmailField';
 import { NewPasswordField } from '../../components/form/NewPasswordField';
 import { TextField } from '../../components/form/TextField';
-import { ResultPanel } from '../../components/ResultPanel';
 import { passwordResetSchema } from '../../domain/accountSchemas';
 import type { AuthScreenProps } from '../../navigation/types';
 import { useAppDispatch } from '../../redux/hooks';
@@ -36,27 +35,30 @@ export function SetPasswordScreen({
   return (
     <AuthFormScreen
       title={t('passwords.set.title')}
+      introduction={
+        isCodeRequested
+          ? {
+              icon: 'mail-unread-outline',
+              title: t('passwords.set.requestedHeading'),
+              message: t('passwords.set.requestedMessage', { email }),
+            }
+          : {
+              icon: 'keypad-outline',
+              title: t('passwords.set.heading'),
+              message: t('passwords.set.message'),
+            }
+      }
       errorMessage={form.formState.errors.root?.server?.message}
       submitButton={{ label: t('passwords.set.submit'), onPress: submitForm }}
     >
-      <ResultPanel
-        icon={isCodeRequested ? 'mail-unread-outline' : 'keypad-outline'}
-        tone="primary"
-        title={t(
-          `passwords.set.${isCodeRequested ? 'requestedHeading' : 'heading'}`,
-        )}
-        message={
-          isCodeRequested
-            ? t('passwords.set.requestedMessage', { email })
-            : t('passwords.set.message')
-        }
-      />
-      <EmailField
-        control={control}
-        name="email"
-        label={t('signIn.email')}
-        onSubmitEditing={() => setFocus('code')}
-      />
+      {!isCodeRequested && (
+        <EmailField
+          control={control}
+          name="email"
+          label={t('signIn.email')}
+          onSubmitEditing={() => setFocus('code')}
+        />
+      )}
       <TextField
         control={control}
         name="code"

@@ -5,27 +5,20 @@ import { useTranslation } from 'react-i18next';
 import { IconCircle } from '../../../components/IconCircle';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
-import { formatServerUrl } from '../../../domain/serverUrl';
-import { useAppSelector } from '../../../redux/hooks';
-import { selectServerUrl } from '../../../redux/session/selectors';
 import type { User } from '../../../services/api';
 import { PhoneSheet } from './PhoneSheet';
 
 export function DetailsSection({ user }: { user: User }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const serverUrl = useAppSelector(selectServerUrl);
   const [isPhoneSheetOpen, setIsPhoneSheetOpen] = useState(false);
 
   return (
     <>
       <RowGroup>
         <ListRow
-          title={user.email}
-          subtitle={
-            serverUrl &&
-            t('account.server', { address: formatServerUrl(serverUrl) })
-          }
+          title={t('account.email')}
+          subtitle={user.email}
           leading={<IconCircle icon="mail-outline" />}
         />
         <ListRow

@@ -49,7 +49,7 @@ export function CreatedKey({
       />
       <SecretCard
         secret={apiKey.key}
-        variant="bodyStrong"
+        variant="label"
         copyLabel={t('integrations.created.copy')}
         onCopied={() => setIsCopied(true)}
       />

@@ -31,6 +31,7 @@ export function AccessCodeSheet({
           onPress: () => createAccessCode({ id }),
         }}
         errorMessage={error && getErrorMessage(error)}
+        hasCancelButton
         onClose={onClose}
       >
         <Text color="textSecondary">

@@ -59,7 +59,7 @@ export function EligibilityCard({
         listObstacles(detail).map(obstacle => (
           <ChecklistRow
             key={obstacle}
-            status="failed"
+            status={obstacle === 'permission' ? 'warning' : 'failed'}
             label={t(`obstacles.${obstacle}`)}
           />
         ))

@@ -45,6 +45,7 @@ export function RequestSheet({
       title={title}
       submitButton={{ ...submitButton, onPress: submitRequest }}
       errorMessage={errorMessage}
+      hasCancelButton
       onClose={onClose}
     >
       <Text color="textSecondary">{message}</Text>

@@ -1,13 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Button, type ButtonProps } from '../../../components/Button';
 import { Header } from '../../../components/Header';
 import { Notice } from '../../../components/Notice';
+import { ResultPanel } from '../../../components/ResultPanel';
 import { Screen } from '../../../components/Screen';
+import { useStyles } from '../styles';
 
 interface AuthFormScreenProps {
   title: string;
+  introduction: Omit<ComponentProps<typeof ResultPanel>, 'tone'>;
   errorMessage?: string;
   submitButton: ButtonProps;
   children: ReactNode;
@@ -16,10 +20,12 @@ interface AuthFormScreenProps {
 /** A form of a signed-out user. Its button stays enabled offline, because no sync loop detects the server's return. */
 export function AuthFormScreen({
   title,
+  introduction,
   errorMessage,
   submitButton,
   children,
 }: AuthFormScreenProps): ReactElement {
+  const styles = useStyles();
   const navigation = useNavigation();
   return (
     <Screen
@@ -33,6 +39,9 @@ export function AuthFormScreen({
         </>
       }
     >
+      <View style={styles.introduction}>
+        <ResultPanel tone="primary" {...introduction} />
+      </View>
       {children}
     </Screen>
   );
