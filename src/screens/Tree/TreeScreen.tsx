@@ -86,6 +86,7 @@ export function TreeScreen({
       }
     >
       <List
+        key={treeId}
         ref={steps.listRef}
         data={steps.matches}
         keyExtractor={step => step.id}
