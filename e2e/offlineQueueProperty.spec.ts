@@ -61,20 +61,24 @@ async function runStep({ crew, permit, phone, points }, step, stepIndex) {
     case 'restart':
       await phone.restart();
       break;
-    // The server refuses these two once the permit has left `isolating`.
     case 'colleagueFailure':
       await recordTests(crew.secondLocker, permit, points[0], 12).catch(
         expectInvalidState,
       );
       break;
     case 'cancel':
-      await crew.issuer
-        .post(`/permits/${permit.id}/cancel`)
-        .catch(expectInvalidState);
+      await cancelPermit(crew, permit);
       break;
   }
 }
 
+function cancelPermit(crew, permit) {
+  return crew.issuer
+    .post(`/permits/${permit.id}/cancel`)
+    .catch(expectInvalidState);
+}
+
+/** The server may refuse a colleague's step because the permit's state has changed. */
 function expectInvalidState(error: Error) {
   expect(error.message).toContain('invalid_state');
 }
@@ -145,6 +149,8 @@ test('every action is applied once or shown as refused, whatever is dropped or r
 
       const actions = await runSteps({ crew, permit, phone, points }, steps);
       phone.terminate();
+      // An active permit would receive the failures of every later run.
+      await cancelPermit(crew, permit);
 
       const events = await listActionEvents(crew.issuer, permit);
       expect(phone.listPendingEntries()).toEqual([]);

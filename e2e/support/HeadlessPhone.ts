@@ -28,7 +28,7 @@ export type RequestFault = 'none' | 'dropRequest' | 'dropResponse' | 'crash';
 
 /**
  * The app's real store, queue and HTTP client in Node, with files in memory.
- * It opens no socket and runs no sync timer, so it sends only when told to.
+ * It has no socket, sync timer or image download, so it sends only when told to.
  */
 export class HeadlessPhone {
   /** Each request consumes the first. */
@@ -125,9 +125,10 @@ export class HeadlessPhone {
   }
 
   /** Like the action sheet, bases the action on the cached permit. */
-  private submitAction({ id: permitId }: Permit, fields: object) {
-    const { state, version } = selectPermit(this.store.getState(), permitId);
-    return this.store.dispatch(
+  private async submitAction({ id: permitId }: Permit, fields: object) {
+    const { store } = this;
+    const { state, version } = selectPermit(store.getState(), permitId);
+    const outcome = await store.dispatch(
       submitAction({
         ...fields,
         permitId,
@@ -135,10 +136,12 @@ export class HeadlessPhone {
         expectedPermitState: state,
       }),
     );
+    // After a crash, nobody sees the old store's outcome.
+    return store === this.store ? outcome : { status: 'queued' };
   }
 
   private async sendWithFault(httpClient: ApiClient, request: ApiRequest) {
-    if (httpClient !== this.httpClient) {
+    if (httpClient !== this.httpClient || request.isImage) {
       return { error: { code: 'cancelled' } };
     }
     const fault = this.faults.shift() ?? 'none';
