@@ -27,7 +27,7 @@ test('an empty server', async ({ page }) => {
   await captureScreen(page, 'site-form');
   await pressButton(page, 'Save');
   await pressButton(page, /^Riverside Mill, Site/);
-  await captureWithText(page, 'location-empty', 'No equipment here yet');
+  await captureWithText(page, 'location-empty', 'A machine that you lock out');
 
   await pressButton(page, 'Add equipment');
   await pressButton(page, 'Save');
@@ -53,6 +53,10 @@ test('an empty server', async ({ page }) => {
   await captureWithText(page, 'test-form-limits', 'This saves the point');
   await pressButton(page, 'Save');
   await expect(page.getByText('Write 2 missing tags')).toBeVisible();
+  await pressButton(page, 'Actions for P-140');
+  await pressButton(page, 'Delete');
+  await captureWithText(page, 'equipment-delete', 'Delete P-140?');
+  await pressButton(page, 'Cancel');
   await pressButton(page, 'Back');
   await pressButton(page, 'Back');
   await openTab(page, 'Home');
@@ -68,7 +72,7 @@ test('the demo plant', async ({ page, crew, demoPlant }) => {
   await captureWithText(page, 'tree-menu', 'It holds');
   await pressButton(page, 'Rename or move');
   await captureWithText(page, 'location-form', 'Edit location');
-  await pressButton(page, 'Inside');
+  await pressButton(page, 'Part of');
   await captureWithText(page, 'location-picker', 'it is a site');
   await pressButton(page, 'Cancel');
   await pressButton(page, 'Back');

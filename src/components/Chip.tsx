@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { Children, type ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import { createThemedStyles } from '../theme/createThemedStyles';
@@ -51,17 +51,39 @@ export function Chip({
   );
 }
 
-/** Lays chips out in rows that wrap. */
-export function ChipGroup(props: Omit<ViewProps, 'style'>): ReactElement {
-  return <View {...props} style={useStyles().group} />;
+interface ChipGridProps extends Omit<ViewProps, 'style'> {
+  columnCount?: number;
+}
+
+/** Lays chips out in equal columns. A chip that needs more width wraps to the next row. */
+export function ChipGrid({
+  columnCount = 2,
+  children,
+  ...viewProps
+}: ChipGridProps): ReactElement {
+  const styles = useStyles();
+  const minWidth = `${Math.floor(100 / columnCount)}%` as const;
+  return (
+    <View {...viewProps} style={styles.grid}>
+      {Children.map(children, child => (
+        <View style={[styles.cell, { minWidth }]}>{child}</View>
+      ))}
+    </View>
+  );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginHorizontal: -spacing.xs,
+  },
+  cell: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.xs },
   touchTarget: { justifyContent: 'center', minHeight: sizes.touchTarget },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: 6,
     paddingHorizontal: spacing.lg,
     paddingVertical: 9,

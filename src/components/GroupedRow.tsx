@@ -7,6 +7,8 @@ import { radius, spacing } from '../theme/tokens';
 interface GroupedRowProps {
   isFirst: boolean;
   isLast: boolean;
+  /** Shifts the content and the divider above it to the right. */
+  indent?: number;
   children: ReactNode;
 }
 
@@ -14,11 +16,19 @@ interface GroupedRowProps {
 export function GroupedRow({
   isFirst,
   isLast,
+  indent = 0,
   children,
 }: GroupedRowProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
+    <View
+      style={[
+        styles.row,
+        isFirst && styles.first,
+        isLast && styles.last,
+        { paddingLeft: spacing.lg + indent },
+      ]}
+    >
       {!isFirst && <View style={styles.divider} />}
       {children}
     </View>
@@ -27,7 +37,7 @@ export function GroupedRow({
 
 const useStyles = createThemedStyles(colors => ({
   row: {
-    paddingHorizontal: spacing.lg,
+    paddingRight: spacing.lg,
     borderLeftWidth: 1,
     borderRightWidth: 1,
     borderColor: colors.border,

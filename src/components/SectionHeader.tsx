@@ -19,7 +19,7 @@ export function SectionHeader({
       <Text role="heading" variant="section" style={styles.title}>
         {title}
       </Text>
-      {action && <TextLink {...action} />}
+      {action && <TextLink {...action} alignment="flex-end" />}
     </View>
   );
 }

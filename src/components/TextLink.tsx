@@ -16,6 +16,8 @@ export interface LinkAction {
 interface TextLinkProps extends LinkAction {
   tone?: Tone;
   isUnderlined?: boolean;
+  /** The position of a short label in its touch target. */
+  alignment?: 'center' | 'flex-end';
 }
 
 /** An inline action. Its negative margin keeps a full touch target in a compact line. */
@@ -25,12 +27,13 @@ export function TextLink({
   onPress,
   tone = 'primary',
   isUnderlined = false,
+  alignment = 'center',
 }: TextLinkProps): ReactElement {
   return (
     <PressableScale
       label={accessibleName}
       onPress={onPress}
-      style={styles.link}
+      style={[styles.link, { alignItems: alignment }]}
     >
       <Text
         variant="label"
@@ -45,7 +48,6 @@ export function TextLink({
 
 const styles = StyleSheet.create({
   link: {
-    alignItems: 'center',
     justifyContent: 'center',
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,

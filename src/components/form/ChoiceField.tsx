@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 
-import { Chip, ChipGroup } from '../Chip';
+import { Chip, ChipGrid } from '../Chip';
 import type { Choice } from '../choices';
 import type { IconName } from '../Icon';
 import { Field, type ControlledFieldProps } from './Field';
@@ -11,6 +11,7 @@ interface ChoiceFieldProps<
   Output,
 > extends ControlledFieldProps<Values, Output> {
   options: readonly (Choice<string> & { icon?: IconName })[];
+  columnCount?: number;
 }
 
 /** Selects one of a few options with a single tap. */
@@ -20,11 +21,12 @@ export function ChoiceField<Values extends FieldValues, Output>({
   label,
   hint,
   options,
+  columnCount,
 }: ChoiceFieldProps<Values, Output>): ReactElement {
   const { field, fieldState } = useController({ control, name });
   return (
     <Field label={label} hint={hint} errorMessage={fieldState.error?.message}>
-      <ChipGroup role="radiogroup" aria-label={label}>
+      <ChipGrid role="radiogroup" aria-label={label} columnCount={columnCount}>
         {options.map(({ value, ...chipProps }) => (
           <Chip
             key={value}
@@ -34,7 +36,7 @@ export function ChoiceField<Values extends FieldValues, Output>({
             onPress={() => field.onChange(value)}
           />
         ))}
-      </ChipGroup>
+      </ChipGrid>
     </Field>
   );
 }

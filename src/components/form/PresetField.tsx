@@ -7,7 +7,7 @@ import type {
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, ChipGroup } from '../Chip';
+import { Chip, ChipGrid } from '../Chip';
 import { Field } from './Field';
 
 export interface Preset<Values> {
@@ -48,7 +48,7 @@ export function PresetField<Values extends FieldValues>({
 
   return (
     <Field label={t('catalogueForms.presets')}>
-      <ChipGroup>
+      <ChipGrid>
         {presets.map(preset => (
           <Chip
             key={preset.label}
@@ -57,7 +57,7 @@ export function PresetField<Values extends FieldValues>({
             onPress={() => applyPreset(preset)}
           />
         ))}
-      </ChipGroup>
+      </ChipGrid>
     </Field>
   );
 }

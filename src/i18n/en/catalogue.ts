@@ -80,7 +80,7 @@ export const catalogue = {
     },
     noTests: {
       title: 'No tests yet',
-      message: 'Each energy point needs a test that proves it is safe.',
+      message: 'Each energy point needs a test that proves zero energy.',
     },
     noPoints: {
       title: 'No energy points yet',

@@ -6,7 +6,7 @@ export const catalogueForms = {
   conflict: {
     title: 'Someone else saved first',
     merged:
-      'They changed: {{fields}}. What you entered is kept. Check the form and save again.',
+      'They changed {{fields}}. Your input is kept: check and save again.',
     sameText: 'They saved “{{text}}”. Saving again replaces it with yours.',
     sameField: 'They changed this too. Saving again replaces it with yours.',
   },
@@ -20,13 +20,14 @@ export const catalogueForms = {
     editTitle: 'Edit location',
     fields: {
       name: 'Name',
-      parentId: 'Inside',
+      parentId: 'Part of',
       kind: 'Type',
       timeZone: 'Time zone',
     },
     sitePlaceholder: 'Such as Riverside Mill',
     namePlaceholder: 'Such as Pump house',
-    noParent: 'Nothing: it is a site',
+    noParent: 'No other location',
+    noParentHint: 'It is a site of its own',
     timeZonePlaceholder: 'Choose a time zone',
     timeZoneHint:
       'Training and health certificates expire at midnight in this time zone.',
@@ -40,7 +41,7 @@ export const catalogueForms = {
       description: 'Description',
     },
     codePlaceholder: 'Such as P-101',
-    codeHint: 'As on its nameplate. Each code is used once in a site.',
+    codeHint: 'As on its nameplate. Unique within the site.',
     namePlaceholder: 'Such as Boiler feed pump',
     locationPlaceholder: 'Choose a location',
     locationRequired: 'Choose a location.',

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AddRow } from '../../components/AddRow';
 import { GroupedList } from '../../components/GroupedList';
 import { ListRow } from '../../components/ListRow';
 import { LocationIcon } from '../../components/LocationIcon';
@@ -44,21 +45,20 @@ export function LocationScreen({
     );
   }
 
-  const editorParts = {
-    action: {
-      label: t('common.add'),
-      accessibleName: t('plant.addLocation'),
-      onPress: (): void =>
-        navigation.navigate('LocationForm', { parentId: locationId }),
-    },
-    emptyRow: (
-      <ListRow
-        title={t('plant.location.noLocations')}
-        subtitle={t('plant.location.noLocationsHint')}
-        leading={<LocationIcon kind="unit" />}
-      />
-    ),
+  const children = locations.filter(child => child.parentId === locationId);
+  const addAction = {
+    label: t('common.add'),
+    accessibleName: t('plant.addLocation'),
+    onPress: (): void =>
+      navigation.navigate('LocationForm', { parentId: locationId }),
   };
+  const addRow = (
+    <AddRow
+      title={addAction.accessibleName}
+      subtitle={t('plant.location.locationsHint')}
+      onPress={addAction.onPress}
+    />
+  );
 
   return (
     <Screen
@@ -70,8 +70,9 @@ export function LocationScreen({
           {
             id: 'locations',
             title: t('plant.location.locations'),
-            items: locations.filter(child => child.parentId === locationId),
-            ...(canEdit && editorParts),
+            items: children,
+            action: canEdit && children.length > 0 ? addAction : undefined,
+            emptyRow: canEdit ? addRow : undefined,
           },
         ]}
         renderRow={({ id, name, kind }) => (

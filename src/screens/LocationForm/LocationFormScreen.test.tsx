@@ -74,7 +74,7 @@ it('creates a location under its parent', async () => {
 
 it('moves a location', async () => {
   const { apiClient } = await renderForm({ locationId: pumpHouse.id });
-  await pressButton('Inside');
+  await pressButton('Part of');
   await pressButton('Riverside Mill, Site');
 
   await pressButton('Save');
@@ -90,7 +90,7 @@ it('moves a location', async () => {
 it('does not offer a location or its descendants as its parent', async () => {
   await renderForm({ locationId: utilities.id });
 
-  await pressButton('Inside');
+  await pressButton('Part of');
 
   expect(
     screen.queryByRole('button', { name: /^(Utilities|Pump house)/ }),

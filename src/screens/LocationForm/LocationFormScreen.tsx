@@ -5,6 +5,7 @@ import { ChoiceField } from '../../components/form/ChoiceField';
 import { RecordFormScreen } from '../../components/form/RecordFormScreen';
 import { SelectField } from '../../components/form/SelectField';
 import { TextField } from '../../components/form/TextField';
+import { IconCircle } from '../../components/IconCircle';
 import { locationSchema } from '../../domain/catalogueSchemas';
 import { useLocationOptions } from '../../hooks/useLocationOptions';
 import { useRecordForm } from '../../hooks/useRecordForm';
@@ -18,7 +19,7 @@ import {
 } from '../../services/api';
 import { getDeviceTimeZone, listTimeZoneOptions } from './timeZones';
 
-const CHILD_KINDS = ['area', 'building', 'unit', 'line', 'room'];
+const CHILD_KINDS = ['area', 'unit', 'line', 'building', 'floor', 'room'];
 
 export function LocationFormScreen({
   navigation,
@@ -85,7 +86,12 @@ export function LocationFormScreen({
           label={labels.parentId}
           placeholder={t('catalogueForms.equipment.locationPlaceholder')}
           options={[
-            { value: '', label: t('catalogueForms.location.noParent') },
+            {
+              value: '',
+              label: t('catalogueForms.location.noParent'),
+              description: t('catalogueForms.location.noParentHint'),
+              leading: <IconCircle icon="remove" tone="neutral" size={40} />,
+            },
             ...parentOptions,
           ]}
         />
@@ -104,6 +110,7 @@ export function LocationFormScreen({
         <ChoiceField
           control={control}
           name="kind"
+          columnCount={3}
           label={labels.kind}
           options={[...new Set([...CHILD_KINDS, kind])].map(value => ({
             value,

@@ -90,7 +90,7 @@ it.each([
     { name: 'EquipmentDetail', params: { equipmentId: ids.equipment } },
   ],
   ['Equipment', { name: 'EquipmentList' }],
-  ['Floor plans', { name: 'FloorPlan' }],
+  ['Plans', { name: 'FloorPlan' }],
 ])('opens %s', async (name, expected) => {
   const { getCurrentRoute } = await renderPlant();
 

@@ -1,17 +1,12 @@
-import { createThemedStyles } from '../../theme/createThemedStyles';
+import { StyleSheet } from 'react-native';
+
 import { sizes, spacing } from '../../theme/tokens';
 
-export const useStyles = createThemedStyles(colors => ({
+export const styles = StyleSheet.create({
   links: { paddingTop: spacing.xs, paddingBottom: spacing.md },
   lastRow: { paddingBottom: spacing.md },
   // The negative margin lets the icon buttons use the card's padding as touch area.
   row: { flexDirection: 'row', marginHorizontal: -spacing.md },
-  guide: {
-    width: spacing.lg,
-    left: sizes.touchTarget / 2,
-    borderLeftWidth: 1,
-    borderColor: colors.border,
-  },
   iconButton: {
     alignItems: 'center',
     justifyContent: 'center',
@@ -21,7 +16,7 @@ export const useStyles = createThemedStyles(colors => ({
     flex: 1,
     justifyContent: 'center',
     minHeight: sizes.control,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.md,
   },
-  equipment: { flex: 1, paddingLeft: spacing.gutter, paddingRight: spacing.md },
-}));
+  equipment: { flex: 1, paddingHorizontal: spacing.md },
+});

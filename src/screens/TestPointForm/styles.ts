@@ -3,6 +3,6 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme/tokens';
 
 export const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md },
-  column: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  column: { flexGrow: 1 },
 });

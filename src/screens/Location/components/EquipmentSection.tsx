@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AddRow } from '../../../components/AddRow';
 import { IconCircle } from '../../../components/IconCircle';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
@@ -25,6 +26,7 @@ export function EquipmentSection({
   const canAdd = useHasPermission('manage_catalogue');
   const items = useEquipmentSections('all', '', locationId).itemsByFilter.all;
   const { isLive } = usePermitListWatch();
+  const isEmpty = items.length === 0;
   const addAction = {
     label: t('common.add'),
     accessibleName: t('plant.addEquipment'),
@@ -35,13 +37,19 @@ export function EquipmentSection({
     <>
       <SectionHeader
         title={t('plant.location.equipment')}
-        action={canAdd ? addAction : undefined}
+        action={canAdd && !isEmpty ? addAction : undefined}
       />
       <RowGroup>
-        {items.length === 0 && (
+        {isEmpty && canAdd && (
+          <AddRow
+            title={addAction.accessibleName}
+            subtitle={t('plant.location.equipmentHint')}
+            onPress={addAction.onPress}
+          />
+        )}
+        {isEmpty && !canAdd && (
           <ListRow
             title={t('plant.location.noEquipment')}
-            subtitle={canAdd ? t('plant.location.noEquipmentHint') : undefined}
             leading={<IconCircle icon="cube-outline" tone="neutral" />}
           />
         )}

@@ -9,7 +9,7 @@ import { Text } from '../../../components/Text';
 import { hasContents, type LocationNode } from '../../../domain/locationTree';
 import { joinDetails } from '../../../i18n/format';
 import { formatLocationKind } from '../../../i18n/formatLocationKind';
-import { useStyles } from '../styles';
+import { styles } from '../styles';
 
 interface LocationRowProps {
   node: LocationNode;
@@ -25,7 +25,6 @@ export function LocationRow({
   onOpenMenu,
 }: LocationRowProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const navigation = useNavigation();
   const { id, name, kind, parentId } = node.location;
   const summary = joinDetails(

@@ -5,11 +5,10 @@ import { View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
-import { useStyles } from '../styles';
+import { styles } from '../styles';
 
 export function PlantLinks(): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const navigation = useNavigation();
   return (
     <View style={styles.links}>

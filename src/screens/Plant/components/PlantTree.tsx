@@ -6,7 +6,7 @@ import { NoResultsState } from '../../../components/NoResultsState';
 import { usePermitListWatch } from '../../../hooks/useLiveWatch';
 import type { Location } from '../../../services/api';
 import { EquipmentRow } from '../../EquipmentList/components/EquipmentRow';
-import { useStyles } from '../styles';
+import { styles } from '../styles';
 import { useTreeRows } from '../useTreeRows';
 import { LocationMenu } from './LocationMenu';
 import { LocationRow } from './LocationRow';
@@ -26,7 +26,6 @@ export function PlantTree({
   onClearQuery,
   onRefresh,
 }: PlantTreeProps): ReactElement {
-  const styles = useStyles();
   const { rows, setIsExpanded } = useTreeRows(query);
   const { isLive } = usePermitListWatch();
   const [menuLocation, setMenuLocation] = useState<Location>();

@@ -2,7 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { GroupedRow } from '../../../components/GroupedRow';
-import { useStyles } from '../styles';
+import { spacing } from '../../../theme/tokens';
+import { styles } from '../styles';
 
 /** Deeper rows are not indented further, which leaves room for their text. */
 const MAX_INDENT_DEPTH = 5;
@@ -14,23 +15,17 @@ interface TreeRowFrameProps {
   children: ReactNode;
 }
 
-/** Draws each site as a card, and a vertical guide for each ancestor of the row. */
+/** Draws each site as a card, and indents the row by its depth. */
 export function TreeRowFrame({
   depth,
   isLast,
   children,
 }: TreeRowFrameProps): ReactElement {
-  const styles = useStyles();
-  const guideCount = Math.min(depth, MAX_INDENT_DEPTH);
+  const indent = Math.min(depth, MAX_INDENT_DEPTH) * spacing.lg;
   return (
     <View style={isLast && styles.lastRow}>
-      <GroupedRow isFirst={depth === 0} isLast={isLast}>
-        <View style={styles.row}>
-          {Array.from({ length: guideCount }, (_, index) => (
-            <View key={index} style={styles.guide} />
-          ))}
-          {children}
-        </View>
+      <GroupedRow isFirst={depth === 0} isLast={isLast} indent={indent}>
+        <View style={styles.row}>{children}</View>
       </GroupedRow>
     </View>
   );

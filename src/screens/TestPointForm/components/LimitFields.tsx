@@ -1,13 +1,15 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 
 import { TextField } from '../../../components/form/TextField';
 import { parseReading } from '../../../domain/parseReading';
 import { formatTestLimits } from '../../../i18n/formatPoint';
 import { styles } from '../styles';
 import type { TestPointForm } from '../useTestPointForm';
+
+const MIN_COLUMN_WIDTH = 120;
 
 // The decimal pad of iOS has no minus sign.
 const signedKeyboardType =
@@ -17,6 +19,7 @@ export function LimitFields({
   form: { control },
 }: Pick<TestPointForm, 'form'>): ReactElement {
   const { t } = useTranslation();
+  const flexBasis = MIN_COLUMN_WIDTH * useWindowDimensions().fontScale;
   const text = t('catalogueForms.testPoint', { returnObjects: true });
   const [expectedText, toleranceText, unit] = useWatch({
     control,
@@ -37,7 +40,7 @@ export function LimitFields({
   return (
     <>
       <View style={styles.row}>
-        <View style={styles.column}>
+        <View style={[styles.column, { flexBasis }]}>
           <TextField
             control={control}
             name="expectedValue"
@@ -45,7 +48,7 @@ export function LimitFields({
             keyboardType={signedKeyboardType}
           />
         </View>
-        <View style={styles.column}>
+        <View style={[styles.column, { flexBasis }]}>
           <TextField
             control={control}
             name="unit"
