@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CatalogueFallback } from '../../components/CatalogueFallback';
-import { EmptyState } from '../../components/EmptyState';
+import { MissingRecordScreen } from '../../components/MissingRecordScreen';
 import { Screen } from '../../components/Screen';
 import type { AppScreenProps } from '../../navigation/types';
 import { selectEquipment } from '../../redux/catalogue/selectors';
@@ -22,25 +21,22 @@ export function TreeEditorScreen({
   );
   const request = useGetTreeQuery({ id: equipmentId });
 
-  if (equipment && request.currentData) {
-    return <TreeEditor equipment={equipment} overview={request.currentData} />;
+  if (!equipment) {
+    return (
+      <MissingRecordScreen
+        headerTitle={t('tree.title')}
+        icon="cube-outline"
+        title={t('catalogue.equipment.notFound.title')}
+        message={t('catalogue.equipment.notFound.message')}
+      />
+    );
   }
-  return (
-    <Screen header={<TreeHeader equipment={equipment} />}>
-      {equipment ? (
+  if (!request.currentData) {
+    return (
+      <Screen header={<TreeHeader equipment={equipment} />}>
         <TreeFallback request={request} />
-      ) : (
-        <CatalogueFallback
-          empty={
-            <EmptyState
-              icon="cube-outline"
-              tone="neutral"
-              title={t('catalogue.equipment.notFound.title')}
-              message={t('catalogue.equipment.notFound.message')}
-            />
-          }
-        />
-      )}
-    </Screen>
-  );
+      </Screen>
+    );
+  }
+  return <TreeEditor equipment={equipment} overview={request.currentData} />;
 }

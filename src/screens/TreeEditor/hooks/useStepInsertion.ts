@@ -20,7 +20,7 @@ import {
 import { getErrorMessage } from '../../../services/errorMessages';
 import type { TreeDraft } from './useTreeDraft';
 
-export type QuickFix = Pick<ButtonProps, 'label' | 'onPress'>;
+type QuickFix = Pick<ButtonProps, 'label' | 'onPress'>;
 
 interface StepInsertion {
   /** Returns false, and adds nothing, if the tree would exceed MAX_STEP_COUNT. */
