@@ -101,4 +101,7 @@ test('own account', async ({ page, plant: _plant }) => {
   await openFromMore(page, 'Account');
   await page.getByRole('button', { name: 'Retry' }).waitFor();
   await captureScreen(page, 'account-offline');
+
+  await pressButton(page, /^Phone/);
+  await captureScreen(page, 'phone-offline');
 });

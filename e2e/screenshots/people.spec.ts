@@ -39,6 +39,13 @@ test('list', async ({ page }) => {
   await captureScreen(page, 'list-offline');
 });
 
+test('loading', async ({ page }) => {
+  await page.route('**/users*', () => undefined);
+  await openFromMore(page, 'People');
+  await page.getByRole('progressbar').waitFor();
+  await captureScreen(page, 'list-loading');
+});
+
 test('person', async ({ page }) => {
   await openPerson(page, 'Marcus Lee');
   await captureScreen(page, 'person');
@@ -90,6 +97,10 @@ test('invitation', async ({ page }) => {
 
   await issueAccessCode(page);
   await captureScreen(page, 'access-code');
+
+  await pressSheetButton(page, 'Done');
+  await pressButton(page, /^Send invitation again/);
+  await captureScreen(page, 'mail-code');
 });
 
 test('disabling', async ({ page, plant }) => {
@@ -102,6 +113,9 @@ test('disabling', async ({ page, plant }) => {
   await pressSheetButton(page, 'Disable account');
   await page.getByText('This account is disabled').scrollIntoViewIfNeeded();
   await captureScreen(page, 'person-disabled');
+
+  await pressButton(page, 'Enable account');
+  await captureScreen(page, 'enable');
 });
 
 test('last administrator', async ({ page }) => {

@@ -2,7 +2,7 @@ import { getErrorMessage } from '../services/errorMessages';
 import { useConfirmation, type ConfirmationOptions } from './useConfirmation';
 import { useToast } from './useToast';
 
-interface ConfirmedMutation extends ConfirmationOptions {
+export interface ConfirmedMutation extends ConfirmationOptions {
   sendRequest: () => Promise<{ error?: unknown }>;
   successMessage: string;
 }

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
 import {
   useForm,
   type DefaultValues,
@@ -15,6 +16,7 @@ interface MutationFormOptions<Values extends FieldValues, Output, Result> {
   defaultValues: NoInfer<DefaultValues<Values>>;
   /** A rejection is set on the form, which keeps its input. */
   sendValues: (values: Output) => Promise<Result>;
+  /** Not called if the user has left the screen during the request. */
   onSaved: (result: Result) => void;
 }
 
@@ -32,6 +34,7 @@ export function useMutationForm<Values extends FieldValues, Output, Result>({
   sendValues,
   onSaved,
 }: MutationFormOptions<Values, Output, Result>): MutationForm<Values, Output> {
+  const navigation = useNavigation();
   const form = useForm<Values, unknown, Output>({
     resolver: zodResolver(schema),
     defaultValues,
@@ -41,8 +44,10 @@ export function useMutationForm<Values extends FieldValues, Output, Result>({
   async function saveValues(values: Output): Promise<void> {
     try {
       const result = await sendValues(values);
-      allowLeaving();
-      onSaved(result);
+      if (navigation.isFocused()) {
+        allowLeaving();
+        onSaved(result);
+      }
     } catch (error) {
       setFormErrors(form, error);
     }

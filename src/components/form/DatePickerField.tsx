@@ -1,9 +1,10 @@
-import { formatISO, parseISO } from 'date-fns';
+import { parseISO } from 'date-fns';
 import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useDependencies } from '../../device/DependenciesContext';
+import { toCalendarDate } from '../../domain/calendarDate';
 import { formatDate, formatDateTime } from '../../i18n/format';
 import type { ControlledFieldProps } from './Field';
 import { PickerField } from './PickerField';
@@ -13,8 +14,7 @@ const modes = {
     icon: 'calendar-outline',
     placeholderKey: 'components.chooseDate',
     formatValue: formatDate,
-    serializeDate: (date: Date): string =>
-      formatISO(date, { representation: 'date' }),
+    serializeDate: toCalendarDate,
   },
   datetime: {
     icon: 'time-outline',

@@ -77,7 +77,7 @@ export const people = {
     editTitle: 'Edit person',
     name: 'Full name',
     email: 'E-mail',
-    inviteHint: 'They get a code here to set their password.',
+    inviteHint: 'The invitation goes to this address.',
     emailHint: 'They sign in with this address.',
     phone: 'Phone (optional)',
     phoneHint: 'Colleagues on a permit can call this number.',

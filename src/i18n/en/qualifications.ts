@@ -62,6 +62,7 @@ export const qualifications = {
     emptyTitle: 'No certificate recorded',
     emptyMessage: 'Needed to apply a lock.',
     add: 'Add health certificate',
+    renew: 'Renew health certificate',
     result: 'Result',
     resultRequired: 'Choose the result on the certificate.',
     fit: 'Fit for lockout',

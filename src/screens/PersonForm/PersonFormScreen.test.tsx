@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { buildUser, ids } from '../../../test/builders';
 import {
   buildAdministratorAccount,
@@ -116,6 +116,18 @@ it('stays open on Back while it has unsaved input', async () => {
   await pressButton('Keep editing');
 
   expect(getCurrentRoute().name).toBe('Subject');
+});
+
+it('does not navigate when the response arrives after the user has left', async () => {
+  const { apiClient, getCurrentRoute } = await renderForm();
+  const respond = apiClient.leavePending('createUser');
+  await submitInvitation();
+  await pressButton('Back');
+  await pressButton(/^Discard/);
+
+  await act(async () => respond(buildUser()));
+
+  expect(getCurrentRoute().name).toBe('Previous');
 });
 
 it('cannot be submitted offline', async () => {

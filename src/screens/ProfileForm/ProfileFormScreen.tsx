@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
 import { CheckboxGroupField } from '../../components/form/CheckboxGroupField';
+import { DeleteRecordButton } from '../../components/form/DeleteRecordButton';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
 import { Notice } from '../../components/Notice';
 import { PERMISSIONS, sortPermissions } from '../../domain/permissions';
-import { useConfirmedMutation } from '../../hooks/useConfirmedMutation';
 import { useMutationForm } from '../../hooks/useMutationForm';
-import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useToast } from '../../hooks/useToast';
 import type { AppScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../redux/hooks';
@@ -31,8 +29,6 @@ export function ProfileFormScreen({
   const isOwnProfile =
     useAppSelector(selectCurrentUser)?.profileId === profile?.id;
   const showToast = useToast();
-  const offlineReason = useOfflineReason();
-  const runMutation = useConfirmedMutation();
   const [createProfile] = useCreateProfileMutation();
   const [updateProfile] = useUpdateProfileMutation();
   const [deleteProfile] = useDeleteProfileMutation();
@@ -53,20 +49,6 @@ export function ProfileFormScreen({
   });
   const isLosingAccess =
     isOwnProfile && !form.watch('permissions').includes('manage_users');
-
-  async function confirmDeletion({ id, name }: Profile): Promise<void> {
-    const isDeleted = await runMutation({
-      title: t('profiles.deletion.title', { name }),
-      message: t('profiles.deletion.message'),
-      confirmLabel: t('common.delete'),
-      successMessage: t('profiles.deletion.done'),
-      sendRequest: () => deleteProfile({ id }),
-    });
-    if (isDeleted) {
-      allowLeaving();
-      navigation.goBack();
-    }
-  }
 
   return (
     <FormScreen
@@ -101,14 +83,18 @@ export function ProfileFormScreen({
         <Notice tone="warning" message={t('profiles.ownAccessWarning')} />
       )}
       {profile && (
-        <Button
-          variant="secondary"
-          icon="trash-outline"
+        <DeleteRecordButton
           label={t('profiles.deletion.action')}
           disabledReason={
-            profile.userCount > 0 ? t('profiles.deletion.inUse') : offlineReason
+            profile.userCount > 0 ? t('profiles.deletion.inUse') : undefined
           }
-          onPress={() => confirmDeletion(profile)}
+          deletion={{
+            title: t('profiles.deletion.title', { name: profile.name }),
+            message: t('profiles.deletion.message'),
+            successMessage: t('profiles.deletion.done'),
+            sendRequest: () => deleteProfile({ id: profile.id }),
+          }}
+          allowLeaving={allowLeaving}
         />
       )}
     </FormScreen>

@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
 import { CheckboxGroupField } from '../../components/form/CheckboxGroupField';
+import { DeleteRecordButton } from '../../components/form/DeleteRecordButton';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
 import { Notice } from '../../components/Notice';
 import { ENERGY_TYPES } from '../../domain/energyTypes';
-import { useConfirmedMutation } from '../../hooks/useConfirmedMutation';
 import { useMutationForm } from '../../hooks/useMutationForm';
-import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useToast } from '../../hooks/useToast';
 import type { AppScreenProps } from '../../navigation/types';
 import {
@@ -27,8 +25,6 @@ export function QualificationTypeFormScreen({
   const { t } = useTranslation();
   const type = route.params?.qualificationType;
   const showToast = useToast();
-  const offlineReason = useOfflineReason();
-  const runMutation = useConfirmedMutation();
   const [createType] = useCreateQualificationTypeMutation();
   const [updateType] = useUpdateQualificationTypeMutation();
   const [deleteType] = useDeleteQualificationTypeMutation();
@@ -48,23 +44,6 @@ export function QualificationTypeFormScreen({
       navigation.goBack();
     },
   });
-
-  async function confirmDeletion({
-    id,
-    name,
-  }: QualificationType): Promise<void> {
-    const isDeleted = await runMutation({
-      title: t('qualifications.types.deletion.title', { name }),
-      message: t('qualifications.types.deletion.message'),
-      confirmLabel: t('common.delete'),
-      successMessage: t('qualifications.types.deletion.done'),
-      sendRequest: () => deleteType({ id }),
-    });
-    if (isDeleted) {
-      allowLeaving();
-      navigation.goBack();
-    }
-  }
 
   return (
     <FormScreen
@@ -102,12 +81,17 @@ export function QualificationTypeFormScreen({
         }))}
       />
       {type && (
-        <Button
-          variant="secondary"
-          icon="trash-outline"
+        <DeleteRecordButton
           label={t('qualifications.types.deletion.action')}
-          disabledReason={offlineReason}
-          onPress={() => confirmDeletion(type)}
+          deletion={{
+            title: t('qualifications.types.deletion.title', {
+              name: type.name,
+            }),
+            message: t('qualifications.types.deletion.message'),
+            successMessage: t('qualifications.types.deletion.done'),
+            sendRequest: () => deleteType({ id: type.id }),
+          }}
+          allowLeaving={allowLeaving}
         />
       )}
     </FormScreen>

@@ -1,12 +1,12 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDebounce } from 'use-debounce';
 
 import type { Choice } from '../../../components/choices';
 import type { PermitView } from '../../../domain/permitView';
 import { usePermitListWatch } from '../../../hooks/useLiveWatch';
 import { useRefetchOnChange } from '../../../hooks/useRefetchOnChange';
+import { useServerSearch } from '../../../hooks/useServerSearch';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
 import { selectPermits } from '../../../redux/permits/selectors';
 import { selectSyncedAt, selectSyncError } from '../../../redux/sync/selectors';
@@ -21,8 +21,6 @@ import {
   searchPermits,
   type PermitFilter,
 } from '../permitFilters';
-
-const SEARCH_DELAY_MS = 300;
 
 interface PermitListState extends PagedList<PermitView> {
   filterOptions: Choice<PermitFilter>[];
@@ -39,11 +37,9 @@ export function usePermitList(
   const syncError = useAppSelector(selectSyncError);
   usePermitListWatch();
 
-  const [search] = useDebounce(query.trim(), SEARCH_DELAY_MS);
+  const search = useServerSearch(query);
   const pages = useListPermitPagesInfiniteQuery(
-    isServerFilter(filter)
-      ? { state: filter, search: search || undefined }
-      : skipToken,
+    isServerFilter(filter) ? { state: filter, search } : skipToken,
   );
   // A permit leaves `cachedPermits` when it is closed or cancelled.
   useRefetchOnChange(pages, cachedPermits.length);

@@ -25,16 +25,17 @@ export function Qualifications({
   const [openRecord, setOpenRecord] = useState<QualificationRecord>();
   const { user } = detail;
 
+  const hasCertificate = detail.healthCertificates.length > 0;
   const addCertificateAction = {
-    label: t(
-      detail.healthCertificates.length > 0
-        ? 'qualifications.renew'
-        : 'common.add',
+    label: t(hasCertificate ? 'qualifications.renew' : 'common.add'),
+    accessibleName: t(
+      `qualifications.health.${hasCertificate ? 'renew' : 'add'}`,
     ),
     onPress: () => navigation.navigate('HealthCertificateForm', { user }),
   };
   const addTrainingAction = {
     label: t('common.add'),
+    accessibleName: t('qualifications.training.add'),
     onPress: () => navigation.navigate('TrainingForm', { user }),
   };
 
