@@ -232,3 +232,11 @@ it('cancels a request whose own signal is aborted', async () => {
     error: { code: 'cancelled' },
   });
 });
+
+it('does not report the server unreachable when an image times out', async () => {
+  const { listener, sendRequest } = createFixture(() => timeout);
+
+  await sendRequest({ ...readRequest, isImage: true });
+
+  expect(listener.onReachability).not.toHaveBeenCalled();
+});

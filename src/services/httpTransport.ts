@@ -103,7 +103,12 @@ export function createHttpTransport(
 
   function reportError(httpError: unknown): ApiError {
     const error = convertHttpError(httpError);
-    if (error.code !== 'cancelled') {
+    // An image that is slow or replaced by a proxy does not show that the API is down.
+    const isImageFault =
+      isAxiosError(httpError) &&
+      httpError.config?.responseType === 'blob' &&
+      error.code !== 'unreachable';
+    if (error.code !== 'cancelled' && !isImageFault) {
       onReachability(!isConnectionError(error));
     }
     return error;
