@@ -85,6 +85,33 @@ test('cancelled permit', async ({ page, crew, plant }) => {
   await captureScreen(page, 'removal-pending');
 });
 
+test('storage faults', async ({ page, plant }) => {
+  const pump = await plant.createMachine();
+  const permit = await plant.createPermit(pump);
+  await signIn(page, demoLogins.locker);
+  await openPermitAndGoOffline(page, permit);
+  await scanInPermit(page, pump.points[0]);
+  await setDiskFull(page, true);
+  await applyLock(page, '0422');
+  await page.getByText('Not recorded').waitFor();
+  await captureScreen(page, 'not-recorded');
+
+  await setDiskFull(page, false);
+  await page.evaluate(() => {
+    const { fileStore } = window.deviceSimulator;
+    const writeFile = fileStore.write.bind(fileStore);
+    fileStore.write = (path, content) =>
+      writeFile(path, path.startsWith('queue/') ? '{' : content);
+  });
+  await pressSheetButton(page, 'Try again');
+  await pressSheetButton(page, 'Apply lock');
+  await pressSheetButton(page, 'Back to permit');
+  await restartApp(page);
+  await openSync(page);
+  await page.getByText('A saved action could not be read').waitFor();
+  await captureScreen(page, 'unreadable');
+});
+
 test('failed test', async ({ page, crew, plant }) => {
   const pump = await plant.createMachine();
   const permit = await plant.createPermit(pump);

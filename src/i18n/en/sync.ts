@@ -20,6 +20,10 @@ export const sync = {
   },
   pending: {
     heading: 'Waiting to send',
+    onPermit_one:
+      '{{count}} action is pending sync. The server has not counted it yet.',
+    onPermit_other:
+      '{{count}} actions are pending sync. The server has not counted them yet.',
     offlineCaption:
       'Saved on this phone. They are sent in order as soon as you are back online.',
     onlineCaption:

@@ -10,7 +10,7 @@ import { useNow } from '../../../hooks/useNow';
 import { formatAge, formatList } from '../../../i18n/format';
 import { useOverlappingPermits } from '../hooks/useOverlappingPermits';
 import type { PermitProps } from '../types';
-import { ConflictNotice } from './ConflictNotice';
+import { QueueNotices } from './QueueNotices';
 import { StateSummary } from './StateSummary';
 
 /** What the permit's state means for the crew, followed by any warnings. */
@@ -36,7 +36,7 @@ export function PermitNotices(permitProps: PermitProps): ReactElement {
       ) : (
         <StateSummary {...permitProps} />
       )}
-      <ConflictNotice permitId={permit.id} />
+      <QueueNotices permitId={permit.id} />
       {isPermitActive(permit) && isAfter(now, permit.plannedEnd) && (
         <Notice
           tone="warning"
