@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 import { renderSvg } from '../../dev/demo/images';
+import { openTab } from './device';
+import { pressButton } from './plant';
 
 /** Returns a PNG of a circle on a plain background. */
 export function createImage(width: number, height: number): Promise<Buffer> {
@@ -32,4 +34,19 @@ export async function chooseImage(
   const response = page.waitForResponse('**/media');
   await pickImage(page, await content);
   await response;
+}
+
+/** Starts on any tab, and ends in the point's form with the image sources shown. */
+export async function openPhotoReplacement(
+  page: Page,
+  equipmentCode: string,
+  pointCode: string,
+): Promise<void> {
+  await openTab(page, 'Plant');
+  await page.getByRole('searchbox').fill(equipmentCode);
+  await pressButton(page, new RegExp(`^${equipmentCode}`));
+  await pressButton(page, new RegExp(`^${pointCode}`));
+  await pressButton(page, `Actions for ${pointCode}`);
+  await pressButton(page, 'Edit');
+  await pressButton(page, 'Replace');
 }

@@ -44,11 +44,11 @@ export function ImagePlaceholder({
 const useStyles = createThemedStyles(colors => ({
   skeleton: { flex: 1, backgroundColor: colors.border },
   message: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.xl,
+    padding: spacing.lg,
     backgroundColor: colors.neutralContainer,
   },
 }));

@@ -36,8 +36,10 @@ export function ZoomablePhoto({
   const image = useCachedImage(url, 'display');
 
   if (!image.uri) {
+    // A message takes the height of its text, so large text is not clipped.
+    const size = image.status === 'loading' && [styles.photo, style];
     return (
-      <View style={[styles.frame, style]}>
+      <View style={[styles.frame, size]}>
         <ImagePlaceholder image={image} />
       </View>
     );
@@ -47,7 +49,7 @@ export function ZoomablePhoto({
       label={label}
       accessibilityHint={t('media.enlargeHint')}
       onPress={() => navigation.navigate('Photo', { url, title: label })}
-      style={[styles.frame, style]}
+      style={[styles.frame, styles.photo, style]}
     >
       <Image
         aria-hidden
@@ -64,9 +66,9 @@ export function ZoomablePhoto({
 const styles = StyleSheet.create({
   frame: {
     width: '100%',
-    aspectRatio: 16 / 9,
     overflow: 'hidden',
     borderRadius: radius.button,
   },
+  photo: { aspectRatio: 16 / 9 },
   zoomIcon: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },
 });

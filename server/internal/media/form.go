@@ -31,7 +31,8 @@ func receiveForm(reader *multipart.Reader, filePath string) (api.MediaKind, erro
 	var form uploadForm
 	for {
 		part, err := reader.NextPart()
-		if err == io.EOF { //nolint:errorlint // NextPart wraps io.EOF if the body ends before the final boundary.
+		// Not errors.Is: NextPart wraps io.EOF if the body ends before the final boundary.
+		if err == io.EOF {
 			break
 		}
 		if err != nil {

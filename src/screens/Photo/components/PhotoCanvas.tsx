@@ -9,6 +9,7 @@ import {
 import { PlanImage } from '../../../components/plan/PlanImage';
 import { usePlanViewport } from '../../../components/plan/usePlanViewport';
 import { ZoomButtons } from '../../../components/plan/ZoomButtons';
+import { useBottomInset } from '../../../hooks/useBottomInset';
 import { darkColors } from '../../../theme/colors';
 
 const UNKNOWN_SIZE = { widthPx: 1, heightPx: 1 };
@@ -21,6 +22,7 @@ interface PhotoCanvasProps {
 /** A photo that pans and zooms as a floor plan does. */
 export function PhotoCanvas({ uri, label }: PhotoCanvasProps): ReactElement {
   const [size, setSize] = useState(UNKNOWN_SIZE);
+  const bottom = useBottomInset();
   const viewport = usePlanViewport(size);
   const gesture = useMemo(
     () =>
@@ -49,7 +51,9 @@ export function PhotoCanvas({ uri, label }: PhotoCanvasProps): ReactElement {
               />
             </View>
           </GestureDetector>
-          <ZoomButtons viewport={viewport} />
+          <View style={[StyleSheet.absoluteFill, styles.controls, { bottom }]}>
+            <ZoomButtons viewport={viewport} />
+          </View>
         </>
       )}
     </View>
@@ -57,6 +61,7 @@ export function PhotoCanvas({ uri, label }: PhotoCanvasProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  controls: { pointerEvents: 'box-none' },
   canvas: {
     flex: 1,
     overflow: 'hidden',
