@@ -5,7 +5,6 @@ import type { Cluster } from '../../domain/planClusters';
 import { i18n } from '../../i18n';
 import { lightColors } from '../../theme/colors';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { radius, spacing } from '../../theme/tokens';
 import { Circle } from '../Circle';
 import { Text } from '../Text';
 import { LABEL_HEIGHT, MARKER_DIAMETER, MAX_LABEL_SCALE } from './markerSize';
@@ -42,7 +41,9 @@ export function MarkerBody({
       {isHighlighted && (
         <Circle size={MARKER_DIAMETER + 2 * HALO_WIDTH} style={styles.halo} />
       )}
-      {isStack && <View style={[styles.rim, styles.stack]} />}
+      {isStack && (
+        <Circle size={MARKER_DIAMETER} style={[styles.rim, styles.stack]} />
+      )}
       <Circle size={MARKER_DIAMETER} style={styles.rim}>
         {children}
       </Circle>
@@ -81,10 +82,10 @@ const useStyles = createThemedStyles(colors => ({
   rim: { backgroundColor: colors.surface, boxShadow: MARKER_SHADOW },
   stack: {
     position: 'absolute',
-    top: 3,
-    width: MARKER_DIAMETER + spacing.md,
-    height: SYMBOL_DIAMETER,
-    borderRadius: radius.pill,
+    transform: [{ translateX: 8 }],
+    borderWidth: 3,
+    borderColor: colors.surface,
+    backgroundColor: colors.track,
   },
   label: {
     maxWidth: '100%',

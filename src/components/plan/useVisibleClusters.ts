@@ -9,7 +9,6 @@ import {
 } from '../../domain/planClusters';
 import {
   getZoomLevel,
-  OVERVIEW_CAMERA,
   toViewportOffset,
   type Camera,
   type PlanLayout,
@@ -53,17 +52,15 @@ function isNearViewport(
 export function useVisibleClusters(
   points: readonly PlacedPoint[],
   sizes: ClusterSizes,
-  { camera, layout }: PlanViewport,
+  { camera, layout, getCamera }: PlanViewport,
 ): Cluster[] {
-  const [roundedCamera, setRoundedCamera] = useState<Camera>(OVERVIEW_CAMERA);
+  const [initialCamera] = useState(() => roundCamera(getCamera(), layout));
+  const [roundedCamera, setRoundedCamera] = useState(initialCamera);
   useAnimatedReaction(
     () => roundCamera(camera.get(), layout),
     (next, previous) => {
-      if (
-        next.x !== previous?.x ||
-        next.y !== previous.y ||
-        next.zoom !== previous.zoom
-      ) {
+      const { x, y, zoom } = previous ?? initialCamera;
+      if (next.x !== x || next.y !== y || next.zoom !== zoom) {
         scheduleOnRN(setRoundedCamera, next);
       }
     },

@@ -1,5 +1,6 @@
 import { FloorPlanScreen } from '../../screens/FloorPlan/FloorPlanScreen';
 import { FloorPlanEditorScreen } from '../../screens/FloorPlanEditor/FloorPlanEditorScreen';
+import { FloorPlanFormScreen } from '../../screens/FloorPlanForm/FloorPlanFormScreen';
 import { AppStack } from '../stacks';
 
 export type FloorPlanRouteParams = {
@@ -17,5 +18,6 @@ export const floorPlanRoutes = (
   <AppStack.Group screenOptions={{ fullScreenGestureEnabled: false }}>
     <AppStack.Screen name="FloorPlan" component={FloorPlanScreen} />
     <AppStack.Screen name="FloorPlanEditor" component={FloorPlanEditorScreen} />
+    <AppStack.Screen name="FloorPlanForm" component={FloorPlanFormScreen} />
   </AppStack.Group>
 );

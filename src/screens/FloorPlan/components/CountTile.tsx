@@ -35,9 +35,12 @@ export function CountTile({
   const count = useAppSelector(
     state => selectPointsInState(state, scope, markerState).length,
   );
-  const { icon, tone } = markerAppearances[markerState];
-  const color = isLive ? tone : getStaleColors(markerState).tone;
-  const fill = colors[`${tone}Container`];
+  const { icon } = markerAppearances[markerState];
+  const { tone } = isLive
+    ? markerAppearances[markerState]
+    : getStaleColors(markerState);
+  const color = count > 0 ? tone : 'neutral';
+  const fill = colors[`${color}Container`];
 
   return (
     <PressableScale

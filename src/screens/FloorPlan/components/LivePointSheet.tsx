@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
 
 import { PointSheet } from '../../../components/plan/PointSheet';
-import { StateMarker } from '../../../components/StateMarker';
 import { selectWorstState } from '../../../redux/floorPlans/markerSelectors';
 import { useAppSelector } from '../../../redux/hooks';
 import type { EnergyPoint } from '../../../services/api';
@@ -23,11 +23,10 @@ export function LivePointSheet({
 }: LivePointSheetProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const renderLeading = useCallback(
-    (point: EnergyPoint) => (
-      <PointState point={point} scope={scope} isLive={isLive} />
-    ),
-    [scope, isLive],
+  const markerStates = useAppSelector(
+    state =>
+      sheetProps.points.map(point => selectWorstState(state, scope, [point])),
+    shallowEqual,
   );
 
   return (
@@ -35,21 +34,11 @@ export function LivePointSheet({
       {...sheetProps}
       planId={scope.plan.id}
       emptyMessage={t('floorPlan.list.empty')}
-      renderLeading={renderLeading}
+      markerStates={markerStates}
+      isLive={isLive}
       onSelect={point =>
         navigation.navigate('PointDetail', { pointId: point.id })
       }
     />
   );
-}
-
-function PointState({
-  point,
-  scope,
-  isLive,
-}: ScopeProps & { point: EnergyPoint }): ReactElement {
-  const markerState = useAppSelector(state =>
-    selectWorstState(state, scope, [point]),
-  );
-  return <StateMarker state={markerState} isLive={isLive} />;
 }
