@@ -16,7 +16,6 @@ import {
   useCreateProfileMutation,
   useDeleteProfileMutation,
   useUpdateProfileMutation,
-  type Profile,
 } from '../../services/api';
 import { profileSchema } from './schema';
 

@@ -14,7 +14,6 @@ import {
   useCreateQualificationTypeMutation,
   useDeleteQualificationTypeMutation,
   useUpdateQualificationTypeMutation,
-  type QualificationType,
 } from '../../services/api';
 import { qualificationTypeSchema } from './schema';
 
