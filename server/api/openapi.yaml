@@ -1184,6 +1184,8 @@ paths:
       tags: [Tree]
       summary: Discard the draft
       x-permission: [manage_catalogue]
+      parameters:
+        - $ref: '#/components/parameters/TreeRevision'
       responses:
         '204': { description: No content }
         default: { $ref: '#/components/responses/Error' }
@@ -1218,10 +1220,7 @@ paths:
       summary: Publish the draft as a new version
       x-permission: [manage_catalogue]
       parameters:
-        - name: revision
-          in: query
-          description: The revision that was read. A stale one gives 409 `version_conflict`.
-          schema: { type: integer }
+        - $ref: '#/components/parameters/TreeRevision'
       responses:
         '200':
           description: OK
@@ -1650,6 +1649,11 @@ components:
       in: path
       required: true
       schema: { $ref: '#/components/schemas/Id' }
+    TreeRevision:
+      name: revision
+      in: query
+      description: The revision that was read. A stale one gives 409 `version_conflict`.
+      schema: { type: integer }
     Search:
       name: search
       in: query

@@ -69,11 +69,14 @@ func (s *Service) PublishTree(ctx context.Context, equipmentID uuid.UUID, readRe
 	return tree, err
 }
 
-// DeleteTreeDraft discards the equipment's draft, if it has one.
-func (s *Service) DeleteTreeDraft(ctx context.Context, equipmentID uuid.UUID) error {
+// DeleteTreeDraft discards the equipment's draft, if it has one. It refuses a stale readRevision.
+func (s *Service) DeleteTreeDraft(ctx context.Context, equipmentID uuid.UUID, readRevision *int) error {
 	return s.runWrite(ctx, func(tx transaction) error {
 		equipment, err := loadEquipment(ctx, tx.queries, equipmentID)
 		if err != nil {
+			return err
+		}
+		if err := checkTreeRevision(equipment, readRevision); err != nil {
 			return err
 		}
 		return tx.deleteTreeDraft(ctx, equipment)
@@ -104,13 +107,18 @@ func (tx transaction) loadDraftForEdit(ctx context.Context, equipmentID uuid.UUI
 	if equipment.Archived {
 		return equipment, nil, newArchivedError(equipment.Code)
 	}
-	if readRevision != nil {
-		if err := checkVersion("LOTO tree", equipment.TreeRevision, *readRevision); err != nil {
-			return equipment, nil, err
-		}
+	if err := checkTreeRevision(equipment, readRevision); err != nil {
+		return equipment, nil, err
 	}
 	draft, err := findTree(ctx, tx.queries, equipment, api.TreeStatusDraft)
 	return equipment, draft, err
+}
+
+func checkTreeRevision(equipment store.Equipment, readRevision *int) error {
+	if readRevision == nil {
+		return nil
+	}
+	return checkVersion("LOTO tree", equipment.TreeRevision, *readRevision)
 }
 
 // finishTreeChange updates the equipment's tree summary, audits the change from oldTree (nil for a

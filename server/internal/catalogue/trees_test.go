@@ -232,3 +232,14 @@ func TestDeleteTreeDraftKeepsPublishedTree(t *testing.T) {
 	assert.Nil(t, overview.Draft)
 	assert.Equal(t, published.Steps, overview.Published.Steps)
 }
+
+func TestDeleteTreeDraftRefusesStaleRevision(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.SaveTreeDraft(f.pump)
+	f.SaveTreeDraft(f.pump, f.voltage)
+
+	f.Admin.Delete(getTreePath(f.pump)+"?revision=1").RequireError(http.StatusConflict, "version_conflict")
+
+	assert.Len(t, f.getTree(f.pump).Draft.Steps, 2)
+}

@@ -17,7 +17,7 @@ func (h *Handler) SaveTreeDraft(ctx context.Context, request api.SaveTreeDraftRe
 }
 
 func (h *Handler) DeleteTreeDraft(ctx context.Context, request api.DeleteTreeDraftRequestObject) (api.DeleteTreeDraftResponseObject, error) {
-	return api.DeleteTreeDraft204Response{}, h.Catalogue.DeleteTreeDraft(ctx, request.ID)
+	return api.DeleteTreeDraft204Response{}, h.Catalogue.DeleteTreeDraft(ctx, request.ID, request.Params.Revision)
 }
 
 func (h *Handler) ValidateTree(ctx context.Context, request api.ValidateTreeRequestObject) (api.ValidateTreeResponseObject, error) {

@@ -468,7 +468,7 @@ describe('leaving', () => {
     expect(getCurrentRoute().name).toBe('Previous');
   });
 
-  it('discards the saved draft after confirmation', async () => {
+  it('discards the loaded revision after confirmation', async () => {
     const { apiClient } = await renderEditor();
     apiClient.respondWith('deleteTreeDraft');
 
@@ -476,7 +476,9 @@ describe('leaving', () => {
     await pressButton('Discard draft');
     await pressButton('Discard draft');
 
-    expect(apiClient.getRequests('deleteTreeDraft')).toHaveLength(1);
+    expect(apiClient.getRequests('deleteTreeDraft')).toMatchObject([
+      { params: { revision: 1 } },
+    ]);
   });
 });
 

@@ -689,6 +689,9 @@ const injectedRtkApi = api
         query: queryArg => ({
           url: `/equipment/${queryArg.id}/tree`,
           method: 'DELETE',
+          params: {
+            revision: queryArg.revision,
+          },
         }),
         invalidatesTags: ['Tree'],
       }),
@@ -1225,6 +1228,8 @@ export type SaveTreeDraftApiArg = {
 export type DeleteTreeDraftApiResponse = unknown;
 export type DeleteTreeDraftApiArg = {
   id: Id;
+  /** The revision that was read. A stale one gives 409 `version_conflict`. */
+  revision?: number;
 };
 export type ValidateTreeApiResponse = /** status 200 OK */ TreeValidation;
 export type ValidateTreeApiArg = {

@@ -97,7 +97,7 @@ export function useTreeCommands(
       isDestructive: true,
     });
     if (isConfirmed) {
-      await deleteTreeDraft({ id }).unwrap();
+      await deleteTreeDraft({ id, revision: baseRevision }).unwrap();
       closeEditor(t('tree.discard.done'));
     }
   }
