@@ -18,6 +18,7 @@ interface PlanImageProps {
   label: string;
   uri: string;
   viewport: PlanViewport;
+  isDimmedInDarkMode?: boolean;
 }
 
 export function PlanImage({
@@ -25,6 +26,7 @@ export function PlanImage({
   label,
   uri,
   viewport,
+  isDimmedInDarkMode = true,
 }: PlanImageProps): ReactElement {
   const isDark = useColorScheme() === 'dark';
   const { camera, layout } = viewport;
@@ -52,7 +54,7 @@ export function PlanImage({
         aria-label={label}
         source={{ uri }}
         resizeMethod="none"
-        style={[size, isDark && styles.dimmed]}
+        style={[size, isDark && isDimmedInDarkMode && styles.dimmed]}
       />
     </Animated.View>
   );

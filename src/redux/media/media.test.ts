@@ -1,12 +1,7 @@
 import { createTestStore, restartStore } from '../../../test/createTestStore';
 import { flushPromises } from '../../../test/flushPromises';
 import { signOut } from '../session/thunks';
-import {
-  hasCachedImages,
-  loadImage,
-  prefetchImages,
-  readImageDataUrl,
-} from './thunks';
+import { loadImage, prefetchImages, readImageDataUrl } from './thunks';
 
 const photo = { url: '/media/1', rendition: 'display' } as const;
 
@@ -43,17 +38,6 @@ it.each(['display', 'thumbnail'])(
     });
   },
 );
-
-it('reports whether every image is cached', async () => {
-  const { store } = await createTestStore();
-
-  await store.dispatch(prefetchImages([photo]));
-
-  expect(await store.dispatch(hasCachedImages([photo]))).toBe(true);
-  expect(
-    await store.dispatch(hasCachedImages([photo, ...buildImages(1)])),
-  ).toBe(false);
-});
 
 it('reports a prefetch as incomplete when the disk is full', async () => {
   const { imageStore, store } = await createTestStore();

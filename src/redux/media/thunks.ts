@@ -65,17 +65,6 @@ export function prefetchImages(
   };
 }
 
-export function hasCachedImages(
-  images: readonly ImageReference[],
-): AppThunk<Promise<boolean>> {
-  return async (_dispatch, _getState, { mediaCache }) => {
-    const uris = await Promise.all(
-      images.map(image => mediaCache.findUri(image)),
-    );
-    return uris.every(Boolean);
-  };
-}
-
 export function clearImages(): AppThunk<Promise<void>> {
   return (_dispatch, _getState, { mediaCache }) => mediaCache.clear();
 }

@@ -47,6 +47,7 @@ export function PhotoCanvas({ uri, label }: PhotoCanvasProps): ReactElement {
                 plan={size}
                 label={label}
                 uri={uri}
+                isDimmedInDarkMode={false}
                 viewport={viewport}
               />
             </View>
