@@ -2,26 +2,16 @@ import { z } from 'zod';
 
 import { i18n } from '../i18n';
 import type { EnergyType } from '../services/api';
-import { nameSchema, shortTextSchema } from './fieldSchemas';
+import {
+  codeSchema,
+  longTextSchema,
+  nameSchema,
+  shortTextSchema,
+} from './fieldSchemas';
 import { hotspotSchema } from './hotspot';
 import { parseReading } from './parseReading';
 import { planPositionSchema } from './planPosition';
 
-const MAX_CODE_LENGTH = 40;
-const MAX_LONG_TEXT_LENGTH = 2000;
-
-function createTextSchema(maxLength: number): z.ZodString {
-  return z
-    .string()
-    .trim()
-    .max(maxLength, i18n.t('forms.tooLong', { maxLength }));
-}
-
-const longTextSchema = createTextSchema(MAX_LONG_TEXT_LENGTH);
-const codeSchema = createTextSchema(MAX_CODE_LENGTH).min(
-  1,
-  i18n.t('catalogueForms.codeRequired'),
-);
 const optionalReferenceSchema = z.string().transform(text => text || undefined);
 const ignoredTextSchema = z.string().transform(() => undefined);
 

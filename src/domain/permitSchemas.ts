@@ -3,9 +3,8 @@ import { z } from 'zod';
 
 import { i18n } from '../i18n';
 import type { ExtensionInput } from '../services/api';
+import { longTextSchema, shortTextSchema } from './fieldSchemas';
 
-const MAX_TITLE_LENGTH = 120;
-const MAX_DESCRIPTION_LENGTH = 2000;
 const MAX_ASSIGNEE_COUNT = 200;
 
 export const assigneesSchema = z.object({
@@ -20,23 +19,8 @@ export const assigneesSchema = z.object({
 
 export const permitSchema = assigneesSchema
   .extend({
-    title: z
-      .string()
-      .trim()
-      .min(1, i18n.t('permitForm.errors.titleRequired'))
-      .max(
-        MAX_TITLE_LENGTH,
-        i18n.t('permitForm.errors.tooLong', { maxLength: MAX_TITLE_LENGTH }),
-      ),
-    description: z
-      .string()
-      .trim()
-      .max(
-        MAX_DESCRIPTION_LENGTH,
-        i18n.t('permitForm.errors.tooLong', {
-          maxLength: MAX_DESCRIPTION_LENGTH,
-        }),
-      ),
+    title: shortTextSchema.min(1, i18n.t('permitForm.errors.titleRequired')),
+    description: longTextSchema,
     equipmentId: z
       .string()
       .min(1, i18n.t('permitForm.errors.equipmentRequired')),

@@ -1,8 +1,7 @@
 import type { EnergyPoint, TestPoint } from '../services/api';
+import { MAX_CODE_LENGTH } from './fieldSchemas';
 import { nestStep } from './treeMoves';
 import type { Outline } from './treeOutline';
-
-const MAX_CODE_LENGTH = 40;
 
 /** Appends a step per point. A test goes under the lock of its energy point, if there is one. */
 export function addPointSteps(

@@ -28,8 +28,10 @@ interface RecordFormOptions<Saved, Values, Output> {
   /** Updates `record` at its version, or creates a record. */
   sendRecord: (output: Output, record?: Saved) => Promise<Saved>;
   labels: Record<keyof NoInfer<Values>, string>;
-  /** Fields whose string value is an id, which a message must not quote. */
+  /** Fields whose string value is an id or an ISO instant, which a message must not quote. */
   idFieldNames: (keyof NoInfer<Values>)[];
+  /** By default, saving an unchanged form sends no request. */
+  shouldSendUnchanged?: boolean;
 }
 
 export interface RecordForm<Saved, Values extends FieldValues, Output> {
@@ -71,6 +73,7 @@ export function useRecordForm<
   sendRecord,
   labels,
   idFieldNames,
+  shouldSendUnchanged = false,
 }: RecordFormOptions<Saved, Values, Output>): RecordForm<
   Saved,
   Values,
@@ -126,7 +129,7 @@ export function useRecordForm<
   }
 
   async function sendOutput(output: Output): Promise<SaveOutcome<Saved>> {
-    if (record && !isDirty) {
+    if (record && !isDirty && !shouldSendUnchanged) {
       return { savedRecord: record };
     }
     try {

@@ -3,7 +3,7 @@ export const permitForm = {
   editTitle: 'Edit draft',
   title: 'Title',
   titlePlaceholder: 'What work is to be done?',
-  description: 'Description (optional)',
+  description: 'Description',
   equipment: 'Equipment',
   equipmentPlaceholder: 'Choose equipment',
   noTree: 'No published LOTO tree',
@@ -12,8 +12,6 @@ export const permitForm = {
   plannedStart: 'Planned start',
   plannedEnd: 'Planned end',
   save: 'Save draft',
-  notSaved: 'The draft was not saved',
-  checkFields: 'Check the marked fields.',
   points: {
     summary: '{{points}} and {{tests}}',
     source: 'From version {{version}} of the LOTO tree',
@@ -27,12 +25,9 @@ export const permitForm = {
   },
   errors: {
     titleRequired: 'Say what work is to be done.',
-    tooLong: 'Use at most {{maxLength}} characters.',
     equipmentRequired: 'Choose the equipment to isolate.',
     noTree:
       'This equipment has no published LOTO tree. Ask a safety planner to publish one.',
     endBeforeStart: 'The end must be after the start.',
-    versionConflict:
-      'Someone else changed this draft while you were editing. Save again to replace their changes, or go back to see them.',
   },
 } as const;

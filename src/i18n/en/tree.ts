@@ -102,7 +102,6 @@ export const tree = {
   instructions: {
     title: 'Instructions',
     none: 'None yet',
-    tooLong: 'Use at most {{max}} characters.',
     step: {
       label: 'Instruction',
       hint: 'What else to do at this step, such as drain, cool or block.',

@@ -2,14 +2,10 @@ import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
 import { CrewPicker } from '../../components/CrewPicker';
 import { DateTimeField } from '../../components/form/DateTimeField';
+import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
-import { Header } from '../../components/Header';
-import { Notice } from '../../components/Notice';
-import { Screen } from '../../components/Screen';
-import { useOfflineReason } from '../../hooks/useOfflineReason';
 import type { AppScreenProps } from '../../navigation/types';
 import { selectEquipment } from '../../redux/catalogue/selectors';
 import { useAppSelector } from '../../redux/hooks';
@@ -19,11 +15,9 @@ import { usePermitForm } from './hooks/usePermitForm';
 import { usePublishedTree } from './hooks/usePublishedTree';
 
 export function PermitFormScreen({
-  navigation,
   route,
 }: AppScreenProps<'PermitForm'>): ReactElement {
   const { t } = useTranslation();
-  const offlineReason = useOfflineReason();
   const { form, draft, saveDraft } = usePermitForm(route.params);
   const { control, formState } = form;
   const equipmentId = form.watch('equipmentId');
@@ -32,36 +26,11 @@ export function PermitFormScreen({
   );
   const tree = usePublishedTree(equipment);
 
-  // The invalid field may be scrolled out of view, so the footer repeats that saving failed.
-  const hasErrors = Object.keys(formState.errors).length > 0;
-
   return (
-    <Screen
-      header={
-        <Header
-          title={t(draft ? 'permitForm.editTitle' : 'permitForm.createTitle')}
-          onBack={navigation.goBack}
-        />
-      }
-      footer={
-        <>
-          {hasErrors && (
-            <Notice
-              tone="danger"
-              title={t('permitForm.notSaved')}
-              message={
-                formState.errors.root?.server?.message ??
-                t('permitForm.checkFields')
-              }
-            />
-          )}
-          <Button
-            label={t('permitForm.save')}
-            onPress={saveDraft}
-            disabledReason={offlineReason}
-          />
-        </>
-      }
+    <FormScreen
+      title={t(draft ? 'permitForm.editTitle' : 'permitForm.createTitle')}
+      errors={formState.errors}
+      submitButton={{ label: t('permitForm.save'), onPress: saveDraft }}
     >
       <TextField
         control={control}
@@ -107,9 +76,11 @@ export function PermitFormScreen({
       <TextField
         control={control}
         name="description"
-        label={t('permitForm.description')}
+        label={t('catalogueForms.optional', {
+          label: t('permitForm.description'),
+        })}
         multiline
       />
-    </Screen>
+    </FormScreen>
   );
 }

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import {
   addHours,
@@ -6,26 +5,22 @@ import {
   differenceInMilliseconds,
   roundToNearestMinutes,
 } from 'date-fns';
-import { useEffect, useRef, useState } from 'react';
-import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
+import { useEffect } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
   permitSchema,
   type PermitFormValues,
 } from '../../../domain/permitSchemas';
-import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
+import { useRecordForm } from '../../../hooks/useRecordForm';
 import type { AppNavigation, AppStackParams } from '../../../navigation/types';
-import { useAppStore } from '../../../redux/hooks';
 import { selectPermit } from '../../../redux/permits/selectors';
-import { syncNow } from '../../../redux/sync/thunks';
 import {
   useCreatePermitMutation,
   useUpdatePermitMutation,
   type Permit,
 } from '../../../services/api';
-import { toApiError } from '../../../services/apiError';
-import { setFormErrors } from '../../../services/errorMessages';
 
 const DEFAULT_DURATION_HOURS = 4;
 
@@ -53,28 +48,29 @@ function getDefaultValues(draft?: Permit, equipmentId = ''): PermitFormValues {
   };
 }
 
-/** Moves `plannedEnd` with `plannedStart`, as a calendar does. */
+/** Moves `plannedEnd` when the user changes `plannedStart`, as a calendar does. */
 function useConstantDuration({
-  control,
   getValues,
   setValue,
+  subscribe,
 }: UseFormReturn<PermitFormValues>): void {
-  const plannedStart = useWatch({ control, name: 'plannedStart' });
-  const previousStart = useRef(plannedStart);
-
   useEffect(() => {
-    const offsetMs = differenceInMilliseconds(
-      plannedStart,
-      previousStart.current,
-    );
-    previousStart.current = plannedStart;
-    if (offsetMs !== 0) {
-      setValue(
-        'plannedEnd',
-        addMilliseconds(getValues('plannedEnd'), offsetMs).toISOString(),
-      );
-    }
-  }, [plannedStart, getValues, setValue]);
+    let previousStart = getValues('plannedStart');
+    return subscribe({
+      formState: { values: true },
+      callback: ({ name, values: { plannedStart, plannedEnd } }) => {
+        const offsetMs = differenceInMilliseconds(plannedStart, previousStart);
+        previousStart = plannedStart;
+        // A reset has no `name`, and sets both instants.
+        if (name === 'plannedStart' && offsetMs !== 0) {
+          setValue(
+            'plannedEnd',
+            addMilliseconds(plannedEnd, offsetMs).toISOString(),
+          );
+        }
+      },
+    });
+  }, [getValues, setValue, subscribe]);
 }
 
 export function usePermitForm({
@@ -83,52 +79,45 @@ export function usePermitForm({
 }: AppStackParams['PermitForm'] = {}): PermitForm {
   const { t } = useTranslation();
   const navigation = useNavigation<AppNavigation>();
-  const store = useAppStore();
   const [createPermit] = useCreatePermitMutation();
   const [updatePermit] = useUpdatePermitMutation();
-  // Read once: following live updates would overwrite another issuer's edit without a conflict.
-  const [draft, setDraft] = useState(readCachedDraft);
-  const form = useForm({
-    resolver: zodResolver(permitSchema),
-    defaultValues: getDefaultValues(draft, equipmentId),
+  const {
+    form,
+    record: draft,
+    saveRecord,
+  } = useRecordForm<Permit, PermitFormValues, PermitFormValues>({
+    schema: permitSchema,
+    labels: {
+      title: t('permitForm.title'),
+      description: t('permitForm.description'),
+      equipmentId: t('permitForm.equipment'),
+      plannedStart: t('permitForm.plannedStart'),
+      plannedEnd: t('permitForm.plannedEnd'),
+      assignedUserIds: t('permits.crew.title'),
+    },
+    idFieldNames: ['equipmentId', 'plannedStart', 'plannedEnd'],
+    // Saving also moves the draft to the current tree version.
+    shouldSendUnchanged: true,
+    selectRecord: state =>
+      permitId ? selectPermit(state, permitId) : undefined,
+    toValues: permit => getDefaultValues(permit, equipmentId),
+    sendRecord: (values, permit) =>
+      permit
+        ? updatePermit({
+            id: permit.id,
+            permitUpdate: { ...values, version: permit.version },
+          }).unwrap()
+        : createPermit({ permitInput: values }).unwrap(),
   });
-  const allowLeaving = useUnsavedChangesGuard(form.formState.isDirty);
   useConstantDuration(form);
 
-  function readCachedDraft(): Permit | undefined {
-    return permitId ? selectPermit(store.getState(), permitId) : undefined;
-  }
-
-  async function showSaveError(error: unknown): Promise<void> {
-    if (toApiError(error).code !== 'version_conflict') {
-      setFormErrors(form, error);
-      return;
-    }
-    await store.dispatch(syncNow());
-    setDraft(readCachedDraft() ?? draft);
-    form.setError('root.server', {
-      message: t('permitForm.errors.versionConflict'),
-    });
-  }
-
-  async function submitValues(values: PermitFormValues): Promise<void> {
-    try {
-      if (draft) {
-        await updatePermit({
-          id: draft.id,
-          permitUpdate: { ...values, version: draft.version },
-        }).unwrap();
-        allowLeaving();
-        navigation.goBack();
-      } else {
-        const permit = await createPermit({ permitInput: values }).unwrap();
-        allowLeaving();
-        navigation.replace('PermitDetail', { permitId: permit.id });
-      }
-    } catch (error) {
-      await showSaveError(error);
+  function leaveForm({ id }: Permit): void {
+    if (draft) {
+      navigation.goBack();
+    } else {
+      navigation.replace('PermitDetail', { permitId: id });
     }
   }
 
-  return { form, draft, saveDraft: form.handleSubmit(submitValues) };
+  return { form, draft, saveDraft: () => saveRecord(leaveForm) };
 }

@@ -8,19 +8,9 @@ import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { TextField } from '../../../components/form/TextField';
 import { Sheet } from '../../../components/Sheet';
-import { i18n } from '../../../i18n';
+import { longTextSchema } from '../../../domain/fieldSchemas';
 
-const MAX_TEXT_LENGTH = 2000;
-
-const schema = z.object({
-  text: z
-    .string()
-    .trim()
-    .max(
-      MAX_TEXT_LENGTH,
-      i18n.t('tree.instructions.tooLong', { max: MAX_TEXT_LENGTH }),
-    ),
-});
+const schema = z.object({ text: longTextSchema });
 
 interface InstructionSheetProps {
   title: string;
