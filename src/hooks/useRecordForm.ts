@@ -29,7 +29,7 @@ interface RecordFormOptions<Saved, Values, Output> {
   sendRecord: (output: Output, record?: Saved) => Promise<Saved>;
   labels: Record<keyof NoInfer<Values>, string>;
   /** Fields whose string value is an id or an ISO instant, which a message must not quote. */
-  idFieldNames: (keyof NoInfer<Values>)[];
+  opaqueFieldNames: (keyof NoInfer<Values>)[];
   /** By default, saving an unchanged form sends no request. */
   shouldSendUnchanged?: boolean;
 }
@@ -72,7 +72,7 @@ export function useRecordForm<
   toValues,
   sendRecord,
   labels,
-  idFieldNames,
+  opaqueFieldNames,
   shouldSendUnchanged = false,
 }: RecordFormOptions<Saved, Values, Output>): RecordForm<
   Saved,
@@ -93,7 +93,7 @@ export function useRecordForm<
   const allowLeaving = useUnsavedChangesGuard(isDirty);
 
   function describeOverlap(name: Path<Values>, text: unknown): string {
-    return text && typeof text === 'string' && !idFieldNames.includes(name)
+    return text && typeof text === 'string' && !opaqueFieldNames.includes(name)
       ? t('catalogueForms.conflict.sameText', { text })
       : t('catalogueForms.conflict.sameField');
   }

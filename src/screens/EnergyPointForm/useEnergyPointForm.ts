@@ -50,7 +50,7 @@ export function useEnergyPointForm({
   return useRecordForm({
     schema: energyPointSchema,
     labels: t('catalogueForms.energyPoint.fields', { returnObjects: true }),
-    idFieldNames: ['photoUrl'],
+    opaqueFieldNames: ['photoUrl'],
     selectRecord: state => selectEnergyPoint(state, pointId),
     toValues,
     sendRecord: (fields, point) =>

@@ -29,7 +29,7 @@ export function EquipmentFormScreen({
   const { form, record, saveRecord } = useRecordForm({
     schema: equipmentSchema,
     labels,
-    idFieldNames: ['locationId'],
+    opaqueFieldNames: ['locationId'],
     selectRecord: state => selectEquipment(state, params.equipmentId),
     toValues: equipment => ({
       code: equipment?.code ?? '',

@@ -30,7 +30,7 @@ export function FloorPlanFormScreen({
   const { form, record, saveRecord } = useRecordForm({
     schema: floorPlanSchema,
     labels,
-    idFieldNames: ['locationId', 'imageUrl'],
+    opaqueFieldNames: ['locationId', 'imageUrl'],
     selectRecord: state => selectFloorPlan(state, params.planId),
     toValues: plan => ({
       name: plan?.name ?? '',

@@ -35,7 +35,7 @@ export function LocationFormScreen({
   const { form, record, saveRecord } = useRecordForm({
     schema: locationSchema,
     labels,
-    idFieldNames: ['parentId'],
+    opaqueFieldNames: ['parentId'],
     selectRecord: state => selectLocation(state, params.locationId),
     toValues: location => ({
       name: location?.name ?? '',

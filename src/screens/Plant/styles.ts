@@ -18,5 +18,5 @@ export const styles = StyleSheet.create({
     minHeight: sizes.control,
     paddingVertical: spacing.md,
   },
-  equipment: { flex: 1, paddingHorizontal: spacing.md },
+  equipment: { flex: 1, paddingLeft: spacing.gutter, paddingRight: spacing.md },
 });

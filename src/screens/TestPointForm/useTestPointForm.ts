@@ -77,7 +77,7 @@ export function useTestPointForm({
   return useRecordForm({
     schema: testPointSchema,
     labels: t('catalogueForms.testPoint.fields', { returnObjects: true }),
-    idFieldNames: ['energyPointId', 'kind'],
+    opaqueFieldNames: ['energyPointId', 'kind'],
     selectRecord: state => selectTestPoint(state, pointId),
     toValues,
     sendRecord,

@@ -95,7 +95,7 @@ export function usePermitForm({
       plannedEnd: t('permitForm.plannedEnd'),
       assignedUserIds: t('permits.crew.title'),
     },
-    idFieldNames: ['equipmentId', 'plannedStart', 'plannedEnd'],
+    opaqueFieldNames: ['equipmentId', 'plannedStart', 'plannedEnd'],
     // Saving also moves the draft to the current tree version.
     shouldSendUnchanged: true,
     selectRecord: state =>
