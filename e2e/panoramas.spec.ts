@@ -22,7 +22,7 @@ test('Acceptance check 12: a hotspot reopens at the same yaw and pitch', async (
   const pump = await plant.createMachine();
   await signIn(page, demoLogins.planner);
   await openPumpHouse(page);
-  await page.getByRole('button', { name: 'Add a 360° view' }).click();
+  await page.getByRole('button', { name: 'Add 360° view' }).click();
   await chooseImage(page, createImage(800, 400));
   await page.getByRole('button', { name: 'Add view' }).click();
   await waitForImage(page);

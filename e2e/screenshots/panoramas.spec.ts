@@ -37,7 +37,7 @@ test('import and first hotspot', async ({ page, plant }) => {
   await plant.createMachine();
   await signIn(page, demoLogins.planner);
   await openPumpHouse(page);
-  await pressButton(page, 'Add a 360° view');
+  await pressButton(page, 'Add 360° view');
   await chooseImage(page, createImage(400, 300));
   await expect(page.getByText(/400 × 300/)).toBeVisible();
   await captureScreen(page, 'import-refused');
@@ -58,7 +58,7 @@ test('import and first hotspot', async ({ page, plant }) => {
   await pressButton(page, /^V-101B/);
   await getViewer(page)
     .locator('body')
-    .click({ position: { x: 112, y: 245 } });
+    .click({ position: { x: 98, y: 254 } });
   await expect(page.getByText(/° left/)).toBeVisible();
   await captureScreen(page, 'place');
 });

@@ -1069,7 +1069,7 @@ paths:
     post:
       operationId: createPanorama
       tags: [Catalogue]
-      summary: Add a 360° view to a location
+      summary: Add 360° view to a location
       description: '`imageUrl` is an upload of kind `panorama`.'
       x-permission: [manage_catalogue]
       requestBody:

@@ -53,8 +53,12 @@ export function createMarkerButton(marker: PageMarker): HTMLElement {
   button.style.setProperty('--outline', getStaleColors(marker.state).outline);
   button.setAttribute('aria-label', marker.accessibleName);
   button.append(
-    createSpan('disc', createIcon(marker.isLive ? filled : outlined)),
-    createSpan('label', marker.code, createSpan('name', marker.name)),
+    createSpan(
+      'pin',
+      createSpan('label', marker.code, createSpan('name', marker.name)),
+      createSpan('disc', createIcon(marker.isLive ? filled : outlined)),
+      createSpan('stem'),
+    ),
   );
   button.addEventListener('click', () =>
     sendEvent({ type: 'markerPressed', pointId: marker.pointId }),

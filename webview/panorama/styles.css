@@ -42,10 +42,10 @@ body {
   z-index: 5;
 }
 
+/* The button is centred on the hotspot. Its pin stands above, to leave the device visible. */
 .marker {
   position: relative;
-  display: grid;
-  place-items: center;
+  display: block;
   width: 48px;
   height: 48px;
   margin: 0;
@@ -60,7 +60,42 @@ body {
   opacity: 0.75;
 }
 
+.pin {
+  position: absolute;
+  bottom: 50%;
+  left: 50%;
+  display: grid;
+  justify-items: center;
+  transform: translateX(-50%);
+}
+
+.stem {
+  position: relative;
+  width: 2px;
+  height: 26px;
+  background: #fff;
+  box-shadow: 0 0 3px rgb(17 24 39 / 60%);
+}
+
+.stem::after {
+  content: '';
+  position: absolute;
+  bottom: -4px;
+  left: -3px;
+  width: 8px;
+  height: 8px;
+  border-radius: 50%;
+  background: inherit;
+  box-shadow: inherit;
+}
+
+.selected .stem {
+  background: #1d4ed8;
+  box-shadow: 0 0 0 1.5px #fff;
+}
+
 .disc {
+  z-index: 1;
   display: grid;
   place-items: center;
   width: 36px;
@@ -85,7 +120,7 @@ body {
 .selected .disc {
   box-shadow:
     0 0 0 3px #1d4ed8,
-    0 0 0 9px rgb(255 255 255 / 55%);
+    0 0 0 4.5px #fff;
 }
 
 .ionicon {
@@ -104,9 +139,7 @@ body {
 }
 
 .label {
-  position: absolute;
-  top: 100%;
-  left: 50%;
+  margin-bottom: 4px;
   width: max-content;
   max-width: 10rem;
   padding: 1px 7px;
@@ -117,11 +150,10 @@ body {
   font-size: 0.8125rem;
   font-weight: 700;
   overflow-wrap: break-word;
-  transform: translateX(-50%);
 }
 
 .selected .label {
-  margin-top: 9px;
+  margin-bottom: 8px;
   padding: 4px 10px;
   border-radius: 10px;
 }
@@ -137,7 +169,7 @@ body {
 }
 
 .aiming .pnlm-hotspot-base {
-  opacity: 0.6;
+  opacity: 0.7;
   pointer-events: none;
 }
 

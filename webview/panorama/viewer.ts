@@ -16,7 +16,7 @@ export async function createViewer(
     panorama: imageUrl,
     yaw,
     pitch,
-    hfov: 70,
+    hfov: 62,
     minHfov: 25,
     maxHfov: 110,
     autoLoad: true,

@@ -4,11 +4,8 @@ export const panorama = {
   loading: 'Loading the 360° view…',
   notDownloaded:
     'This view is not on your phone yet. Connect to the server to download it.',
-  displayFailed: {
-    title: 'Could not show this view',
-    message:
-      'The phone may be short of memory. Close other apps, then try again.',
-  },
+  displayFailed:
+    'Could not show this view. Close other apps to free memory, then try again.',
   notFound: {
     title: 'View not found',
     message: 'This 360° view has been deleted.',
@@ -32,7 +29,7 @@ export const panorama = {
     listLabel: 'Points in this view',
     count_one: '{{count}} point in this view',
     count_other: '{{count}} points in this view',
-    hint: 'Drag to look around, or choose one.',
+    hint: 'Choose one to turn to it.',
     emptyTitle: 'No hotspots yet',
     emptyMessage: 'A safety planner can mark the lockout points in this view.',
     emptyPlannerMessage:
@@ -44,7 +41,7 @@ export const panorama = {
     inOtherView: 'Now in {{name}}',
     place: 'Place {{code}}',
     move: 'Move {{code}}',
-    aimHint: 'Drag or tap to put the ring on the device.',
+    aimHint: 'Drag or tap to aim at it.',
     save: 'Save hotspot',
     saved: 'Hotspot of {{code}} saved',
     remove: 'Remove hotspot',
@@ -63,17 +60,17 @@ export const panorama = {
     deleted: '{{name}} deleted',
   },
   form: {
-    title: 'Add a 360° view',
+    title: 'Add 360° view',
     name: 'Name',
     nameRequired: 'Enter a name for this view.',
     image: '360° image',
-    imageHint: 'Export it from your 360° camera’s app to the gallery first.',
+    imageHint: 'A photo from a 360° camera, up to 30 MB.',
     imageRequired: 'Choose a 360° image.',
     submit: 'Add view',
   },
   section: {
     title: '360° views',
-    add: 'Add a 360° view',
+    add: 'Add 360° view',
     hotspotCount_zero: 'No hotspots',
     hotspotCount_one: '{{count}} hotspot',
     hotspotCount_other: '{{count}} hotspots',

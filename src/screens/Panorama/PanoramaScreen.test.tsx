@@ -126,6 +126,29 @@ describe('markers', () => {
     ]);
   });
 
+  it('lists a failed point first', async () => {
+    const placedValve = {
+      ...valve,
+      panoramaId: panorama.id,
+      panoYaw: 170,
+      panoPitch: 0,
+    };
+    const failedRow = buildLockedRow({
+      pointId: valve.id,
+      energyPointId: valve.id,
+      markerState: 'failed',
+    });
+
+    await renderLoadedPanorama({
+      catalogue: { energyPoints: [breaker, placedValve] },
+      permits: [buildSnapshot({}, [failedRow])],
+    });
+
+    expect(screen.getAllByRole('radio')[0]).toHaveAccessibleName(
+      'V-101A, Suction valve, Test failed',
+    );
+  });
+
   it('hides the points of archived equipment', async () => {
     await renderLoadedPanorama({
       catalogue: { equipment: [buildEquipment({ archived: true })] },

@@ -1,10 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CatalogueFallback } from '../../components/CatalogueFallback';
-import { EmptyState } from '../../components/EmptyState';
-import { Header } from '../../components/Header';
-import { Screen } from '../../components/Screen';
+import { MissingRecordScreen } from '../../components/MissingRecordScreen';
 import type { AppScreenProps } from '../../navigation/types';
 import { selectPanorama } from '../../redux/catalogue/selectors';
 import { useAppSelector } from '../../redux/hooks';
@@ -28,19 +25,11 @@ export function PanoramaScreen({
     );
   }
   return (
-    <Screen
-      header={<Header title={t('panorama.title')} onBack={navigation.goBack} />}
-    >
-      <CatalogueFallback
-        empty={
-          <EmptyState
-            icon="globe-outline"
-            tone="neutral"
-            title={t('panorama.notFound.title')}
-            message={t('panorama.notFound.message')}
-          />
-        }
-      />
-    </Screen>
+    <MissingRecordScreen
+      headerTitle={t('panorama.title')}
+      icon="globe-outline"
+      title={t('panorama.notFound.title')}
+      message={t('panorama.notFound.message')}
+    />
   );
 }

@@ -11,9 +11,10 @@ export const useStyles = createThemedStyles(colors => ({
   },
   placeholderContent: {
     flexGrow: 1,
+    alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.md,
-    paddingHorizontal: spacing.gutter,
+    padding: spacing.gutter,
   },
   controls: {
     position: 'absolute',
@@ -48,7 +49,17 @@ export const useStyles = createThemedStyles(colors => ({
   },
   enabledMotionSwitch: { backgroundColor: colors.primary },
   // The list scrolls from edge to edge of the screen, through the footer's padding.
-  chipList: { marginHorizontal: -spacing.gutter },
+  chipBar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: -spacing.gutter,
+  },
   chipListContent: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
+  addButton: {
+    marginRight: spacing.gutter,
+    paddingLeft: spacing.md,
+    borderLeftWidth: 1,
+    borderColor: colors.border,
+  },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
 }));

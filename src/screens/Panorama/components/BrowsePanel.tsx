@@ -8,6 +8,7 @@ import type { PageMarker } from '../../../domain/panoramaProtocol';
 import { useHasPermission } from '../../../hooks/useHasPermission';
 import { useOfflineReason } from '../../../hooks/useOfflineReason';
 import { MarkerChips } from './MarkerChips';
+import { PanelText } from './PanelText';
 import { SelectedMarkerRow } from './SelectedMarkerRow';
 
 interface BrowsePanelProps {
@@ -33,15 +34,18 @@ export function BrowsePanel({
   if (markers.length === 0) {
     return (
       <>
-        <ListRow
-          title={t('panorama.hotspots.emptyTitle')}
-          subtitle={t(
-            canEdit
-              ? 'panorama.hotspots.emptyPlannerMessage'
-              : 'panorama.hotspots.emptyMessage',
-          )}
-          leading={<IconCircle icon="locate" />}
-        />
+        <PanelText>
+          {' '}
+          <ListRow
+            title={t('panorama.hotspots.emptyTitle')}
+            subtitle={t(
+              canEdit
+                ? 'panorama.hotspots.emptyPlannerMessage'
+                : 'panorama.hotspots.emptyMessage',
+            )}
+            leading={<IconCircle icon="locate" />}
+          />
+        </PanelText>{' '}
         {canEdit && (
           <Button
             label={t('panorama.hotspots.add')}
@@ -55,20 +59,26 @@ export function BrowsePanel({
   }
   return (
     <>
-      <MarkerChips markers={markers} onSelect={onSelect} />
-      {selectedMarker ? (
-        <SelectedMarkerRow
-          marker={selectedMarker}
-          onOpen={() => onOpen(selectedMarker.pointId)}
-          onEdit={canEdit ? () => onEdit(selectedMarker) : undefined}
-        />
-      ) : (
-        <ListRow
-          title={t('panorama.hotspots.count', { count: markers.length })}
-          subtitle={t('panorama.hotspots.hint')}
-          leading={<IconCircle icon="move" />}
-        />
-      )}
+      <MarkerChips
+        markers={markers}
+        onSelect={onSelect}
+        onAdd={canEdit ? onAdd : undefined}
+      />
+      <PanelText>
+        {selectedMarker ? (
+          <SelectedMarkerRow
+            marker={selectedMarker}
+            onOpen={() => onOpen(selectedMarker.pointId)}
+            onEdit={canEdit ? () => onEdit(selectedMarker) : undefined}
+          />
+        ) : (
+          <ListRow
+            title={t('panorama.hotspots.count', { count: markers.length })}
+            subtitle={t('panorama.hotspots.hint')}
+            leading={<IconCircle icon="move" />}
+          />
+        )}
+      </PanelText>
     </>
   );
 }

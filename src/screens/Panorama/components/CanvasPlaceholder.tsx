@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView } from 'react-native';
 
-import { EmptyState } from '../../../components/EmptyState';
-import { ErrorState } from '../../../components/ErrorState';
+import { Button } from '../../../components/Button';
+import { IconCircle } from '../../../components/IconCircle';
 import { Text } from '../../../components/Text';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectIsOnline } from '../../../redux/sync/selectors';
@@ -26,41 +26,36 @@ export function CanvasPlaceholder({
   const styles = useStyles();
   const colors = useColors();
   const isOnline = useAppSelector(selectIsOnline);
+  const isLoading = status.type === 'loading';
+
+  function getMessage(): string {
+    if (status.type === 'downloadFailed') {
+      return isOnline
+        ? getErrorMessage(status.error)
+        : t('panorama.notDownloaded');
+    }
+    return t(isLoading ? 'panorama.loading' : 'panorama.displayFailed');
+  }
 
   return (
     <ScrollView
       style={styles.placeholder}
       contentContainerStyle={styles.placeholderContent}
     >
-      {status.type === 'loading' && (
-        <>
-          <ActivityIndicator aria-hidden size="large" color={colors.primary} />
-          <Text color="textSecondary" isCentered>
-            {t('panorama.loading')}
-          </Text>
-        </>
+      {isLoading ? (
+        <ActivityIndicator aria-hidden size="large" color={colors.primary} />
+      ) : (
+        <IconCircle icon="image-outline" tone="warning" size={64} />
       )}
-      {status.type === 'downloadFailed' && (
-        <ErrorState
-          message={
-            isOnline
-              ? getErrorMessage(status.error)
-              : t('panorama.notDownloaded')
-          }
-          onRetry={onRetry}
-        />
-      )}
-      {status.type === 'displayFailed' && (
-        <EmptyState
-          icon="image-outline"
-          tone="warning"
-          title={t('panorama.displayFailed.title')}
-          message={t('panorama.displayFailed.message')}
-          action={{
-            label: t('common.retry'),
-            icon: 'refresh',
-            onPress: onRetry,
-          }}
+      <Text color="textSecondary" isCentered aria-live="polite">
+        {getMessage()}
+      </Text>
+      {!isLoading && (
+        <Button
+          label={t('common.retry')}
+          icon="refresh"
+          variant="secondary"
+          onPress={onRetry}
         />
       )}
     </ScrollView>

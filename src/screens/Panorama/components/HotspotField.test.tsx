@@ -76,7 +76,7 @@ it('opens an imported view for aiming', async () => {
   const { apiClient } = await renderField();
   apiClient.respondWith('uploadMedia', buildMedia());
   apiClient.respondWith('createPanorama', ({ body }) => buildPanorama(body));
-  await pressButton('Add a 360° view');
+  await pressButton('Add 360° view');
   await pressButton('Choose from gallery');
 
   await pressButton('Add view');
@@ -88,7 +88,7 @@ it('opens an imported view for aiming', async () => {
 
 it('requires an image for a new view', async () => {
   await renderField();
-  await pressButton('Add a 360° view');
+  await pressButton('Add 360° view');
 
   await pressButton('Add view');
 

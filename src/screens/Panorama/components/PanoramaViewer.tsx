@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge } from '../../../components/Badge';
 import { Header } from '../../../components/Header';
-import { HeaderButton } from '../../../components/HeaderButton';
 import { Screen } from '../../../components/Screen';
 import type { Direction } from '../../../domain/direction';
 import type { PageMarker } from '../../../domain/panoramaProtocol';
@@ -71,19 +70,6 @@ export function PanoramaViewer({
     navigation.push('PointDetail', { pointId });
   }
 
-  const headerActions = canEdit && !aimedPoint && (
-    <>
-      {markers.length > 0 && (
-        <HeaderButton
-          icon="add"
-          label={t('panorama.hotspots.add')}
-          onPress={() => setMode('choosing')}
-        />
-      )}
-      <PanoramaMenu panorama={panorama} />
-    </>
-  );
-
   const footer = aimedPoint ? (
     <PlacementPanel
       panoramaId={panorama.id}
@@ -108,7 +94,9 @@ export function PanoramaViewer({
         <Header
           title={panorama.name}
           onBack={navigation.goBack}
-          actions={headerActions}
+          actions={
+            canEdit && !aimedPoint && <PanoramaMenu panorama={panorama} />
+          }
         />
       }
       footer={footer}

@@ -25,6 +25,7 @@ import { getErrorMessage } from '../../../services/errorMessages';
 import { sizes } from '../../../theme/tokens';
 import { useStyles } from '../styles';
 import { AimSummary } from './AimSummary';
+import { PanelText } from './PanelText';
 
 interface PlacementPanelProps {
   panoramaId: string;
@@ -101,16 +102,20 @@ export function PlacementPanel({
     <>
       <View style={styles.row}>
         <View style={styles.fill}>
-          <Text role="heading" variant="section">
-            {joinDetails(
-              t(
-                isPlaced ? 'panorama.hotspots.move' : 'panorama.hotspots.place',
-                { code },
-              ),
-              formatPointName(point),
-            )}
-          </Text>
-          <AimSummary direction={direction} />
+          <PanelText>
+            <Text role="heading" variant="section">
+              {joinDetails(
+                t(
+                  isPlaced
+                    ? 'panorama.hotspots.move'
+                    : 'panorama.hotspots.place',
+                  { code },
+                ),
+                formatPointName(point),
+              )}
+            </Text>
+            <AimSummary direction={direction} />
+          </PanelText>
         </View>
         {isPlaced && !offlineReason && (
           <PressableScale
