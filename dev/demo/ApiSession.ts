@@ -2,6 +2,7 @@ import type { Session, User } from '../../src/services/api';
 
 /** A signed-in user of the public API, for the demo plant and for arranging tests. */
 export interface ApiSession {
+  serverUrl: string;
   user: User;
   accessToken: string;
   get<Result>(path: string): Promise<Result>;
@@ -50,6 +51,7 @@ export async function createApiSession(
   );
   headers.Authorization = `Bearer ${accessToken}`;
   return {
+    serverUrl,
     user,
     accessToken,
     get: path => sendRequest('GET', path),
