@@ -81,7 +81,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['App.tsx', '{src,dev}/**/*.{ts,tsx}'],
+    files: ['App.tsx', '{src,dev,bench}/**/*.{ts,tsx}'],
     ignores: ['**/*.test.*'],
     plugins: { 'react-hooks': reactHooks },
     rules: {
