@@ -1,10 +1,13 @@
 <resources>
-
-    <!-- Base application theme. -->
     <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
-        <item name="android:windowBackground">@color/navy</item>
-        <item name="colorAccent">@color/primary</item>
+        <item name="android:windowBackground">@color/header</item>
         <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+        <item name="colorAccent">@color/primary</item>
+        <item name="colorPrimary">@color/header</item>
+        <item name="colorPrimaryDark">@color/header</item>
     </style>
 
+    <style name="LaunchTheme" parent="AppTheme">
+        <item name="android:windowBackground">@drawable/launch_screen</item>
+    </style>
 </resources>
