@@ -8,7 +8,6 @@ import { useAppSelector } from '../../redux/hooks';
 import { PanoramaViewer } from './components/PanoramaViewer';
 
 export function PanoramaScreen({
-  navigation,
   route,
 }: AppScreenProps<'Panorama'>): ReactElement {
   const { t } = useTranslation();

@@ -18,7 +18,7 @@ export const useStyles = createThemedStyles(colors => ({
   },
   controls: {
     position: 'absolute',
-    top: spacing.md,
+    bottom: spacing.md,
     left: spacing.gutter,
     right: spacing.gutter,
     flexDirection: 'row',

@@ -24,7 +24,7 @@ interface PanoramaCanvasProps {
   aimedPointId?: string;
   onAim: (direction: Direction) => void;
   onMarkerPress?: (pointId: string) => void;
-  /** Displayed in the top right corner. */
+  /** Displayed in the bottom right corner. */
   badge?: ReactNode;
 }
 
