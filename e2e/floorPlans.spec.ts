@@ -86,7 +86,6 @@ test('a lock recorded on one server process reaches a client of another', async 
     transports: ['websocket'],
     auth: { token: crew.observer.accessToken },
   });
-  socket.on('disconnect', () => socket.close());
   const events = [];
   socket.on('point:state', event => events.push(event));
   await once(socket, 'session:ready');
@@ -104,6 +103,7 @@ test('a lock recorded on one server process reaches a client of another', async 
         actorId: crew.locker.user.id,
       }),
     );
+  socket.close();
 });
 
 test('a planner uploads a plan, drags a point onto it and moves it when zoomed in', async ({

@@ -68,6 +68,7 @@ test('show on plan', async ({ page, plant, crew }) => {
   const permit = await plant.createPermit(pump);
   await createFloorPlan(crew.planner, pumpHouse, [pump]);
   await signIn(page, demoLogins.administrator);
+  await captureScreen(page, 'home-administrator');
   await openPermit(page, permit.title);
   await captureScreen(page, 'permit');
   await pressButton(page, 'Show on plan');
@@ -76,6 +77,14 @@ test('show on plan', async ({ page, plant, crew }) => {
   await captureScreen(page, 'point');
   await pressButton(page, /^Show on plan/);
   await capturePlan(page, 'from-point');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Actions for V-101A');
+  await pressButton(page, 'Edit');
+  await pressButton(page, 'Floor plan position');
+  await capturePlan(page, 'position-picker');
+  await pressButton(page, 'Move left');
+  await pressButton(page, 'Place here');
+  await captureScreen(page, 'position-field');
 });
 
 test('drawing unavailable', async ({ page, plant, crew }) => {

@@ -66,6 +66,9 @@ export function MarkerLayer({
 
   const openCluster = useCallback(
     (cluster: Cluster) => {
+      if (viewport.hasPanJustEnded()) {
+        return;
+      }
       const { zoom } = viewport.getCamera();
       const splitZoom = findSplitZoom(cluster, sizes, zoom);
       if (splitZoom === undefined) {

@@ -25,6 +25,7 @@ import { spacing } from '../../theme/tokens';
 const PAN_MARGIN: Size = { width: 104, height: 104 };
 // withDecay ends below one unit per second, so the animated coordinates need a small unit.
 const UNITS_PER_IMAGE = 10_000;
+const PAN_RELEASE_MS = 150;
 
 export interface PlanViewport {
   /** False until the canvas has reported its size. */
@@ -39,6 +40,8 @@ export interface PlanViewport {
   animateCamera: (camera: Camera) => void;
   /** Continues a pan at `velocity`, in dp per second, and decelerates. */
   startFling: (velocity: Vector) => void;
+  /** A marker moves with the pointer, so releasing a pan on it can also report a press. */
+  hasPanJustEnded: () => boolean;
 }
 
 interface ViewportOptions {
@@ -59,6 +62,7 @@ export function usePlanViewport(
   const centreX = useSharedValue(initialCamera.x * UNITS_PER_IMAGE);
   const centreY = useSharedValue(initialCamera.y * UNITS_PER_IMAGE);
   const zoom = useSharedValue(initialCamera.zoom);
+  const panEndTime = useSharedValue(0);
   const camera = useDerivedValue(() => ({
     x: centreX.get() / UNITS_PER_IMAGE,
     y: centreY.get() / UNITS_PER_IMAGE,
@@ -121,6 +125,7 @@ export function usePlanViewport(
 
     function startFling(velocity: Vector): void {
       'worklet';
+      panEndTime.set(Date.now());
       centreX.set(createDecay(velocity.x, 'width'));
       centreY.set(createDecay(velocity.y, 'height'));
     }
@@ -135,6 +140,17 @@ export function usePlanViewport(
       setCamera,
       animateCamera,
       startFling,
+      hasPanJustEnded: () => Date.now() - panEndTime.get() < PAN_RELEASE_MS,
     };
-  }, [size, widthPx, heightPx, hasCrosshair, camera, centreX, centreY, zoom]);
+  }, [
+    size,
+    widthPx,
+    heightPx,
+    hasCrosshair,
+    camera,
+    centreX,
+    centreY,
+    zoom,
+    panEndTime,
+  ]);
 }

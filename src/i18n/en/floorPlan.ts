@@ -4,6 +4,7 @@ export const floorPlan = {
   showOnPlan: 'Show on plan',
   showPointOnPlan: 'Show {{code}} on plan',
   addPlan: 'Add floor plan',
+  addPlanHint: 'See every lock on a drawing',
   editPlan: 'Edit this plan',
   switchPlan: 'Switch plan',
   imageLabel: 'Floor plan of {{name}}',
@@ -18,7 +19,7 @@ export const floorPlan = {
   markerLabel_one: '{{label}}, {{state}}',
   markerLabel_other: '{{label}}, worst state: {{state}}',
   crosshair: {
-    hint: 'Move or tap the plan until the crosshair is on the point.',
+    hint: 'Move or tap the plan to aim the crosshair.',
     left: 'Move left',
     up: 'Move up',
     down: 'Move down',
@@ -86,7 +87,7 @@ export const floorPlan = {
     title: 'The drawing was replaced',
     readerMessage:
       'Markers may be in the wrong place. Go by the tag on the device.',
-    editorMessage: 'Check every marker, and move any that is wrong.',
+    editorMessage: 'Check that every marker is in place.',
     confirm: 'Positions are correct',
     done: 'Positions confirmed',
   },

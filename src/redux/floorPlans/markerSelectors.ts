@@ -1,10 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 
-import {
-  getWorstMarkerState,
-  type PermitWithPoints,
-  type PointView,
-} from '../../domain/permitView';
+import { getWorstMarkerState, type PointView } from '../../domain/permitView';
 import type { PlacedPoint } from '../../domain/planPosition';
 import type { EnergyPoint, FloorPlan, MarkerState } from '../../services/api';
 import { selectCatalogue } from '../catalogue/selectors';
@@ -41,20 +38,27 @@ export const selectPlanPermitViews = createSelector(
     ),
 );
 
-const selectScopeViews = createSelector(
+/** Keeps the previous array if its items are the same, so that nothing downstream runs. */
+const STABLE_RESULT = { memoizeOptions: { resultEqualityCheck: shallowEqual } };
+
+/** The rows of each permit that passes the filter. */
+const selectScopeRowLists = createSelector(
   [
     (state: RootState, scope: PlanScope) =>
       selectPlanPermitViews(state, scope.plan),
     selectFilter,
   ],
-  (views, filter): PermitWithPoints[] =>
-    filter === ALL_POINTS || filter === OPEN_PERMITS
-      ? views
-      : views.filter(view => view.permit.id === filter),
+  (views, filter) =>
+    views
+      .filter(({ permit }) =>
+        [ALL_POINTS, OPEN_PERMITS, permit.id].includes(filter),
+      )
+      .map(view => view.points),
+  STABLE_RESULT,
 );
 
 const selectScopeStates = createSelector(
-  [selectScopeViews],
+  [selectScopeRowLists],
   collectMarkerStates,
 );
 
@@ -62,44 +66,70 @@ const selectScopeStates = createSelector(
 export function selectWorstState(
   state: RootState,
   scope: PlanScope,
-  points: readonly EnergyPoint[],
+  points: readonly [EnergyPoint, ...EnergyPoint[]],
 ): MarkerState {
   const markerStates = selectScopeStates(state, scope);
-  return points
-    .map(point => markerStates.get(point.id) ?? 'unlocked')
-    .reduce((worst, markerState) => getWorstMarkerState(worst, markerState));
-}
-
-/** The plan's points that pass the filter. Compare results with shallowEqual. */
-export function selectScopePoints(
-  state: RootState,
-  scope: PlanScope,
-): PlacedPoint[] {
-  const points = selectPlanPoints(state, scope.plan.id);
-  const markerStates = selectScopeStates(state, scope);
-  return scope.filter === ALL_POINTS
-    ? points
-    : points.filter(point => markerStates.has(point.id));
-}
-
-/** The points that pass the filter but are not on the plan. Compare results with shallowEqual. */
-export function selectMissingPoints(
-  state: RootState,
-  scope: PlanScope,
-): EnergyPoint[] {
-  const { plan, filter } = scope;
-  const { energyPoints } = selectCatalogue(state);
-  const points = new Set(
-    filter === ALL_POINTS ? selectUnplacedPoints(state, plan.locationId) : [],
+  return points.reduce<MarkerState>(
+    (worst, point) =>
+      getWorstMarkerState(worst, markerStates.get(point.id) ?? 'unlocked'),
+    'tested',
   );
-  for (const pointId of selectScopeStates(state, scope).keys()) {
-    const point = energyPoints[pointId];
-    if (point && point.planId !== plan.id) {
-      points.add(point);
-    }
-  }
-  return [...points];
 }
+
+/** The plan's points that pass the filter. */
+export const selectScopePoints = createSelector(
+  [
+    (state: RootState, scope: PlanScope) =>
+      selectPlanPoints(state, scope.plan.id),
+    selectScopeStates,
+    selectFilter,
+  ],
+  (points, markerStates, filter) =>
+    filter === ALL_POINTS
+      ? points
+      : points.filter(point => markerStates.has(point.id)),
+  STABLE_RESULT,
+);
+
+export const selectPointsByState = createSelector(
+  [selectScopePoints, selectScopeStates],
+  (points, markerStates) => {
+    const groups: Record<MarkerState, PlacedPoint[]> = {
+      unlocked: [],
+      locked: [],
+      tested: [],
+      failed: [],
+    };
+    for (const point of points) {
+      groups[markerStates.get(point.id) ?? 'unlocked'].push(point);
+    }
+    return groups;
+  },
+);
+
+/** The points that pass the filter but are not on the plan. */
+export const selectMissingPoints = createSelector(
+  [
+    selectCatalogue,
+    selectScopeStates,
+    (state: RootState, { plan, filter }: PlanScope) =>
+      filter === ALL_POINTS
+        ? selectUnplacedPoints(state, plan.locationId)
+        : undefined,
+    (_state: RootState, scope: PlanScope) => scope.plan.id,
+  ],
+  ({ energyPoints }, markerStates, unplacedPoints, planId) => {
+    const points = new Set(unplacedPoints);
+    for (const pointId of markerStates.keys()) {
+      const point = energyPoints[pointId];
+      if (point && point.planId !== planId) {
+        points.add(point);
+      }
+    }
+    return [...points];
+  },
+  STABLE_RESULT,
+);
 
 /** A failed test at the energy point that has a reading. Its other tests fail without one. */
 export function selectFailedReading(
@@ -107,9 +137,9 @@ export function selectFailedReading(
   scope: PlanScope,
   energyPointId: string,
 ): PointView | undefined {
-  return selectScopeViews(state, scope)
-    .map(view =>
-      view.points?.find(
+  return selectScopeRowLists(state, scope)
+    .map(rows =>
+      rows?.find(
         row =>
           row.state === 'failed' &&
           row.energyPointId === energyPointId &&
@@ -117,16 +147,4 @@ export function selectFailedReading(
       ),
     )
     .find(Boolean);
-}
-
-/** The displayed points in `markerState`. Compare results with shallowEqual. */
-export function selectPointsInState(
-  state: RootState,
-  scope: PlanScope,
-  markerState: MarkerState,
-): PlacedPoint[] {
-  const markerStates = selectScopeStates(state, scope);
-  return selectScopePoints(state, scope).filter(
-    point => (markerStates.get(point.id) ?? 'unlocked') === markerState,
-  );
 }

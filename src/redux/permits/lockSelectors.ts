@@ -3,7 +3,6 @@ import {
   getWorstMarkerState,
   type LockView,
   type PermitView,
-  type PermitWithPoints,
   type PointView,
 } from '../../domain/permitView';
 import type { MarkerState } from '../../services/api';
@@ -56,13 +55,13 @@ export const selectOtherPermitLocks = createSelector(
     ),
 );
 
-/** The worst marker of each energy point across the permits of `views`. */
+/** The worst marker of each energy point across permits, given the rows of each. */
 export function collectMarkerStates(
-  views: PermitWithPoints[],
+  rowLists: (PointView[] | undefined)[],
 ): Map<string, MarkerState> {
   const markerStates = new Map<string, MarkerState>();
-  for (const { points = [] } of views) {
-    for (const { energyPointId, markerState } of points) {
+  for (const rows of rowLists) {
+    for (const { energyPointId, markerState } of rows ?? []) {
       if (markerState) {
         markerStates.set(
           energyPointId,
@@ -74,9 +73,8 @@ export function collectMarkerStates(
   return markerStates;
 }
 
-export const selectMarkerStates = createSelector(
-  [selectOpenViews],
-  collectMarkerStates,
+export const selectMarkerStates = createSelector([selectOpenViews], views =>
+  collectMarkerStates(views.map(view => view.points)),
 );
 
 /** Undefined if no open permit contains the point. */

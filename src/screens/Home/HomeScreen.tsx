@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { AsyncContent } from '../../components/AsyncContent';
 import { Screen } from '../../components/Screen';
 import { CardsSkeleton } from '../../components/Skeleton';
@@ -11,10 +11,18 @@ import { SetupGuide } from './components/SetupGuide';
 import { Shortcuts } from './components/Shortcuts';
 import { StatusNotices } from './components/StatusNotices';
 import { TaskSection } from './components/TaskSection';
-import { useHomeData } from './hooks/useHomeData';
+import { useHomeData, type HomeData } from './hooks/useHomeData';
 
 export function HomeScreen(): ReactElement {
-  const data = useHomeData();
+  // Home stays mounted below other screens, whose live updates must not wait for its render.
+  return <HomeContent data={useDeferredValue(useHomeData())} />;
+}
+
+const HomeContent = memo(function HomeContent({
+  data,
+}: {
+  data: HomeData;
+}): ReactElement {
   const firstSync = useFirstSync();
   const hasCounts = !firstSync.isLoading && !firstSync.errorMessage;
 
@@ -42,4 +50,4 @@ export function HomeScreen(): ReactElement {
       </AsyncContent>
     </Screen>
   );
-}
+});

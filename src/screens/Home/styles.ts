@@ -14,10 +14,11 @@ export const useStyles = createThemedStyles(colors => ({
   shortcuts: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    gap: spacing.xs,
+    justifyContent: 'center',
+    rowGap: spacing.md,
     marginHorizontal: -spacing.sm,
   },
-  shortcut: { alignItems: 'center', gap: spacing.xs, flexGrow: 1 },
+  shortcut: { alignItems: 'center', gap: spacing.xs },
   task: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   taskRow: { flex: 1 },
   planButton: {

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import { shallowEqual } from 'react-redux';
 
 import type { AppNavigation } from '../../navigation/types';
 import { useAppSelector } from '../../redux/hooks';
@@ -15,7 +16,7 @@ function getAlarmKey(permit: Permit): string {
 /** Covers the app with one alarm at a time, until each of the user's stopped permits is acknowledged. */
 export function StopWorkAlarms(): ReactElement | null {
   const navigation = useNavigation<AppNavigation>();
-  const stoppedPermits = useAppSelector(selectStoppedPermits);
+  const stoppedPermits = useAppSelector(selectStoppedPermits, shallowEqual);
   const [acknowledgedKeys, setAcknowledgedKeys] = useState<string[]>([]);
 
   // An acknowledgement ends when work resumes, so a second stop with the same reason alarms again.

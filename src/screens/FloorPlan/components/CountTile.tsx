@@ -6,7 +6,7 @@ import { Icon } from '../../../components/Icon';
 import { PressableScale } from '../../../components/PressableScale';
 import { Text } from '../../../components/Text';
 import { formatMarkerState } from '../../../i18n/formatMarkerState';
-import { selectPointsInState } from '../../../redux/floorPlans/markerSelectors';
+import { selectPointsByState } from '../../../redux/floorPlans/markerSelectors';
 import { useAppSelector } from '../../../redux/hooks';
 import type { MarkerState } from '../../../services/api';
 import { getStaleColors, markerAppearances } from '../../../theme/markers';
@@ -33,7 +33,7 @@ export function CountTile({
   const colors = useColors();
   const { fontScale } = useWindowDimensions();
   const count = useAppSelector(
-    state => selectPointsInState(state, scope, markerState).length,
+    state => selectPointsByState(state, scope)[markerState].length,
   );
   const { icon } = markerAppearances[markerState];
   const { tone } = isLive

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { shallowEqual } from 'react-redux';
 
 import {
   MarkerLayer,
@@ -28,10 +27,7 @@ export function LiveMarkers({
 }: LiveMarkersProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const points = useAppSelector(
-    state => selectScopePoints(state, scope),
-    shallowEqual,
-  );
+  const points = useAppSelector(state => selectScopePoints(state, scope));
   const [stackedPoints, setStackedPoints] = useState<Cluster['points']>();
 
   const openPoints = useCallback(

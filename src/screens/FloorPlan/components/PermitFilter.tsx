@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { shallowEqual } from 'react-redux';
 
 import { IconCircle } from '../../../components/IconCircle';
 import { OptionSheet, type Option } from '../../../components/OptionSheet';
@@ -13,6 +12,7 @@ import {
   type PlanScope,
 } from '../../../redux/floorPlans/markerSelectors';
 import { useAppSelector } from '../../../redux/hooks';
+import { selectPermit } from '../../../redux/permits/selectors';
 
 interface PermitFilterProps {
   scope: PlanScope;
@@ -25,9 +25,12 @@ export function PermitFilter({
 }: PermitFilterProps): ReactElement {
   const { t } = useTranslation(undefined, { keyPrefix: 'floorPlan.filter' });
   const [isOpen, setIsOpen] = useState(false);
-  const permits = useAppSelector(
-    state => selectPlanPermitViews(state, scope.plan).map(view => view.permit),
-    shallowEqual,
+  // Permits change with every action, so they are selected only while the sheet lists them.
+  const views = useAppSelector(state =>
+    isOpen ? selectPlanPermitViews(state, scope.plan) : undefined,
+  );
+  const permitNumber = useAppSelector(
+    state => selectPermit(state, scope.filter)?.number,
   );
   const options: Option[] = [
     {
@@ -42,7 +45,7 @@ export function PermitFilter({
       description: t('allPointsDescription'),
       leading: <IconCircle icon="apps-outline" />,
     },
-    ...permits.map(permit => ({
+    ...(views ?? []).map(({ permit }) => ({
       value: permit.id,
       label: permit.number,
       description: joinDetails(permit.equipmentCode, permit.title),
@@ -50,7 +53,9 @@ export function PermitFilter({
     })),
   ];
   const valueText =
-    options.find(({ value }) => value === scope.filter)?.label ?? '';
+    permitNumber ??
+    options.find(({ value }) => value === scope.filter)?.label ??
+    '';
 
   function selectFilter(filter: string): void {
     setIsOpen(false);

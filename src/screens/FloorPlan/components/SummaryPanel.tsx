@@ -6,7 +6,7 @@ import { shallowEqual } from 'react-redux';
 import { PlanPanel } from '../../../components/plan/PlanPanel';
 import { formatMarkerState } from '../../../i18n/formatMarkerState';
 import {
-  selectPointsInState,
+  selectPointsByState,
   selectScopePoints,
 } from '../../../redux/floorPlans/markerSelectors';
 import { useAppSelector } from '../../../redux/hooks';
@@ -29,12 +29,12 @@ export function SummaryPanel(scopeProps: ScopeProps): ReactElement {
   const listedPoints = useAppSelector(
     state =>
       list?.markerState
-        ? selectPointsInState(state, scope, list.markerState)
+        ? selectPointsByState(state, scope)[list.markerState]
         : selectScopePoints(state, scope),
     shallowEqual,
   );
   const [failedPoint, ...otherFailedPoints] = useAppSelector(
-    state => selectPointsInState(state, scope, 'failed'),
+    state => selectPointsByState(state, scope).failed,
     shallowEqual,
   );
 

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AddRow } from '../../../components/AddRow';
 import { Badge } from '../../../components/Badge';
-import { IconCircle } from '../../../components/IconCircle';
 import { ListRow } from '../../../components/ListRow';
 import { PlanThumbnail } from '../../../components/plan/PlanThumbnail';
 import { RowGroup } from '../../../components/RowGroup';
@@ -26,22 +26,32 @@ export function LocationPlansSection({
     plan => plan.locationId === locationId,
   );
 
+  function openForm(): void {
+    navigation.navigate('FloorPlanForm', { locationId });
+  }
+
   if (plans.length === 0 && !canEdit) {
     return null;
   }
   return (
     <>
-      <SectionHeader title={t('floorPlan.listTitle')} />
+      <SectionHeader
+        title={t('floorPlan.listTitle')}
+        action={
+          canEdit && plans.length > 0
+            ? { label: t('common.add'), onPress: openForm }
+            : undefined
+        }
+      />
       <RowGroup>
         {plans.map(plan => (
           <PlanRow key={plan.id} plan={plan} />
         ))}
-        {canEdit && (
-          <ListRow
+        {plans.length === 0 && (
+          <AddRow
             title={t('floorPlan.addPlan')}
-            titleColor="primary"
-            leading={<IconCircle icon="add" />}
-            onPress={() => navigation.navigate('FloorPlanForm', { locationId })}
+            subtitle={t('floorPlan.addPlanHint')}
+            onPress={openForm}
           />
         )}
       </RowGroup>

@@ -13,7 +13,7 @@ import { selectPermissions } from '../../../redux/session/selectors';
 import type { Permission } from '../../../services/api';
 import { useStyles } from '../styles';
 
-const MIN_SHORTCUT_WIDTH = 70;
+const MIN_SHORTCUT_WIDTH = 78;
 
 interface Shortcut {
   name: keyof typeof home.shortcuts;
@@ -59,12 +59,19 @@ const shortcuts: Shortcut[] = [
 export function Shortcuts(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, width } = useWindowDimensions();
   const navigation = useNavigation<AppNavigation>();
   const grantedPermissions = useAppSelector(selectPermissions);
   const allowedShortcuts = shortcuts.filter(({ permissions }) =>
     permissions.some(permission => grantedPermissions.includes(permission)),
   );
+  // Rows are balanced: five shortcuts wrap as three and two, not four and one.
+  const maxColumnCount = Math.max(
+    1,
+    Math.floor(width / (MIN_SHORTCUT_WIDTH * fontScale)),
+  );
+  const rowCount = Math.ceil(allowedShortcuts.length / maxColumnCount);
+  const columnCount = Math.ceil(allowedShortcuts.length / rowCount);
 
   return (
     <View style={styles.shortcuts}>
@@ -75,7 +82,7 @@ export function Shortcuts(): ReactElement {
           onPress={() => openScreen(navigation)}
           style={[
             styles.shortcut,
-            { flexBasis: MIN_SHORTCUT_WIDTH * fontScale },
+            { width: `${Math.floor(100 / columnCount)}%` },
           ]}
         >
           <IconCircle icon={icon} size={60} />

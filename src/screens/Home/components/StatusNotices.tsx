@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
 import { Notice } from '../../../components/Notice';
 import { UnsentFailureNotices } from '../../../components/UnsentFailureNotices';
 import { useAppSelector } from '../../../redux/hooks';
@@ -11,7 +12,7 @@ import { QueueNotice } from './QueueNotice';
 export function StatusNotices(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const stoppedPermits = useAppSelector(selectStoppedPermits);
+  const stoppedPermits = useAppSelector(selectStoppedPermits, shallowEqual);
 
   return (
     <>

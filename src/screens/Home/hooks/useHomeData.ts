@@ -1,3 +1,5 @@
+import { useMemo } from 'react';
+import { shallowEqual } from 'react-redux';
 import type { PermitView } from '../../../domain/permitView';
 import type { Task } from '../../../domain/tasks';
 import { useHasPermission } from '../../../hooks/useHasPermission';
@@ -21,11 +23,20 @@ export function useHomeData(): HomeData {
   const canView = useHasPermission('view');
   const canIssue = useHasPermission('issue_permit');
   const isWorker = useHasPermission('lock', 'test') && !canIssue;
-  const ownPermits = useAppSelector(selectMyPermits);
-  const isOverview = canView && !isWorker && ownPermits.length === 0;
+  const hasOwnPermits = useAppSelector(
+    state => selectMyPermits(state).length > 0,
+  );
+  const isOverview = canView && !isWorker && !hasOwnPermits;
   const permits = useAppSelector(
     isOverview ? selectOpenPermits : selectMyPermits,
+    shallowEqual,
   );
-  const tasks = useAppSelector(state => selectMyTasks(state, now));
-  return { isOverview, permits, tasks };
+  const tasks = useAppSelector(
+    state => selectMyTasks(state, now),
+    shallowEqual,
+  );
+  return useMemo(
+    () => ({ isOverview, permits, tasks }),
+    [isOverview, permits, tasks],
+  );
 }
