@@ -150,6 +150,17 @@ describe.each(['ios', 'android'])('on %s', platform => {
     expect(listener.mock.calls).toEqual([['permit-1']]);
   });
 
+  it('reports a press that preceded the subscription', async () => {
+    const { emitForegroundEvent, notifications } = createFixture(platform);
+    emitForegroundEvent({ type: PRESS, detail });
+    const listener = jest.fn();
+
+    notifications.subscribeToPresses(listener);
+    await flushPromises();
+
+    expect(listener.mock.calls).toEqual([['permit-1']]);
+  });
+
   it('ignores a dismissal', () => {
     const { emitForegroundEvent, notifications } = createFixture(platform);
     const listener = jest.fn();

@@ -61,6 +61,7 @@ async function scheduleNotification({
 /** Call at start-up: Notifee needs its background handler before any component mounts. */
 export function createNativeNotifications(): Notifications {
   const pressListeners = new Set<(permitId: string) => void>();
+  let undeliveredPress: Notification | undefined;
 
   function reportPress(notification: Notification | undefined): void {
     const permitId = notification?.data?.permitId;
@@ -70,8 +71,13 @@ export function createNativeNotifications(): Notifications {
   }
 
   async function handleEvent({ type, detail }: Event): Promise<void> {
-    if (type === EventType.PRESS) {
+    if (type !== EventType.PRESS) {
+      return;
+    }
+    if (pressListeners.size > 0) {
       reportPress(detail.notification);
+    } else {
+      undeliveredPress = detail.notification;
     }
   }
 
@@ -97,10 +103,14 @@ export function createNativeNotifications(): Notifications {
     cancelAll: () => notifee.cancelAllNotifications(),
     subscribeToPresses(listener) {
       pressListeners.add(listener);
-      // The event of a press that launches the app precedes every listener.
+      // A press that launches the app precedes every listener. Android reports it as the
+      // initial notification; iOS, with the scene life cycle, only as an event.
       notifee
         .getInitialNotification()
-        .then(initial => reportPress(initial?.notification))
+        .then(initial => {
+          reportPress(initial?.notification ?? undeliveredPress);
+          undeliveredPress = undefined;
+        })
         .catch(console.warn);
       return () => pressListeners.delete(listener);
     },

@@ -1,4 +1,4 @@
-import NetInfo from '@react-native-community/netinfo';
+import NetInfo, { NetInfoStateType } from '@react-native-community/netinfo';
 import type { NetworkStatus } from '../NetworkStatus';
 
 // The reachability check requests a third-party URL, and a plant network may
@@ -7,9 +7,9 @@ NetInfo.configure({ reachabilityShouldRun: () => false });
 
 export const nativeNetworkStatus: NetworkStatus = {
   subscribe(listener) {
-    // isConnected is null while unknown; requests are attempted in that state.
+    // isConnected is false for a network of unknown type, which may reach the server.
     return NetInfo.addEventListener(state =>
-      listener(state.isConnected !== false),
+      listener(state.type !== NetInfoStateType.none),
     );
   },
 };

@@ -1,7 +1,8 @@
 import SystemDateTimePicker from '@react-native-community/datetimepicker';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import {
   Button,
+  Keyboard,
   Modal,
   PlatformColor,
   StyleSheet,
@@ -20,6 +21,8 @@ export function IosDateTimePicker({
   onCancel,
 }: DateTimePickerProps): ReactElement {
   const [selectedValue, setSelectedValue] = useState(value);
+  // iOS would otherwise reopen the keyboard when the modal closes.
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Modal transparent animationType="fade" onRequestClose={onCancel}>
