@@ -2785,6 +2785,11 @@ components:
         startBlockers: { type: array, items: { $ref: '#/components/schemas/StartBlocker' } }
         stopWorkReason:
           { type: string, description: Text for users. Work must stop while it is set. }
+        workStoppedAt:
+          { type: string, format: date-time, description: The time of the last failure during work. }
+        startedById:
+          description: The issuer who last started or resumed the work.
+          allOf: [{ $ref: '#/components/schemas/Id' }]
         markerCounts: { $ref: '#/components/schemas/MarkerCounts' }
         lockCount: { type: integer, description: 'Locks not yet removed, rejected ones included.' }
         version: { type: integer }

@@ -32,6 +32,10 @@ CREATE TABLE permits (
     ),
     state_changed_at timestamptz NOT NULL,
     stop_work_reason text NOT NULL DEFAULT '',
+    -- The last failure during work.
+    work_stopped_at timestamptz,
+    -- The issuer who last started or resumed the work, who may be of a later shift than issuer_id.
+    started_by_id uuid REFERENCES users,
     version integer NOT NULL DEFAULT 0,
     -- A deleted draft keeps its row, because its events are append-only.
     is_deleted boolean NOT NULL DEFAULT false,

@@ -37,6 +37,8 @@ type Action struct {
 	// ExpectedPermitState is the state that the actor had seen, or empty to accept any.
 	ExpectedPermitState PermitState
 	IsRecordedOffline   bool
+	// IsLockedInOtherPermit is set for a failing reading at a point that another active permit has locked.
+	IsLockedInOtherPermit bool
 }
 
 // ApplyAction checks action against the rules and applies it.

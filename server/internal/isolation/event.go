@@ -43,6 +43,8 @@ type Event struct {
 	Reason string
 	// SourcePermitNumber is set if the test failed in another permit.
 	SourcePermitNumber string
+	// IsTestCopied is true if this permit took the test's definition from SourcePermitNumber.
+	IsTestCopied bool
 }
 
 // IsRemoval reports whether Lock was taken off its point.

@@ -15,24 +15,37 @@ type Failure struct {
 }
 
 // ReceiveFailure fails the energy point in an active permit other than the one that recorded
-// failure. The failed test is added if the permit lacks it, so that a weaker test cannot clear it.
+// failure.
 func (p *Permit) ReceiveFailure(request Request, failure Failure) Outcome {
 	return p.runOperation(request, func(op *operation) *Refusal {
 		point, _ := p.findPoint(failure.EnergyPointID)
 		if point == nil || !p.State.IsActive() {
 			return nil
 		}
-		if point.findTest(failure.Test.ID) == nil {
-			point.Tests = append(point.Tests, &failure.Test)
-		}
+		isTestCopied := point.copyFailedTest(failure.Test)
 		op.failPoint(point, Event{
 			Type:               EventTestFailed,
 			PointID:            failure.Test.ID,
 			MeasuredValue:      failure.Test.MeasuredValue,
 			SourcePermitNumber: failure.PermitNumber,
+			IsTestCopied:       isTestCopied,
 		})
 		return nil
 	})
+}
+
+// copyFailedTest prevents a weaker test from clearing a failure. It adds failedTest if the point
+// lacks it, takes its limits if the point's own would pass its reading, and reports whether it did either.
+func (p *EnergyPoint) copyFailedTest(failedTest Test) bool {
+	switch test := p.findTest(failedTest.ID); {
+	case test == nil:
+		p.Tests = append(p.Tests, &failedTest)
+	case test.Limits.IsPass(*failedTest.MeasuredValue):
+		test.Limits = failedTest.Limits
+	default:
+		return false
+	}
+	return true
 }
 
 // isRefusedFailureRecorded reports whether a failing reading counts although it was refused.
@@ -40,7 +53,7 @@ func (p *Permit) ReceiveFailure(request Request, failure Failure) Outcome {
 func (op *operation) isRefusedFailureRecorded(action Action, point *EnergyPoint) bool {
 	return op.Actor.Qualifications.HasTestPermission &&
 		op.permit.State != StateDraft &&
-		(point.IsLocked() || action.IsRecordedOffline)
+		(point.IsLocked() || action.IsLockedInOtherPermit || action.IsRecordedOffline)
 }
 
 // recordFailure takes the refusal of the action, or nil if it was accepted.

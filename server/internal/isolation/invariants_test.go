@@ -74,8 +74,32 @@ func (s *memorySystem) RunCommand(permitIndex int, command isolationtest.Command
 		isolationtest.Resume:   permit.Resume,
 		isolationtest.EndWork:  func(request Request) Outcome { return permit.EndWork(request, true) },
 	}[command]
+	if command == isolationtest.Release && permit.State == StateDraft {
+		s.copyUnresolvedFailedTests(permit)
+	}
 	outcome := s.checkOperation(permit, func() Outcome { return run(issuer) })
 	return api.ErrorCode(getRefusalCode(outcome.Refusal))
+}
+
+// copyUnresolvedFailedTests adds the steps that the permit service adds at release.
+func (s *memorySystem) copyUnresolvedFailedTests(permit *Permit) {
+	for _, point := range permit.Points {
+		for _, otherPoint := range s.listOtherActivePoints(permit, point.Code) {
+			for _, test := range otherPoint.Tests {
+				if test.State == PointFailed && point.findTest(test.ID) == nil {
+					step := Point{ID: test.ID, Code: test.Code, IsScanRequired: test.IsScanRequired, State: PointPending}
+					point.Tests = append(point.Tests, &Test{Point: step, Limits: test.Limits})
+				}
+			}
+		}
+	}
+}
+
+func (s *memorySystem) listOtherActivePoints(permit *Permit, energyPointCode string) []*EnergyPoint {
+	return lo.FilterMap(lo.Without(s.permits, permit), func(other *Permit, _ int) (*EnergyPoint, bool) {
+		point, _ := other.findPoint(deriveID(energyPointCode))
+		return point, point != nil && other.State.IsActive()
+	})
 }
 
 func (s *memorySystem) SendAction(input isolationtest.Action) api.ErrorCode {
@@ -93,6 +117,8 @@ func (s *memorySystem) SendAction(input isolationtest.Action) api.ErrorCode {
 		ExpectedPermitState: PermitState(input.ExpectedPermitState),
 		IsRecordedOffline:   input.IsRecordedOffline,
 	}
+	otherPoints := s.listOtherActivePoints(permit, isolationtest.EnergyPointCodes[input.PointCode])
+	action.IsLockedInOtherPermit = slices.ContainsFunc(otherPoints, (*EnergyPoint).IsLocked)
 
 	outcome := s.checkOperation(permit, func() Outcome { return permit.ApplyAction(request, action) })
 	if outcome.Failure != nil {

@@ -22,6 +22,11 @@ func (op *operation) removeLock(action Action, point *EnergyPoint) *Refusal {
 	if isLastLock && op.permit.State == StateInProgress {
 		return newRefusal(CodeLastLockRequired, "This is the last lock on the point. It must stay on until the issuer ends the work.")
 	}
+	// An unconfirmed padlock may be on a similar device, in which case this one is the last.
+	isLastConfirmedLock := lock.isConfirmed() && !hasConfirmedLockExcept(point, lock)
+	if isLastConfirmedLock && op.permit.State == StateInProgress {
+		return newRefusal(CodeLastLockRequired, "This lock must stay on until another lock on the point is confirmed by a scan.")
+	}
 
 	point.deleteLock(lock)
 	op.markChanged(&point.Point)
@@ -30,9 +35,11 @@ func (op *operation) removeLock(action Action, point *EnergyPoint) *Refusal {
 		point.Origin = remainingLock.Origin
 	case isLastLock && op.permit.State.IsActive():
 		point.State, point.Origin = PointPending, Origin{}
-		op.resetPassedTests(point)
 	case isLastLock:
 		point.State, point.Origin = PointRemoved, op.origin
+	}
+	if (isLastLock || isLastConfirmedLock) && op.permit.State.IsActive() {
+		op.resetPassedTests(point)
 	}
 
 	if op.isOwnLock(lock) {
@@ -79,4 +86,12 @@ func findNewestLockExcept(point *EnergyPoint, excluded *Lock) *Lock {
 		}
 	}
 	return nil
+}
+
+func hasConfirmedLockExcept(point *EnergyPoint, excluded *Lock) bool {
+	return slices.ContainsFunc(point.Locks, func(lock *Lock) bool { return lock != excluded && lock.isConfirmed() })
+}
+
+func (l *Lock) isConfirmed() bool {
+	return !l.IsRejected && !l.IsUnconfirmed
 }

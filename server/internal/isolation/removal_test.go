@@ -107,3 +107,30 @@ func TestOverrideAmongSeveralLocksNeedsLockID(t *testing.T) {
 
 	assert.Equal(t, CodeInvalidRequest, getRefusalCode(actual.Refusal))
 }
+
+// buildUnconfirmedHandover returns a tested point with a scanned lock of alice and a manually
+// selected lock of bob. Work starts before bob's lock if isStarted.
+func buildUnconfirmedHandover(isStarted bool) *Permit {
+	permit := buildPermit(buildTaggedPoint("Q1", "T1"))
+	applyCurrent(permit, alice, buildLock("Q1").withTag(breakerTag))
+	applyCurrent(permit, alice, buildPass("T1").withTag(breakerTag))
+	if isStarted {
+		permit.Start(issuer)
+	}
+	applyCurrent(permit, bob, buildLock("Q1"))
+	return permit
+}
+
+func TestUnconfirmedLockDoesNotReplaceLastConfirmedLockDuringWork(t *testing.T) {
+	actual := applyCurrent(buildUnconfirmedHandover(true), alice, buildRemoval("Q1"))
+
+	assert.Equal(t, CodeLastLockRequired, getRefusalCode(actual.Refusal))
+}
+
+func TestRemovingLastConfirmedLockResetsPassedTests(t *testing.T) {
+	permit := buildUnconfirmedHandover(false)
+
+	requireAccepted(t, applyCurrent(permit, alice, buildRemoval("Q1")))
+
+	assert.Equal(t, []PointState{"pending"}, listTestStates(permit.Points[0]))
+}

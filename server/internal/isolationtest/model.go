@@ -19,6 +19,8 @@ type pointModel struct {
 	locks         map[Padlock]*record
 	rejectedLocks map[Padlock]bool
 	requiredTests map[string]bool
+	// failedTests have had no pass since the point's last failure.
+	failedTests map[string]bool
 	// passes is keyed by test code.
 	passes map[string]*record
 	// voidedAt is when the last failure, last-lock removal or withdrawal physically happened.
@@ -79,6 +81,10 @@ func (m *permitModel) listPadlocks() map[Padlock]bool {
 
 func (p *pointModel) isLocked() bool {
 	return len(p.locks) > 0
+}
+
+func (p *pointModel) hasConfirmedLock() bool {
+	return lo.SomeBy(lo.Values(p.locks), func(lock *record) bool { return lock.isConfirmed })
 }
 
 func (p *pointModel) isTested() bool {

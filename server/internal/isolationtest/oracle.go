@@ -1,6 +1,9 @@
 package isolationtest
 
 import (
+	"maps"
+	"slices"
+
 	"github.com/stretchr/testify/require"
 
 	"hasp/server/api"
@@ -22,10 +25,18 @@ func newOracle(t TestingT) *oracle {
 	return o
 }
 
-func (o *oracle) observeCommand(permitIndex int, command Command) {
+// observeCommand takes the permits as they were before the command.
+func (o *oracle) observeCommand(permitIndex int, command Command, permits []PermitView) {
 	model := o.permits[permitIndex]
 	if command == Start || command == Resume {
 		require.True(o.t, model.isIsolated(), "invariant 1: %s was accepted without a complete isolation", command)
+	}
+	if command == Release {
+		for code, point := range model.points {
+			for _, activePoint := range o.listActivePoints(code, permits) {
+				maps.Copy(point.requiredTests, activePoint.failedTests)
+			}
+		}
 	}
 	if command == Withdraw {
 		for _, point := range model.points {
@@ -49,13 +60,12 @@ func (o *oracle) observeAction(action Action, refusalCode api.ErrorCode, permits
 	case action.Type == api.ActionTypeRemove && isAccepted:
 		o.observeRemoval(action, point)
 	case action.Type == api.ActionTypeTest && action.MeasuredValue != 0:
-		if point.isLocked() || action.IsRecordedOffline {
-			o.observeFailure(action, permits)
-		}
+		o.observeFailure(action, point, permits)
 	case action.Type == api.ActionTypeTest && isAccepted:
 		require.True(o.t, point.isLocked(), "a pass was accepted at an unlocked point")
 		require.Greater(o.t, action.recordedAt, point.voidedAt, "invariant 1: the pass predates a failure or an unlock")
 		point.passes[action.PointCode] = o.newRecord(action, point)
+		delete(point.failedTests, action.PointCode)
 	}
 	if isAccepted && action.TagUID != "" {
 		point.confirmRecords(action)
@@ -76,23 +86,36 @@ func (o *oracle) observeLock(action Action, refusalCode api.ErrorCode, point *po
 func (o *oracle) observeRemoval(action Action, point *pointModel) {
 	require.Contains(o.t, []int{action.Padlock.OwnerIndex, AdministratorIndex}, action.Device.UserIndex,
 		"another worker's lock was removed")
-	wasLocked := point.isLocked()
+	wasLocked, hadConfirmedLock := point.isLocked(), point.hasConfirmedLock()
 	delete(point.locks, action.Padlock)
 	delete(point.rejectedLocks, action.Padlock)
-	if wasLocked && !point.isLocked() {
+	if (wasLocked && !point.isLocked()) || (hadConfirmedLock && !point.hasConfirmedLock()) {
 		point.voidPasses(action.recordedAt)
 	}
 }
 
-func (o *oracle) observeFailure(action Action, permits []PermitView) {
-	for index, model := range o.permits {
-		point := model.points[EnergyPointCodes[action.PointCode]]
-		if point == nil || !isActive(permits[index].State) {
-			continue
-		}
+func (o *oracle) observeFailure(action Action, testedPoint *pointModel, permits []PermitView) {
+	activePoints := o.listActivePoints(EnergyPointCodes[action.PointCode], permits)
+	isLocked := testedPoint.isLocked() || slices.ContainsFunc(activePoints, (*pointModel).isLocked)
+	if !isLocked && !action.IsRecordedOffline {
+		return
+	}
+	for _, point := range activePoints {
 		point.requiredTests[action.PointCode] = true
+		point.failedTests = maps.Clone(point.requiredTests)
 		point.voidPasses(action.recordedAt)
 	}
+}
+
+// listActivePoints returns the energy point with this code in each active permit that contains it.
+func (o *oracle) listActivePoints(code string, permits []PermitView) []*pointModel {
+	var points []*pointModel
+	for index, model := range o.permits {
+		if point := model.points[code]; point != nil && isActive(permits[index].State) {
+			points = append(points, point)
+		}
+	}
+	return points
 }
 
 func (o *oracle) newRecord(action Action, point *pointModel) *record {
@@ -103,7 +126,7 @@ func (o *oracle) checkPermit(permitIndex int, permit PermitView) {
 	model := o.permits[permitIndex]
 	for code, point := range model.points {
 		if permit.State == api.PermitStateInProgress {
-			require.True(o.t, point.isLocked(), "invariant 2: %s of permit %d has no lock during work", code, permitIndex)
+			require.True(o.t, point.hasConfirmedLock(), "invariant 2: %s of permit %d has no confirmed lock during work", code, permitIndex)
 			require.True(o.t, point.isTested() || permit.IsWorkStopped, "invariant 2: %s of permit %d failed, and work continues", code, permitIndex)
 		}
 		expectedGreen := isActive(permit.State) && point.isIsolated()

@@ -44,7 +44,7 @@ func (s *simulation) runCommand(step Step) {
 	refusalCode := s.system.RunCommand(step.permitIndex, step.command)
 	s.t.Logf("%s of permit %d: %q", step.command, step.permitIndex, refusalCode)
 	if refusalCode == "" {
-		s.oracle.observeCommand(step.permitIndex, step.command)
+		s.oracle.observeCommand(step.permitIndex, step.command, s.permits)
 	}
 	s.checkPermits()
 }

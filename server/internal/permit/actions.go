@@ -81,7 +81,12 @@ func (p *lockedPermit) prepareAction(ctx context.Context, action api.Action) err
 }
 
 func (p *lockedPermit) applyActionOnce(ctx context.Context, action api.Action, otherPermitIDs []uuid.UUID) (store.ActionOutcome, error) {
+	isLockedInOtherPermit, err := isTestedPointLocked(ctx, p.queries, action, otherPermitIDs)
+	if err != nil {
+		return store.ActionOutcome{}, fmt.Errorf("load other permits' locks at point %s: %w", action.PointID, err)
+	}
 	isolationAction := toIsolationAction(action, p.row.Version)
+	isolationAction.IsLockedInOtherPermit = isLockedInOtherPermit
 	if action.ActionID == nil {
 		return p.saveAction(ctx, action, p.rules.ApplyAction(p.request, isolationAction), otherPermitIDs)
 	}

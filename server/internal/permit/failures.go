@@ -33,7 +33,8 @@ func lockForPossibleFailure(ctx context.Context, queries *store.Queries, permitI
 	return lo.Without(permitIDs, permitID), nil
 }
 
-// isPossibleFailure needs no lock, because the limits in a released permit never change.
+// isPossibleFailure needs no lock, because only a failure changes the limits in a released permit,
+// and that failure has then just reached every permit that this reading would.
 func isPossibleFailure(ctx context.Context, queries *store.Queries, permitID uuid.UUID, action api.Action) (bool, error) {
 	if action.Type != api.ActionTypeTest {
 		return false, nil
@@ -47,6 +48,14 @@ func isPossibleFailure(ctx context.Context, queries *store.Queries, permitID uui
 		return false, fmt.Errorf("load limits of test point %s: %w", action.PointID, err)
 	}
 	return !isolation.Limits(row).IsPass(decimal.NewFromFloat(*action.MeasuredValue)), nil
+}
+
+// isTestedPointLocked reports whether any of permitIDs has locked the energy point that action tests.
+func isTestedPointLocked(ctx context.Context, queries *store.Queries, action api.Action, permitIDs []uuid.UUID) (bool, error) {
+	if len(permitIDs) == 0 {
+		return false, nil
+	}
+	return queries.IsTestedPointLocked(ctx, store.IsTestedPointLockedParams{TestPointID: *action.PointID, PermitIds: permitIDs})
 }
 
 // propagateFailure applies a failure of this permit to the permits that lockForPossibleFailure locked.
@@ -66,4 +75,28 @@ func (p *lockedPermit) propagateFailure(ctx context.Context, failure isolation.F
 		}
 	}
 	return nil
+}
+
+// copyUnresolvedFailedTests adds, as pending steps, the tests that are failed at the permit's energy
+// points in active permits. Without them, it could start on a weaker test while those stay failed.
+func (p *lockedPermit) copyUnresolvedFailedTests(ctx context.Context) error {
+	tests, err := p.queries.ListUnresolvedFailedTests(ctx, p.row.ID)
+	if err != nil {
+		return fmt.Errorf("list failed tests at the points of permit %s: %w", p.row.ID, err)
+	}
+	if len(tests) == 0 {
+		return nil
+	}
+	for _, test := range tests {
+		err := p.queries.CopyFailedTest(ctx, store.CopyFailedTestParams{
+			PermitID:           p.row.ID,
+			Version:            p.row.Version + 1,
+			SourcePermitNumber: test.SourcePermitNumber,
+			PointID:            test.PointID,
+		})
+		if err != nil {
+			return fmt.Errorf("copy test %s to permit %s: %w", test.PointID, p.row.ID, err)
+		}
+	}
+	return p.reloadPoints(ctx)
 }

@@ -3,6 +3,7 @@ package permit_test
 import (
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 
@@ -81,4 +82,60 @@ func TestQueuedPassIsStaleAfterFailureInOtherPermit(t *testing.T) {
 	response := f.worker.RecordTest(permit, f.voltage.ID, passingValue, buildOfflineFields(permit))
 
 	response.RequireError(http.StatusConflict, "stale_test")
+}
+
+func TestLooserLimitsCannotClearFailure(t *testing.T) {
+	f := newFixture(t)
+	olderPermit := f.createLockedPermit()
+	requireOK(f.Admin.Put("/test-points/"+f.voltage.ID.String(), apitest.Object{
+		"version": f.voltage.Version, "code": "T-101", "method": "Measure", "expectedValue": 0, "unit": "V", "tolerance": 0.1,
+	}))
+	requireOK(f.worker.RecordTest(f.createLockedPermit(), f.voltage.ID, 0.4))
+
+	requireOK(f.worker.RecordTest(olderPermit, f.voltage.ID, 0.4))
+
+	assert.Equal(t, api.MarkerCounts{Failed: 1}, f.getPermit(olderPermit).MarkerCounts)
+}
+
+func TestPermitReleasedDuringFailureGainsFailedTest(t *testing.T) {
+	f := newFixture(t)
+	tryStart := f.CreateTestPoint(f.breaker, "T-102", apitest.Object{"kind": "pass_fail"})
+	requireOK(f.worker.RecordTest(f.createLockedPermit(), f.voltage.ID, failingValue))
+	fanPermit := f.issuer.CreateReleasedPermit(f.createFan(tryStart), f.worker)
+	requireOK(f.worker.ApplyLock(fanPermit, f.breaker.ID))
+
+	actual := decodeResult(f.worker.RecordTest(fanPermit, tryStart.ID, 0)).Permit
+
+	assert.Equal(t, []api.StartBlocker{{Code: "test_pending", PointCount: 1}}, actual.StartBlockers)
+}
+
+func TestOnlineFailureBeforeLockStopsWorkOfPermitThatLockedThePoint(t *testing.T) {
+	f := newFixture(t)
+	started := f.createStartedPermit()
+
+	f.worker.RecordTest(f.createIsolatingPermit(), f.voltage.ID, 400).RequireError(http.StatusConflict, "point_not_locked")
+
+	assert.NotNil(t, f.getPermit(started).StopWorkReason)
+}
+
+func TestFailureMailsIssuerWhoStartedTheWork(t *testing.T) {
+	f := newFixture(t)
+	permit, nightIssuer := f.createReadyPermit(), f.CreateUser(apitest.IssuerProfile)
+	requireOK(nightIssuer.Post(apitest.BuildPermitPath(permit, "/start"), nil))
+	f.DeliverMail()
+
+	requireOK(f.worker.RecordTest(permit, f.voltage.ID, failingValue))
+
+	f.requireRecipients(f.DeliverMail(), f.issuer, nightIssuer, f.worker)
+}
+
+func TestEachFailureDuringWorkUpdatesStopTime(t *testing.T) {
+	f := newFixture(t)
+	permit := f.createStartedPermit()
+	requireOK(f.worker.RecordTest(permit, f.voltage.ID, failingValue))
+	f.Clock.Advance(time.Minute)
+
+	requireOK(f.worker.RecordTest(permit, f.voltage.ID, failingValue))
+
+	assert.Equal(t, new(apitest.StartTime.Add(time.Minute)), f.getPermit(permit).WorkStoppedAt)
 }

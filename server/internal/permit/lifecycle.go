@@ -29,6 +29,9 @@ func (s *Service) ReleasePermit(ctx context.Context, permitID uuid.UUID) (api.Pe
 		if err := permit.copyProcedure(ctx, procedure); err != nil {
 			return isolation.Outcome{}, err
 		}
+		if err := permit.copyUnresolvedFailedTests(ctx); err != nil {
+			return isolation.Outcome{}, err
+		}
 		return permit.rules.Release(permit.request), nil
 	})
 }

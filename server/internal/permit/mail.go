@@ -3,7 +3,6 @@ package permit
 import (
 	"context"
 	"fmt"
-	"slices"
 	"strings"
 	"time"
 
@@ -54,7 +53,7 @@ func (p *lockedPermit) queueMail(ctx context.Context, batch *store.Queries, even
 		entry.Kind, entry.RecipientIDs = mail.KindAssignment, lo.Without(p.row.AssignedUserIds, p.stored.Permit.AssignedUserIds...)
 	case event.Type == isolation.EventTestFailed:
 		entry.Kind = mail.KindTestFailure
-		entry.RecipientIDs = slices.Concat([]uuid.UUID{p.row.IssuerID}, p.row.AssignedUserIds, p.row.LockOwnerIds)
+		entry.RecipientIDs = listInvolvedUserIDs(p.row)
 		entry.Content.Failure = mail.Failure{
 			PointCode:          lo.FromPtr(payload.PointCode),
 			Reading:            formatReading(event, payload),

@@ -23,7 +23,7 @@ type Notification struct {
 	Version  int       `json:"version"`
 	// IsStateChanged is true if the change altered the permit's state or isOpen.
 	IsStateChanged bool `json:"isStateChanged"`
-	// FormerUserIDs were assignees or lock owners until this change.
+	// FormerUserIDs were involved in the permit until this change.
 	FormerUserIDs []uuid.UUID `json:"formerUserIds,omitempty"`
 }
 
@@ -33,7 +33,7 @@ type Change struct {
 	// Points are the rows that changed at or after the announced version, in step order. A changed
 	// test always comes with the row of its energy point.
 	Points []api.PermitPoint
-	// UserIDs are the issuer, the assignees, the lock owners and Notification.FormerUserIDs.
+	// UserIDs are the issuers, the assignees, the lock owners and Notification.FormerUserIDs.
 	UserIDs []uuid.UUID
 }
 
@@ -67,5 +67,5 @@ func (p *lockedPermit) queueNotification(ctx context.Context, batch *store.Queri
 }
 
 func listInvolvedUserIDs(row store.Permit) []uuid.UUID {
-	return lo.Union([]uuid.UUID{row.IssuerID}, row.AssignedUserIds, row.LockOwnerIds)
+	return lo.Union([]uuid.UUID{row.IssuerID, lo.FromPtrOr(row.StartedByID, row.IssuerID)}, row.AssignedUserIds, row.LockOwnerIds)
 }

@@ -68,10 +68,9 @@ func (p *lockedPermit) replacePoints(ctx context.Context, treeID uuid.UUID) erro
 	if err != nil {
 		return err
 	}
-	if p.stored.Points, err = p.queries.ListPermitPointStates(ctx, p.row.ID); err != nil {
+	if err := p.reloadPoints(ctx); err != nil {
 		return err
 	}
-	p.rules = toIsolationPermit(p.stored)
 
 	// tree_steps.point_id is not a foreign key, and a step that found no point must not go unnoticed.
 	stepCount, err := p.queries.CountStepsOfTree(ctx, treeID)
@@ -81,5 +80,13 @@ func (p *lockedPermit) replacePoints(ctx context.Context, treeID uuid.UUID) erro
 	if copiedCount := len(p.stored.Points); int64(copiedCount) != stepCount {
 		return fmt.Errorf("copied %d of %d steps", copiedCount, stepCount)
 	}
+	return nil
+}
+
+func (p *lockedPermit) reloadPoints(ctx context.Context) (err error) {
+	if p.stored.Points, err = p.queries.ListPermitPointStates(ctx, p.row.ID); err != nil {
+		return fmt.Errorf("load points of permit %s: %w", p.row.ID, err)
+	}
+	p.rules = toIsolationPermit(p.stored)
 	return nil
 }

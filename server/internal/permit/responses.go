@@ -32,6 +32,8 @@ func toAPIPermit(row store.Permit) api.Permit {
 		RestoreInstructions:  row.RestoreInstructions,
 		StartBlockers:        row.StartBlockers,
 		StopWorkReason:       lo.EmptyableToPtr(row.StopWorkReason),
+		WorkStoppedAt:        row.WorkStoppedAt,
+		StartedByID:          row.StartedByID,
 		MarkerCounts:         row.MarkerCounts,
 		LockCount:            row.LockCount,
 		Version:              row.Version,

@@ -24,6 +24,7 @@ func (p *lockedPermit) queueWrites(ctx context.Context, batch *store.Queries, ou
 		return nil
 	}
 	p.updateRow()
+	p.recordStartsAndStops(outcome.Events)
 	return errors.Join(
 		p.queuePermit(ctx, batch),
 		p.queueAddedTests(ctx, batch, outcome.Events),
@@ -61,6 +62,17 @@ func (p *lockedPermit) updateRow() {
 	row.LockOwnerIds = lo.UniqMap(locks, func(lock *isolation.Lock, _ int) uuid.UUID { return lock.Origin.UserID })
 }
 
+func (p *lockedPermit) recordStartsAndStops(events []isolation.Event) {
+	for _, event := range events {
+		if event.Type == isolation.EventStarted || event.Type == isolation.EventResumed {
+			p.row.StartedByID = new(p.request.Actor.UserID)
+		}
+		if event.Type == isolation.EventWorkStopped {
+			p.row.WorkStoppedAt = new(toStoredTime(p.request.Now))
+		}
+	}
+}
+
 func (p *lockedPermit) queuePermit(ctx context.Context, batch *store.Queries) error {
 	return batch.UpdatePermit(ctx, store.UpdatePermitParams{
 		ID:                   p.row.ID,
@@ -79,6 +91,8 @@ func (p *lockedPermit) queuePermit(ctx context.Context, batch *store.Queries) er
 		State:                p.row.State,
 		StateChangedAt:       p.row.StateChangedAt,
 		StopWorkReason:       p.row.StopWorkReason,
+		WorkStoppedAt:        p.row.WorkStoppedAt,
+		StartedByID:          p.row.StartedByID,
 		Version:              p.row.Version,
 		IsDeleted:            p.row.IsDeleted,
 		StartBlockers:        p.row.StartBlockers,

@@ -10,10 +10,10 @@ import (
 	"hasp/server/internal/store"
 )
 
-// queueAddedTests creates the row of a test that failed in another permit, if this one lacks it.
+// queueAddedTests stores the definition of a test that the permit took from another one.
 func (p *lockedPermit) queueAddedTests(ctx context.Context, batch *store.Queries, events []isolation.Event) (err error) {
 	for _, event := range events {
-		if event.Type == isolation.EventTestFailed && event.SourcePermitNumber != "" {
+		if event.IsTestCopied {
 			err = errors.Join(err, batch.CopyFailedTest(ctx, store.CopyFailedTestParams{
 				PermitID:           p.row.ID,
 				Version:            p.row.Version,

@@ -2043,6 +2043,10 @@ export type Permit = {
   startBlockers: StartBlocker[];
   /** Text for users. Work must stop while it is set. */
   stopWorkReason?: string;
+  /** The time of the last failure during work. */
+  workStoppedAt?: string;
+  /** The issuer who last started or resumed the work. */
+  startedById?: Id;
   markerCounts: MarkerCounts;
   /** Locks not yet removed, rejected ones included. */
   lockCount: number;

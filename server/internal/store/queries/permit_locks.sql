@@ -25,3 +25,13 @@ FROM permit_locks AS locks
 JOIN users ON users.id = locks.owner_id
 WHERE locks.permit_id = $1 AND locks.removed_at IS NULL
 ORDER BY locks.applied_version;
+
+-- name: IsTestedPointLocked :one
+SELECT EXISTS (
+    SELECT FROM permit_locks AS locks
+    JOIN test_points ON test_points.energy_point_id = locks.point_id
+    WHERE test_points.id = @test_point_id
+        AND locks.permit_id = ANY(@permit_ids::uuid[])
+        AND locks.removed_at IS NULL
+        AND NOT locks.is_rejected
+);

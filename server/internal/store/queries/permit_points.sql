@@ -43,7 +43,7 @@ JOIN energy_points AS point ON point.id = test.energy_point_id
 WHERE step.tree_id = @tree_id;
 
 -- name: CopyFailedTest :exec
--- Appends a test of another permit as the last step, unless the permit already has it.
+-- Appends a test of another permit as the last step, or replaces the permit's own definition of it.
 INSERT INTO permit_points (
     permit_id, version, step_index, point_id, test_point_id, energy_point_id, kind, instruction,
     code, energy_type, method, is_scan_required, test_kind, expected_value, tolerance, unit,
@@ -58,7 +58,24 @@ SELECT
 FROM permit_points AS test
 JOIN permits AS source ON source.id = test.permit_id
 WHERE source.number = @source_permit_number AND test.point_id = @point_id
-ON CONFLICT DO NOTHING;
+ON CONFLICT (permit_id, point_id) DO UPDATE SET
+    method = excluded.method,
+    test_kind = excluded.test_kind,
+    expected_value = excluded.expected_value,
+    tolerance = excluded.tolerance,
+    unit = excluded.unit,
+    instrument = excluded.instrument;
+
+-- name: ListUnresolvedFailedTests :many
+-- The tests that a permit lacks, and that are failed at one of its energy points in an active permit.
+SELECT DISTINCT ON (test.point_id) test.point_id, source.number AS source_permit_number
+FROM permit_points AS own
+JOIN permit_points AS test ON test.energy_point_id = own.point_id AND test.state = 'failed'
+JOIN permits AS source ON source.id = test.permit_id
+WHERE own.permit_id = @permit_id
+    AND source.state IN ('isolating', 'ready', 'in_progress')
+    AND test.point_id NOT IN (SELECT point_id FROM permit_points WHERE permit_id = @permit_id)
+ORDER BY test.point_id, source.sequence_number DESC;
 
 -- name: GetReleasedTestLimits :one
 SELECT test.expected_value::numeric AS expected_value, test.tolerance::numeric AS tolerance

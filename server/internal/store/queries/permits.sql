@@ -29,6 +29,8 @@ UPDATE permits SET
     state = @state,
     state_changed_at = @state_changed_at,
     stop_work_reason = @stop_work_reason,
+    work_stopped_at = @work_stopped_at,
+    started_by_id = @started_by_id,
     version = @version,
     is_deleted = @is_deleted,
     start_blockers = @start_blockers,
