@@ -17,6 +17,8 @@ const (
 	transferTimeout   = 5 * time.Minute
 	idleTimeout       = 2 * time.Minute
 	shutdownTimeout   = 15 * time.Second
+	// maxHeaderBytes includes the URL, so it also bounds the lists in a query.
+	maxHeaderBytes = 32 << 10
 )
 
 // ListenAndServe runs Serve with a TCP listener on address, and RunJobs beside it.
@@ -41,6 +43,7 @@ func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 		ReadTimeout:       transferTimeout,
 		WriteTimeout:      transferTimeout,
 		IdleTimeout:       idleTimeout,
+		MaxHeaderBytes:    maxHeaderBytes,
 	}
 
 	group, ctx := errgroup.WithContext(ctx)

@@ -9,7 +9,6 @@ import (
 	"unicode/utf8"
 
 	"github.com/getkin/kin-openapi/openapi3"
-	"github.com/go-chi/chi/v5"
 
 	"hasp/server/api"
 	"hasp/server/internal/apikey"
@@ -29,7 +28,7 @@ var errScopeMissing = apperror.NewForbidden(api.ErrorCodePermissionDenied, "This
 func (h *Handler) authorizeRequests(spec *openapi3.T) func(http.Handler) http.Handler {
 	return func(next http.Handler) http.Handler {
 		return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
-			operation := spec.Paths.Value(chi.RouteContext(r.Context()).RoutePattern()).GetOperation(r.Method)
+			operation := getOperation(spec, r)
 			if isPublic(operation) {
 				next.ServeHTTP(w, r)
 				return

@@ -2,15 +2,14 @@ package httpapi
 
 import (
 	"compress/gzip"
+	"net/http"
 
+	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/go-chi/chi/v5"
 	"github.com/go-chi/chi/v5/middleware"
 
 	"hasp/server/api"
 )
-
-// maxBodyBytes fits a tree of 500 steps that each have an instruction of 2,000 characters.
-const maxBodyBytes = 2 << 20
 
 // NewRouter returns the API's routes. X-Forwarded-For is read only if trustedProxies, a list of
 // CIDR prefixes, is not empty.
@@ -36,7 +35,7 @@ func NewRouter(handler *Handler, trustedProxies []string) (chi.Router, error) {
 		handler.authorizeRequests(spec),
 		validateQueryEncoding,
 		middleware.Maybe(applyUploadLimits, isUpload),
-		middleware.Maybe(middleware.RequestSize(maxBodyBytes), isNotUpload),
+		middleware.Maybe(checkJSONBodies(spec), isNotUpload),
 		// The validator holds a whole body in memory, so package media validates uploads itself.
 		middleware.Maybe(validateRequests(spec), isNotUpload),
 	)
@@ -46,4 +45,9 @@ func NewRouter(handler *Handler, trustedProxies []string) (chi.Router, error) {
 	})
 	api.HandlerWithOptions(server, api.ChiServerOptions{BaseRouter: operations, ErrorHandlerFunc: writeValidationError})
 	return router, nil
+}
+
+// getOperation returns the operation of the route that r has matched.
+func getOperation(spec *openapi3.T, r *http.Request) *openapi3.Operation {
+	return spec.Paths.Value(chi.RouteContext(r.Context()).RoutePattern()).GetOperation(r.Method)
 }

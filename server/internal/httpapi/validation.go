@@ -41,9 +41,13 @@ func newTimeValidator(layout string) openapi3.StringFormatValidator {
 func validateRequests(spec *openapi3.T) func(http.Handler) http.Handler {
 	return nethttpmiddleware.OapiRequestValidatorWithOptions(spec, &nethttpmiddleware.Options{
 		Options: openapi3filter.Options{
-			MultiError:              true,
-			AuthenticationFunc:      openapi3filter.NoopAuthenticationFunc, // authorizeRequests has run.
-			SchemaValidationOptions: []openapi3.SchemaValidationOption{openapi3.WithStringFormatValidators(formatValidators)},
+			MultiError:         true,
+			AuthenticationFunc: openapi3filter.NoopAuthenticationFunc, // authorizeRequests has run.
+			SchemaValidationOptions: []openapi3.SchemaValidationOption{
+				openapi3.WithStringFormatValidators(formatValidators),
+				// The details hold the value as indented JSON, whose size is quadratic in its depth.
+				openapi3.DisableSchemaErrorDetails(),
+			},
 		},
 		ErrorHandlerWithOpts: func(_ context.Context, err error, w http.ResponseWriter, r *http.Request, _ nethttpmiddleware.ErrorHandlerOpts) {
 			writeValidationError(w, r, err)

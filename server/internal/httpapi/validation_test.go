@@ -2,6 +2,7 @@ package httpapi_test
 
 import (
 	"net/http"
+	"runtime"
 	"strings"
 	"testing"
 
@@ -78,7 +79,7 @@ func TestUnreadableBodyIsRefusedWithoutEchoingIt(t *testing.T) {
 	t.Parallel()
 	client := apitest.NewServer(t).Anonymous
 
-	for _, body := range []string{"", `{"password": "hunter2"`, `["hunter2"]`, "null", strings.Repeat("[", 100_000)} {
+	for _, body := range []string{"", `{"password": "hunter2"`, `["hunter2"]`, "null"} {
 		response := client.SendRequest(client.NewRequest(http.MethodPost, "/auth/login", []byte(body)))
 
 		require.JSONEq(t, `{"code": "invalid_request", "reason": "The request could not be read."}`, string(response.Body))
@@ -100,4 +101,37 @@ func TestOversizedBodyIsRefused(t *testing.T) {
 
 	actual := response.RequireError(http.StatusRequestEntityTooLarge, "payload_too_large")
 	require.Equal(t, "This is too large to send. The limit is 2 MB.", actual.Reason)
+}
+
+func TestBodyWithTooManyItemsIsRefusedBeforeValidation(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+
+	response := server.Admin.Put("/equipment/"+uuid.NewString()+"/tree", apitest.Object{"steps": make([]struct{}, 100_000)})
+
+	actual := response.RequireError(http.StatusUnprocessableEntity, "invalid_request")
+	require.Equal(t, "This has too many items to send.", actual.Reason)
+}
+
+func TestFieldNameInOtherCaseIsRefused(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	step := apitest.Object{"id": uuid.New(), "order": 0, "kind": "lock", "pointId": uuid.New(), "Instruction": "\x00"}
+
+	actual := server.Admin.Put("/equipment/"+uuid.NewString()+"/tree", apitest.Object{"steps": []any{step}}).RequireFieldErrors()
+
+	require.Equal(t, map[string]string{"Instruction": "Write this field's name as instruction."}, actual)
+}
+
+// Not parallel, because it measures the whole process.
+func TestDeepNestingIsRefusedWithLittleMemory(t *testing.T) {
+	client := apitest.NewServer(t).Admin
+	body := `{"name":` + strings.Repeat("[", 9_000) + strings.Repeat("]", 9_000) + "}"
+	var before, after runtime.MemStats
+	runtime.ReadMemStats(&before)
+
+	client.SendRequest(client.NewRequest(http.MethodPost, "/energy-points", []byte(body))).RequireStatus(http.StatusUnprocessableEntity)
+
+	runtime.ReadMemStats(&after)
+	require.Less(t, after.TotalAlloc-before.TotalAlloc, uint64(20<<20))
 }

@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"log/slog"
+	"sync/atomic"
 	"time"
 
 	"github.com/zishang520/socket.io/servers/socket/v3"
@@ -36,10 +37,24 @@ func (h *Hub) handleConnection(client *socket.Socket) {
 	expiryTimer := time.AfterFunc(caller.ExpiresAt.Sub(h.now()), func() { closeSocket(client) })
 	_ = client.On("disconnect", func(...any) { expiryTimer.Stop() })
 
+	limitSendBuffer(client)
 	client.Join(getUserRoom(caller.UserID))
 	h.handleSubscriptions(client, caller)
 	// A join sent on the client's connect event could arrive before the handlers above exist.
 	_ = client.Emit("session:ready")
+}
+
+// limitSendBuffer closes client once maxBufferedPacketCount packets wait for its transport. The
+// heartbeat does not detect a client that still writes but no longer reads.
+func limitSendBuffer(client *socket.Socket) {
+	var bufferedPacketCount atomic.Int32
+	_ = client.Conn().On("flush", func(...any) { bufferedPacketCount.Store(0) })
+	_ = client.Conn().On("packetCreate", func(...any) {
+		if bufferedPacketCount.Add(1) == maxBufferedPacketCount {
+			// This listener runs inside a broadcast, which must not wait for the close.
+			go closeSocket(client)
+		}
+	})
 }
 
 func (h *Hub) authenticateSocket(client *socket.Socket) (identity.Caller, error) {

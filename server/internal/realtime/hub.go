@@ -27,6 +27,8 @@ const (
 	queryTimeout   = 10 * time.Second
 	// Clients send only an access token, joins and leaves.
 	maxMessageBytes = 4 << 10
+	// The largest permit emits about 250 packets for one change.
+	maxBufferedPacketCount = 2_000
 )
 
 // Hub is the Socket.IO endpoint of one server process. It accepts sockets only while Run is listening.
