@@ -1,6 +1,7 @@
 import { clearAllListeners } from '@reduxjs/toolkit';
 import type { MachinePoint } from '../../dev/demo/createMachine';
 import { SimulatedNotifications } from '../../dev/standIns/SimulatedNotifications';
+import { disconnectRealtime } from '../../src/redux/live/thunks';
 import { selectPermit } from '../../src/redux/permits/selectors';
 import {
   selectConflicts,
@@ -18,6 +19,7 @@ import { syncNow } from '../../src/redux/sync/thunks';
 import type { Permit } from '../../src/services/api';
 import type { ApiClient, ApiRequest } from '../../src/services/ApiClient';
 import { createHttpApiClient } from '../../src/services/httpApiClient';
+import { createSocketRealtimeClient } from '../../src/services/socketRealtimeClient';
 import { FakeFileStore } from '../../test/device/FakeFileStore';
 import { FakeImageStore } from '../../test/device/FakeImageStore';
 import { createFakeTokenStorage } from '../../test/device/createFakeTokenStorage';
@@ -28,7 +30,7 @@ export type RequestFault = 'none' | 'dropRequest' | 'dropResponse' | 'crash';
 
 /**
  * The app's real store, queue and HTTP client in Node, with files in memory.
- * It has no socket, sync timer or image download, so it sends only when told to.
+ * It downloads no images. Until `enterForeground`, it sends only when told to.
  */
 export class HeadlessPhone {
   /** Each request consumes the first. */
@@ -54,6 +56,7 @@ export class HeadlessPhone {
         ...httpClient,
         sendRequest: request => this.sendWithFault(httpClient, request),
       },
+      realtimeClient: createSocketRealtimeClient(httpClient),
       tokenStorage,
       fileStore,
       imageStore: new FakeImageStore(),
@@ -74,6 +77,12 @@ export class HeadlessPhone {
     files.forEach((content, path) => this.fileStore.files.set(path, content));
     this.httpClient?.configure(undefined);
     this.store?.dispatch(clearAllListeners());
+    this.store?.dispatch(disconnectRealtime());
+  }
+
+  /** Opens the socket and starts the sync timer. */
+  enterForeground() {
+    this.store.dispatch(foregroundChanged(true));
   }
 
   async signIn({ email, password }: Credentials) {
@@ -114,6 +123,10 @@ export class HeadlessPhone {
       tagUid: point.tagUid,
       measuredValue,
     });
+  }
+
+  getPermit({ id }: Permit) {
+    return selectPermit(this.store.getState(), id);
   }
 
   listPendingEntries() {

@@ -1,4 +1,8 @@
-import { spawn, type ChildProcess } from 'node:child_process';
+import {
+  spawn,
+  type ChildProcess,
+  type ChildProcessWithoutNullStreams,
+} from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { userInfo } from 'node:os';
@@ -9,19 +13,33 @@ import { SERVER_EXECUTABLE } from './buildArtifacts';
 const ADMIN_DATABASE_URL =
   process.env.TEST_DATABASE_URL ?? 'postgres://localhost:5432/postgres';
 
+async function runQuery(databaseUrl: string, sql: string): Promise<object[]> {
+  const url = new URL(databaseUrl);
+  // pg defaults to $USER, which containers leave unset; pgx uses the process's user.
+  url.username ||= process.env.PGUSER ?? userInfo().username;
+  const client = new Client(url.href);
+  await client.connect();
+  const { rows } = await client.query(sql).finally(() => client.end());
+  return rows;
+}
+
 /** The Go server's dev entry point, which creates its own database and administrator. */
 export class TestServer {
   readonly url: string;
   readonly jwtSecret = randomBytes(32).toString('hex');
+  databaseUrl: string;
   log = '';
   private process?: ChildProcess;
 
   constructor(
     port: number,
-    private readonly mediaDirectory: string,
+    readonly mediaDirectory: string,
     private readonly databaseName = `hasp_e2e_${randomBytes(6).toString('hex')}`,
   ) {
     this.url = `http://127.0.0.1:${port}`;
+    const databaseUrl = new URL(ADMIN_DATABASE_URL);
+    databaseUrl.pathname = databaseName;
+    this.databaseUrl = databaseUrl.href;
   }
 
   /** Returns another server on the same database and media, not yet started. */
@@ -31,19 +49,7 @@ export class TestServer {
 
   async start(): Promise<void> {
     const { host } = new URL(this.url);
-    const databaseUrl = new URL(ADMIN_DATABASE_URL);
-    databaseUrl.pathname = this.databaseName;
-
-    const serverProcess = spawn(SERVER_EXECUTABLE, {
-      env: {
-        ...process.env,
-        DATABASE_URL: databaseUrl.href,
-        REDIS_URL: process.env.TEST_REDIS_URL,
-        JWT_SECRET: this.jwtSecret,
-        LISTEN_ADDRESS: host,
-        MEDIA_DIRECTORY: this.mediaDirectory,
-      },
-    });
+    const serverProcess = this.spawnProcess();
     this.process = serverProcess;
     serverProcess.stdout.on('data', chunk => (this.log += chunk));
     serverProcess.stderr.on('data', chunk => (this.log += chunk));
@@ -63,20 +69,38 @@ export class TestServer {
   }
 
   /** Keeps the database and the port, so `start` can follow. */
-  async stop(): Promise<void> {
+  async stop(signal: NodeJS.Signals = 'SIGTERM'): Promise<void> {
     if (this.process) {
-      this.process.kill();
+      this.process.kill(signal);
       await once(this.process, 'close');
     }
   }
 
+  queryDatabase(sql: string): Promise<object[]> {
+    return runQuery(this.databaseUrl, sql);
+  }
+
+  async createDatabase(): Promise<void> {
+    await runQuery(ADMIN_DATABASE_URL, `CREATE DATABASE ${this.databaseName}`);
+  }
+
   async dropDatabase(): Promise<void> {
-    const adminUrl = new URL(ADMIN_DATABASE_URL);
-    // pg defaults to $USER, which containers leave unset; pgx uses the process's user.
-    adminUrl.username ||= process.env.PGUSER ?? userInfo().username;
-    const client = new Client(adminUrl.href);
-    await client.connect();
-    await client.query(`DROP DATABASE ${this.databaseName} WITH (FORCE)`);
-    await client.end();
+    await runQuery(
+      ADMIN_DATABASE_URL,
+      `DROP DATABASE ${this.databaseName} WITH (FORCE)`,
+    );
+  }
+
+  protected spawnProcess(): ChildProcessWithoutNullStreams {
+    return spawn(SERVER_EXECUTABLE, {
+      env: {
+        ...process.env,
+        DATABASE_URL: this.databaseUrl,
+        REDIS_URL: process.env.TEST_REDIS_URL,
+        JWT_SECRET: this.jwtSecret,
+        LISTEN_ADDRESS: new URL(this.url).host,
+        MEDIA_DIRECTORY: this.mediaDirectory,
+      },
+    });
   }
 }
