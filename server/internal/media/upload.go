@@ -6,6 +6,7 @@ import (
 	"mime/multipart"
 	"os"
 	"path/filepath"
+	"runtime"
 
 	"github.com/google/uuid"
 
@@ -67,5 +68,9 @@ func (s *Service) processImage(ctx context.Context, directory string, kind api.M
 		return image.Point{}, err
 	}
 	defer s.decodedPixels.Release(pixelCount)
+	if pixelCount > largePixelCount {
+		// Otherwise the next image is decoded while this one's buffers are still allocated.
+		defer runtime.GC()
+	}
 	return writeRenditions(directory, kind)
 }

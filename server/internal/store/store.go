@@ -29,7 +29,7 @@ func Open(ctx context.Context, databaseURL string) (*DB, error) {
 	if err != nil {
 		return nil, fmt.Errorf("parse database URL: %w", err)
 	}
-	config.AfterConnect = func(_ context.Context, conn *pgx.Conn) error {
+	config.AfterConnect = func(ctx context.Context, conn *pgx.Conn) error {
 		// Without these codecs, every uuid and numeric value is converted to text and parsed again.
 		pgxuuid.Register(conn.TypeMap())
 		pgxdecimal.Register(conn.TypeMap())
@@ -38,7 +38,9 @@ func Open(ctx context.Context, databaseURL string) (*DB, error) {
 			OID:   pgtype.TimestamptzOID,
 			Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
 		})
-		return nil
+		// A process that freezes or loses its network would otherwise keep its locks for hours.
+		_, err := conn.Exec(ctx, "SET idle_in_transaction_session_timeout = '30s'")
+		return err
 	}
 	pool, err := pgxpool.NewWithConfig(ctx, config)
 	if err != nil {
