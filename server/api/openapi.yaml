@@ -1663,7 +1663,7 @@ components:
       name: cursor
       in: query
       description: The `nextCursor` of the previous page.
-      schema: { type: string, maxLength: 1000 }
+      schema: { type: string, maxLength: 2000 }
     Limit:
       name: limit
       in: query
