@@ -24,6 +24,32 @@ const nativeAdapterImports = {
   message: 'Only index.js imports native adapters; call useDependencies().',
 };
 
+// These work in Jest and in the preview, and would fail only on a phone.
+const unsupportedMessage = 'Missing or incomplete in React Native or Hermes.';
+const unsupportedGlobals = [
+  'Buffer',
+  'crypto',
+  'structuredClone',
+  'TextDecoder',
+  'URL',
+];
+const unsupportedProperties = [
+  { object: 'AbortSignal' },
+  {
+    object: 'Intl',
+    allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'],
+  },
+  { property: 'throwIfAborted' },
+  { property: 'toSorted' },
+];
+
+const nonTextParent =
+  ':matches(JSXFragment, JSXElement[openingElement.name.name!="Text"])';
+const rawTextSelectors = [
+  `${nonTextParent} > JSXText[value=/\\S|^ +$/]`,
+  `${nonTextParent} > JSXExpressionContainer > :matches(Literal, TemplateLiteral, CallExpression[callee.name="t"])`,
+];
+
 function restrictImports(files, ...patterns) {
   return {
     files,
@@ -96,6 +122,33 @@ export default defineConfig(
   {
     files: ['App.tsx', 'src/**/*.{ts,tsx}'],
     rules: { 'no-console': ['error', { allow: ['warn', 'error'] }] },
+  },
+  {
+    files: ['App.tsx', 'src/**/*.{ts,tsx}'],
+    ignores: ['**/*.test.*'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...rawTextSelectors.map(selector => ({
+          selector,
+          message: 'React Native renders a string only inside <Text>.',
+        })),
+      ],
+      'no-restricted-globals': [
+        'error',
+        ...unsupportedGlobals.map(name => ({
+          name,
+          message: unsupportedMessage,
+        })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...unsupportedProperties.map(restriction => ({
+          ...restriction,
+          message: unsupportedMessage,
+        })),
+      ],
+    },
   },
   restrictImports(['App.tsx', 'src/**/*.{ts,tsx}']),
   layerConfigs,

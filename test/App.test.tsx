@@ -1,6 +1,7 @@
 import { act, render, screen } from '@testing-library/react-native';
 
 import { App } from '../App';
+import { navigationRef } from '../src/navigation/navigationRef';
 import { writeSession } from '../src/services/sessionStorage';
 import { SimulatedTagIO } from '../dev/nfc/SimulatedTagIO';
 import { buildSession, buildSnapshot, ids } from './builders';
@@ -25,6 +26,7 @@ async function renderApp(device) {
   };
   render(<App dependencies={dependencies} />);
   await act(flushPromises);
+  return dependencies;
 }
 
 it('opens on the sign-in screen without a stored session', async () => {
@@ -78,4 +80,34 @@ it('opens the permit of the reminder that launched the app', async () => {
   expect(
     await screen.findByRole('heading', { name: 'WP-2027-0142' }),
   ).toBeOnTheScreen();
+});
+
+it('closes the action sheet before it opens the permit of a reminder', async () => {
+  const snapshot = buildSnapshot();
+  const fixture = await createTestStore({ permits: [snapshot] });
+  fixture.terminate();
+  fixture.networkStatus.setConnected(false);
+  await renderApp(fixture.device);
+  await act(async () =>
+    navigationRef.navigate('PointAction', {
+      permitId: ids.permit,
+      pointId: snapshot.points[0].pointId,
+    }),
+  );
+
+  await act(async () => fixture.notifications.pressNotification(ids.permit));
+
+  const { routes } = navigationRef.getRootState();
+  expect(routes.map(route => route.name)).toEqual(['Tabs', 'PermitDetail']);
+});
+
+it('disconnects when Android destroys the activity', async () => {
+  const fixture = await createTestStore();
+  fixture.terminate();
+  const { realtimeClient } = await renderApp(fixture.device);
+  const disconnect = jest.spyOn(realtimeClient, 'disconnect');
+
+  screen.unmount();
+
+  expect(disconnect).toHaveBeenCalledTimes(1);
 });

@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 
 import { useBottomInset } from '../hooks/useBottomInset';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { spacing } from '../theme/tokens';
 import { ConnectionBanner } from './ConnectionBanner';
+import { KeyboardAwareScrollView } from './KeyboardAwareScrollView';
 import { useRefreshControl } from './useRefreshControl';
 
 interface ScreenProps {
@@ -38,8 +39,7 @@ export function Screen({
       {header}
       <ConnectionBanner />
       {isScrollable ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <KeyboardAwareScrollView
           refreshControl={refreshControl}
           contentContainerStyle={[
             styles.scrollContent,
@@ -47,7 +47,7 @@ export function Screen({
           ]}
         >
           {children}
-        </ScrollView>
+        </KeyboardAwareScrollView>
       ) : (
         <View style={styles.fixedContent}>{children}</View>
       )}

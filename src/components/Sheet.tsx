@@ -61,6 +61,7 @@ function OpenSheet(frameProps: SheetFrameProps): ReactElement {
     <Portal name={sheetId}>
       <NavigationContext key={sheetId} value={navigation}>
         <View
+          collapsable={false}
           aria-hidden={topSheetId !== sheetId}
           style={StyleSheet.absoluteFill}
         >

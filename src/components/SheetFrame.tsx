@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
   Pressable,
-  ScrollView,
   StyleSheet,
   View,
 } from 'react-native';
@@ -20,6 +19,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { radius, spacing } from '../theme/tokens';
+import { KeyboardAwareScrollView } from './KeyboardAwareScrollView';
 import { Text } from './Text';
 
 const DISMISS_DISTANCE = 80;
@@ -116,13 +116,12 @@ export function SheetFrame({
             </View>
           </GestureDetector>
           {isScrollable ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
+            <KeyboardAwareScrollView
               alwaysBounceVertical={false}
               contentContainerStyle={styles.content}
             >
               {children}
-            </ScrollView>
+            </KeyboardAwareScrollView>
           ) : (
             <View style={styles.fill}>{children}</View>
           )}

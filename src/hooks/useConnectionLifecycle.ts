@@ -36,5 +36,8 @@ export function useConnectionLifecycle(): void {
 
   useEffect(() => {
     void dispatch(restoreSession());
+    // When Android recreates the activity, App mounts again in the same process, with a new
+    // store. This one must stop using the shared clients.
+    return () => void dispatch(foregroundChanged(false));
   }, [dispatch]);
 }

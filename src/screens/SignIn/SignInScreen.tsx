@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { KeyboardAwareScrollView } from '../../components/KeyboardAwareScrollView';
 import { Text } from '../../components/Text';
 import { useAppSelector } from '../../redux/hooks';
 import { selectServerUrl } from '../../redux/session/selectors';
@@ -23,9 +24,8 @@ export function SignInScreen(): ReactElement {
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <View style={[styles.backdrop, { paddingTop: insets.top }]}>
-        <ScrollView
+        <KeyboardAwareScrollView
           bounces={false}
-          keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         >
           <BrandPanel />
@@ -43,7 +43,7 @@ export function SignInScreen(): ReactElement {
               onChange={() => setIsServerSheetOpen(true)}
             />
           </View>
-        </ScrollView>
+        </KeyboardAwareScrollView>
       </View>
       {isServerSheetOpen && (
         <ServerSheet

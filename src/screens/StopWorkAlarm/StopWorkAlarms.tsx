@@ -1,8 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { shallowEqual } from 'react-redux';
 
-import type { AppNavigation } from '../../navigation/types';
+import { useOpenPermit } from '../../hooks/useOpenPermit';
 import { useAppSelector } from '../../redux/hooks';
 import { selectStoppedPermits } from '../../redux/permits/selectors';
 import type { Permit } from '../../services/api';
@@ -15,7 +14,7 @@ function getAlarmKey(permit: Permit): string {
 
 /** Covers the app with one alarm at a time, until each of the user's stopped permits is acknowledged. */
 export function StopWorkAlarms(): ReactElement | null {
-  const navigation = useNavigation<AppNavigation>();
+  const openPermit = useOpenPermit();
   const stoppedPermits = useAppSelector(selectStoppedPermits, shallowEqual);
   const [acknowledgedKeys, setAcknowledgedKeys] = useState<string[]>([]);
 
@@ -29,7 +28,7 @@ export function StopWorkAlarms(): ReactElement | null {
 
   function acknowledgeAlarm(permit: Permit): void {
     setAcknowledgedKeys([...currentKeys, getAlarmKey(permit)]);
-    navigation.navigate('PermitDetail', { permitId: permit.id }, { pop: true });
+    openPermit(permit.id);
   }
 
   const alarmedPermit = stoppedPermits.find(

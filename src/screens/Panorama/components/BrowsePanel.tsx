@@ -35,7 +35,6 @@ export function BrowsePanel({
     return (
       <>
         <PanelText>
-          {' '}
           <ListRow
             title={t('panorama.hotspots.emptyTitle')}
             subtitle={t(
@@ -45,7 +44,7 @@ export function BrowsePanel({
             )}
             leading={<IconCircle icon="locate" />}
           />
-        </PanelText>{' '}
+        </PanelText>
         {canEdit && (
           <Button
             label={t('panorama.hotspots.add')}
