@@ -82,9 +82,13 @@ test('a lock recorded on one server process reaches a client of another', async 
   const pump = await plant.createMachine();
   const plan = await createFloorPlan(crew.planner, pumpHouse, [pump]);
   const permit = await plant.createPermit(pump);
+  const observer = await createApiSession(
+    secondServer.url,
+    demoLogins.observer,
+  );
   const socket = io(secondServer.url, {
     transports: ['websocket'],
-    auth: { token: crew.observer.accessToken },
+    auth: { token: observer.accessToken },
   });
   const events = [];
   socket.on('point:state', event => events.push(event));
@@ -104,6 +108,27 @@ test('a lock recorded on one server process reaches a client of another', async 
       }),
     );
   socket.close();
+});
+
+test('a double tap zooms the plan but not its markers', async ({
+  page,
+  plant,
+  crew,
+}) => {
+  await createFloorPlan(crew.planner, pumpHouse, [await plant.createMachine()]);
+  await signIn(page, demoLogins.observer);
+  await openFloorPlan(page);
+  const image = page.getByRole('img', { name: 'Floor plan of Pump house' });
+  const symbol = getMarker(page, 'V-101C, Unlocked').getByRole('img');
+
+  await page.getByTestId('plan-canvas').dblclick();
+
+  await expect
+    .poll(() => image.boundingBox())
+    .toMatchObject({ width: expect.closeTo(748) });
+  expect(await symbol.boundingBox()).toMatchObject({
+    width: expect.closeTo(32),
+  });
 });
 
 test('a planner uploads a plan, drags a point onto it and moves it when zoomed in', async ({

@@ -70,6 +70,7 @@ test('show on plan', async ({ page, plant, crew }) => {
   await signIn(page, demoLogins.administrator);
   await captureScreen(page, 'home-administrator');
   await openPermit(page, permit.title);
+  await pressButton(page, 'Permit actions');
   await captureScreen(page, 'permit');
   await pressButton(page, 'Show on plan');
   await capturePlan(page, 'from-permit');

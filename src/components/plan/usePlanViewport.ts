@@ -50,7 +50,7 @@ interface ViewportOptions {
   initialCamera?: Camera;
 }
 
-/** The camera of a PlanCanvas. Its functions are worklets, which either thread can call. */
+/** The camera of a PlanCanvas. The functions that read or move it are worklets, for either thread. */
 export function usePlanViewport(
   { widthPx, heightPx }: Pick<FloorPlan, 'widthPx' | 'heightPx'>,
   {

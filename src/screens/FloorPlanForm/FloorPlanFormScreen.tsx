@@ -48,7 +48,7 @@ export function FloorPlanFormScreen({
           }).unwrap(),
   });
 
-  function openEditor(plan: FloorPlan): void {
+  function leaveForm(plan: FloorPlan): void {
     if (record) {
       navigation.goBack();
     } else {
@@ -61,7 +61,7 @@ export function FloorPlanFormScreen({
       title={t(record ? 'floorPlan.form.editTitle' : 'floorPlan.addPlan')}
       formState={form.formState}
       disabledReason={isUploadPending ? t('media.pendingReason') : undefined}
-      onSave={() => saveRecord(openEditor)}
+      onSave={() => saveRecord(leaveForm)}
     >
       <TextField
         control={form.control}

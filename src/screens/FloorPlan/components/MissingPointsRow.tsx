@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { shallowEqual } from 'react-redux';
 
 import { Icon } from '../../../components/Icon';
 import { PointSheet } from '../../../components/plan/PointSheet';
@@ -24,10 +23,7 @@ export function MissingPointsRow({
   const styles = useStyles();
   const navigation = useNavigation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const points = useAppSelector(
-    state => selectMissingPoints(state, scope),
-    shallowEqual,
-  );
+  const points = useAppSelector(state => selectMissingPoints(state, scope));
 
   if (points.length === 0) {
     return null;

@@ -36,26 +36,24 @@ export function PermitHeader({
   const navigation = useNavigation();
   const colors = useColors();
 
-  const menuButton = isBusy ? (
+  // A second button would make the permit's number wrap, so a menu lists the plan itself.
+  const button = onOpenMenu ? (
+    <HeaderButton
+      icon="ellipsis-horizontal"
+      label={t('permitDetail.actions')}
+      onPress={onOpenMenu}
+    />
+  ) : (
+    <ShowOnPlanButton permitId={permit.id} />
+  );
+  const actions = isBusy ? (
     <ActivityIndicator
       aria-hidden
       color={colors.onHeader}
       style={styles.headerSpinner}
     />
   ) : (
-    onOpenMenu && (
-      <HeaderButton
-        icon="ellipsis-horizontal"
-        label={t('permitDetail.actions')}
-        onPress={onOpenMenu}
-      />
-    )
-  );
-  const actions = (
-    <>
-      {permit.isOpen && <ShowOnPlanButton permitId={permit.id} />}
-      {menuButton}
-    </>
+    button
   );
 
   return (

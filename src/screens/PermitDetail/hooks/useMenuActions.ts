@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { MenuAction } from '../../../components/ActionMenu';
 import { useHasPermission } from '../../../hooks/useHasPermission';
 import { useOfflineReason } from '../../../hooks/useOfflineReason';
+import { useShowOnPlan } from '../../../hooks/useShowOnPlan';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectUserId } from '../../../redux/session/selectors';
 import type { Permit, PermitState } from '../../../services/api';
@@ -19,6 +20,7 @@ export function useMenuActions(
   const canIssue = useHasPermission('issue_permit');
   const isOwnPermit = useAppSelector(selectUserId) === permit.issuerId;
   const offlineReason = useOfflineReason();
+  const showOnPlan = useShowOnPlan(permit.id);
 
   if (!canIssue) {
     return [];
@@ -69,10 +71,10 @@ export function useMenuActions(
     ],
     in_progress: [reassign, extend],
   };
-  return (
+  const actions =
     actionsByState[permit.state]?.map(action => ({
       disabledReason: offlineReason,
       ...action,
-    })) ?? []
-  );
+    })) ?? [];
+  return showOnPlan && actions.length > 0 ? [showOnPlan, ...actions] : actions;
 }
