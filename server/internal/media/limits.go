@@ -12,8 +12,8 @@ const (
 	MaxFileBytes = 30 << 20
 	// maxPixelCount admits the 72 megapixels of current 360° cameras.
 	maxPixelCount = 80_000_000
-	// largePixelCount is the size above which an image's memory is collected at once.
-	largePixelCount = 8_000_000
+	// maxConcurrentPixelCount bounds the images that are decoded together. A larger one is decoded alone.
+	maxConcurrentPixelCount = 8_000_000
 
 	minPanoramaAspectRatio = 1.9
 	maxPanoramaAspectRatio = 2.1

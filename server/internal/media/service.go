@@ -47,7 +47,7 @@ func NewService(db *store.DB, now func() time.Time, directory string) (*Service,
 		now:              now,
 		directory:        directory,
 		stagingDirectory: stagingDirectory,
-		decodedPixels:    semaphore.NewWeighted(maxPixelCount),
+		decodedPixels:    semaphore.NewWeighted(maxConcurrentPixelCount),
 	}, nil
 }
 

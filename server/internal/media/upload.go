@@ -64,11 +64,12 @@ func (s *Service) StoreUpload(ctx context.Context, form *multipart.Reader) (api.
 
 // processImage calls writeRenditions once pixelCount more pixels fit in memory.
 func (s *Service) processImage(ctx context.Context, directory string, kind api.MediaKind, pixelCount int64) (image.Point, error) {
-	if err := s.decodedPixels.Acquire(ctx, pixelCount); err != nil {
+	weight := min(pixelCount, maxConcurrentPixelCount)
+	if err := s.decodedPixels.Acquire(ctx, weight); err != nil {
 		return image.Point{}, err
 	}
-	defer s.decodedPixels.Release(pixelCount)
-	if pixelCount > largePixelCount {
+	defer s.decodedPixels.Release(weight)
+	if pixelCount > maxConcurrentPixelCount {
 		// Otherwise the next image is decoded while this one's buffers are still allocated.
 		defer runtime.GC()
 	}
