@@ -1,3 +1,5 @@
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
+
 -- In these tables, `version` counts the edits of a record. Derived columns (path, site_id, the
 -- tree summary, pano360_url) change without it, so that they cause no version conflict.
 
@@ -64,6 +66,7 @@ CREATE TABLE equipment (
 CREATE UNIQUE INDEX equipment_code_key ON equipment (site_id, lower(code));
 CREATE INDEX equipment_code_idx ON equipment (lower(code), id);
 CREATE INDEX equipment_location_id_idx ON equipment (location_id);
+CREATE INDEX equipment_search_idx ON equipment USING gin ((code || ' ' || name) gin_trgm_ops);
 
 CREATE TABLE energy_points (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -1,5 +1,3 @@
-CREATE EXTENSION IF NOT EXISTS pg_trgm;
-
 -- The last permit number issued in each year.
 CREATE TABLE permit_counters (
     year integer PRIMARY KEY,
@@ -149,6 +147,7 @@ CREATE TABLE permit_locks (
 );
 
 CREATE INDEX permit_locks_permit_id_idx ON permit_locks (permit_id, point_id);
+CREATE INDEX permit_locks_current_idx ON permit_locks (permit_id, point_id) WHERE removed_at IS NULL;
 CREATE INDEX permit_locks_point_id_idx ON permit_locks (point_id) WHERE removed_at IS NULL;
 CREATE INDEX permit_locks_owner_id_idx ON permit_locks (owner_id);
 

@@ -39,6 +39,8 @@ LEFT JOIN users AS actors ON actors.id = api_keys.user_id;
 ALTER TABLE permit_events ADD COLUMN api_key_name text;
 
 CREATE INDEX audit_log_entity_type_idx ON audit_log (entity_type, id);
+CREATE INDEX audit_log_user_id_idx ON audit_log (user_id, id);
+CREATE INDEX audit_log_search_idx ON audit_log USING gin (label gin_trgm_ops);
 
 -- The outbox: a row per message and recipient, written in the transaction that causes the message.
 CREATE TABLE outgoing_mail (

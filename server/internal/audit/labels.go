@@ -3,7 +3,6 @@ package audit
 import (
 	"context"
 	"fmt"
-	"regexp"
 	"slices"
 
 	"github.com/google/uuid"
@@ -15,19 +14,15 @@ import (
 // unknownLabel stands for a record that has no entry in the log.
 const unknownLabel = "Unknown"
 
-var quotedIDPattern = regexp.MustCompile(`"([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})"`)
-
 // labelHistory holds the labels of entities, oldest first, by entity id. It comes from the log
 // itself, so an entry reads the same after a record that it mentions is renamed or deleted.
 type labelHistory map[string][]store.ListAuditLabelsRow
 
-// loadLabelHistory covers every id in the old and new values of rows.
-func loadLabelHistory(ctx context.Context, queries *store.Queries, rows []store.ListAuditEntriesRow) (labelHistory, error) {
+// loadLabelHistory covers every entity that records mention.
+func loadLabelHistory(ctx context.Context, queries *store.Queries, records []record) (labelHistory, error) {
 	var entityIDs []uuid.UUID
-	for _, row := range rows {
-		for _, match := range quotedIDPattern.FindAllSubmatch(slices.Concat(row.OldValue, row.NewValue), -1) {
-			entityIDs = append(entityIDs, uuid.MustParse(string(match[1])))
-		}
+	for _, record := range records {
+		entityIDs = append(entityIDs, record.listEntityIDs()...)
 	}
 	labels, err := queries.ListAuditLabels(ctx, lo.Uniq(entityIDs))
 	if err != nil {

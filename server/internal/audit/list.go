@@ -3,10 +3,11 @@ package audit
 import (
 	"cmp"
 	"context"
+	"errors"
 	"fmt"
 	"math"
+	"slices"
 	"strconv"
-	"strings"
 
 	"github.com/samber/lo"
 
@@ -22,14 +23,21 @@ func ListEntries(ctx context.Context, queries *store.Queries, params api.ListAud
 		return api.AuditEntryList{}, err
 	}
 	limit := pagination.GetLimit(params.Limit)
-	rows, err := queries.ListAuditEntries(ctx, store.ListAuditEntriesParams{
-		BeforeID:    cmp.Or(beforeID, math.MaxInt64),
-		EntityTypes: lo.Map(lo.FromPtr(params.EntityTypes), func(entityType api.AuditEntityType, _ int) string { return string(entityType) }),
-		EntityID:    params.EntityID,
-		UserID:      params.UserID,
-		Search:      strings.TrimSpace(lo.FromPtr(params.Search)),
-		RowLimit:    limit + 1,
-	})
+	query := store.ListAuditEntriesParams{
+		BeforeID:      cmp.Or(beforeID, math.MaxInt64),
+		EntityTypes:   lo.Map(lo.FromPtr(params.EntityTypes), func(entityType api.AuditEntityType, _ int) string { return string(entityType) }),
+		EntityID:      params.EntityID,
+		UserID:        params.UserID,
+		SearchPattern: store.BuildSearchPattern(params.Search),
+		RowLimit:      limit + 1,
+	}
+	// With the authors' ids in place of a condition on their names, PostgreSQL can use its indexes.
+	if lo.FromPtr(params.Search) != "" {
+		if query.MatchingUserIds, err = queries.SearchUserIDs(ctx, query.SearchPattern); err != nil {
+			return api.AuditEntryList{}, fmt.Errorf("search authors: %w", err)
+		}
+	}
+	rows, err := queries.ListAuditEntries(ctx, query)
 	if err != nil {
 		return api.AuditEntryList{}, fmt.Errorf("list audit entries: %w", err)
 	}
@@ -37,30 +45,29 @@ func ListEntries(ctx context.Context, queries *store.Queries, params api.ListAud
 	if err != nil {
 		return api.AuditEntryList{}, err
 	}
-	labels, err := loadLabelHistory(ctx, queries, rows)
-	if err != nil {
-		return api.AuditEntryList{}, err
-	}
-
-	items := make([]api.AuditEntry, len(rows))
-	for index, row := range rows {
-		if items[index], err = buildEntry(row, labels); err != nil {
-			return api.AuditEntryList{}, fmt.Errorf("decode audit entry %d: %w", row.ID, err)
-		}
-	}
-	return api.AuditEntryList{Items: items, NextCursor: nextCursor}, nil
+	items, err := buildEntries(ctx, queries, rows)
+	return api.AuditEntryList{Items: items, NextCursor: nextCursor}, err
 }
 
-func buildEntry(row store.ListAuditEntriesRow, labels labelHistory) (api.AuditEntry, error) {
+func buildEntries(ctx context.Context, queries *store.Queries, rows []store.ListAuditEntriesRow) ([]api.AuditEntry, error) {
+	oldRecords, newRecords := make([]record, len(rows)), make([]record, len(rows))
+	for index, row := range rows {
+		if err := errors.Join(oldRecords[index].decodeValue(row.OldValue), newRecords[index].decodeValue(row.NewValue)); err != nil {
+			return nil, fmt.Errorf("decode audit entry %d: %w", row.ID, err)
+		}
+	}
+	labels, err := loadLabelHistory(ctx, queries, slices.Concat(oldRecords, newRecords))
+	if err != nil {
+		return nil, err
+	}
+	return lo.Map(rows, func(row store.ListAuditEntriesRow, index int) api.AuditEntry {
+		return buildEntry(row, oldRecords[index], newRecords[index], labels)
+	}), nil
+}
+
+func buildEntry(row store.ListAuditEntriesRow, oldRecord, newRecord record, labels labelHistory) api.AuditEntry {
 	getLabel := func(entityID string) string { return labels.getLabel(entityID, row.ID) }
-	oldRecord, err := decodeRecord(row.OldValue, getLabel)
-	if err != nil {
-		return api.AuditEntry{}, err
-	}
-	newRecord, err := decodeRecord(row.NewValue, getLabel)
-	if err != nil {
-		return api.AuditEntry{}, err
-	}
+	oldRecord.getLabel, newRecord.getLabel = getLabel, getLabel
 
 	entityType := api.AuditEntityType(row.EntityType)
 	return api.AuditEntry{
@@ -73,7 +80,7 @@ func buildEntry(row store.ListAuditEntriesRow, labels labelHistory) (api.AuditEn
 		Label:       row.Label,
 		ParentLabel: cmp.Or(getParentLabel(entityType, newRecord), getParentLabel(entityType, oldRecord)),
 		Changes:     listChanges(entityType, oldRecord, newRecord),
-	}, nil
+	}
 }
 
 func getAction(row store.ListAuditEntriesRow) api.AuditAction {

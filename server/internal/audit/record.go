@@ -2,7 +2,6 @@ package audit
 
 import (
 	"encoding/json"
-	"errors"
 	"fmt"
 	"strconv"
 	"strings"
@@ -23,15 +22,29 @@ type record struct {
 // valueReader returns the values of one field of a record as text.
 type valueReader func(record) []string
 
-func decodeRecord(value json.RawMessage, getLabel func(entityID string) string) (record, error) {
-	decoded := record{getLabel: getLabel}
+func (r *record) decodeValue(value json.RawMessage) error {
 	if value == nil {
-		return decoded, nil
+		return nil
+	}
+	if err := json.Unmarshal(value, &r.properties); err != nil || r.properties["steps"] == nil {
+		return err
 	}
 	var tree struct{ Steps []api.TreeStep }
-	err := errors.Join(json.Unmarshal(value, &decoded.properties), json.Unmarshal(value, &tree))
-	decoded.steps = tree.Steps
-	return decoded, err
+	err := json.Unmarshal(value, &tree)
+	r.steps = tree.Steps
+	return err
+}
+
+// listEntityIDs returns every id for which a valueReader can call getLabel.
+func (r *record) listEntityIDs() []uuid.UUID {
+	entityIDs := lo.Map(r.steps, func(step api.TreeStep, _ int) uuid.UUID { return step.PointID })
+	for _, value := range r.properties {
+		text, _ := value.(string)
+		if entityID, err := uuid.Parse(text); err == nil {
+			entityIDs = append(entityIDs, entityID)
+		}
+	}
+	return entityIDs
 }
 
 // readProperty reads a scalar or an array of scalars.

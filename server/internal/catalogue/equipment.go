@@ -26,11 +26,11 @@ func (s *Service) ListEquipment(ctx context.Context, params api.ListEquipmentPar
 	}
 	limit := pagination.GetLimit(params.Limit)
 	rows, err := s.db.ListEquipment(ctx, store.ListEquipmentParams{
-		AfterCode:  after.Code,
-		AfterID:    after.ID,
-		LocationID: params.LocationID,
-		Search:     trimToEmpty(params.Search),
-		RowLimit:   limit + 1,
+		AfterCode:     after.Code,
+		AfterID:       after.ID,
+		LocationID:    params.LocationID,
+		SearchPattern: store.BuildSearchPattern(params.Search),
+		RowLimit:      limit + 1,
 	})
 	if err != nil {
 		return api.EquipmentList{}, err

@@ -27,30 +27,56 @@ type Notification struct {
 	FormerUserIDs []uuid.UUID `json:"formerUserIds,omitempty"`
 }
 
-// Change is the current state of what a Notification announced.
+// Change is the current state of what the notifications about one permit announced.
 type Change struct {
 	Permit api.Permit
-	// Points are the rows that changed at or after the announced version, in step order. A changed
+	// IsStateChanged is true if it is true in any of the notifications.
+	IsStateChanged bool
+	// Points are the rows that changed at or after an announced version, in step order. A changed
 	// test always comes with the row of its energy point.
 	Points []api.PermitPoint
 	// UserIDs are the issuers, the assignees, the lock owners and Notification.FormerUserIDs.
 	UserIDs []uuid.UUID
 }
 
-// LoadChange reads the permit and points of notification from one snapshot.
-func LoadChange(ctx context.Context, db *store.DB, notification Notification) (Change, error) {
-	var change Change
-	err := db.RunSnapshot(ctx, func(queries *store.Queries) error {
-		row, err := queries.GetPermit(ctx, notification.PermitID)
-		if err != nil {
-			return fmt.Errorf("load permit %s: %w", notification.PermitID, err)
+// LoadChanges returns one Change for each permit in notifications, which are in commit order.
+// queries must belong to a snapshot transaction.
+func LoadChanges(ctx context.Context, queries *store.Queries, notifications []Notification) ([]Change, error) {
+	merged := mergeNotifications(notifications)
+	rows, err := queries.ListPermitsByID(ctx, lo.Keys(merged))
+	if err != nil {
+		return nil, fmt.Errorf("load %d changed permits: %w", len(merged), err)
+	}
+	if len(rows) != len(merged) {
+		return nil, fmt.Errorf("found %d of %d changed permits", len(rows), len(merged))
+	}
+	afterVersions := lo.MapValues(merged, func(notification Notification, _ uuid.UUID) int { return notification.Version - 1 })
+	snapshots, err := attachPoints(ctx, queries, rows, afterVersions)
+	if err != nil {
+		return nil, err
+	}
+	return lo.Map(rows, func(row store.Permit, index int) Change {
+		return Change{
+			Permit:         snapshots[index].Permit,
+			IsStateChanged: merged[row.ID].IsStateChanged,
+			Points:         snapshots[index].Points,
+			UserIDs:        lo.Union(listInvolvedUserIDs(row), merged[row.ID].FormerUserIDs),
 		}
-		change.Permit = toAPIPermit(row)
-		change.UserIDs = lo.Union(listInvolvedUserIDs(row), notification.FormerUserIDs)
-		change.Points, err = loadPoints(ctx, queries, row.ID, notification.Version-1)
-		return err
-	})
-	return change, err
+	}), nil
+}
+
+// mergeNotifications returns one Notification per permit id, with the earliest Version.
+func mergeNotifications(notifications []Notification) map[uuid.UUID]Notification {
+	merged := map[uuid.UUID]Notification{}
+	for _, notification := range notifications {
+		if earlier, ok := merged[notification.PermitID]; ok {
+			notification.Version = earlier.Version
+			notification.IsStateChanged = earlier.IsStateChanged || notification.IsStateChanged
+			notification.FormerUserIDs = lo.Union(earlier.FormerUserIDs, notification.FormerUserIDs)
+		}
+		merged[notification.PermitID] = notification
+	}
+	return merged
 }
 
 func (p *lockedPermit) queueNotification(ctx context.Context, batch *store.Queries) error {

@@ -32,6 +32,14 @@ func (f *fixture) receiveNotification(changePermit func()) permit.Notification {
 	return notification
 }
 
+// loadChange requires that notifications yield exactly one change, and returns it.
+func (f *fixture) loadChange(notifications ...permit.Notification) permit.Change {
+	changes, err := permit.LoadChanges(f.t.Context(), f.DB.Queries, notifications)
+	require.NoError(f.t, err)
+	require.Len(f.t, changes, 1)
+	return changes[0]
+}
+
 func TestStartIsAnnouncedAsStateChange(t *testing.T) {
 	f := newFixture(t)
 	ready := f.createReadyPermit()
@@ -47,9 +55,8 @@ func TestChangeHoldsChangedTestWithItsEnergyPoint(t *testing.T) {
 	locked := f.createLockedPermit()
 	notification := f.receiveNotification(func() { requireOK(f.worker.RecordTest(locked, f.voltage.ID, passingValue)) })
 
-	actual, err := permit.LoadChange(t.Context(), f.DB, notification)
+	actual := f.loadChange(notification)
 
-	require.NoError(t, err)
 	assert.Equal(t, []string{"Q-101", "T-101"}, listPointCodes(actual.Points))
 }
 
@@ -58,10 +65,57 @@ func TestChangeIncludesFormerAssignee(t *testing.T) {
 	path := apitest.BuildPermitPath(f.createIsolatingPermit(), "/assignees")
 	notification := f.receiveNotification(func() { requireOK(f.issuer.Put(path, apitest.Object{"assignedUserIds": []uuid.UUID{}})) })
 
-	actual, err := permit.LoadChange(t.Context(), f.DB, notification)
+	actual := f.loadChange(notification)
+
+	assert.ElementsMatch(t, []uuid.UUID{f.issuer.User.ID, f.worker.User.ID}, actual.UserIDs)
+}
+
+func TestMergedChangeHoldsPointsOfEarliestNotification(t *testing.T) {
+	f := newFixture(t)
+	ready := f.createReadyPermit()
+	requireOK(f.sendCommand(ready, "/start"))
+
+	actual := f.loadChange(permit.Notification{PermitID: ready.ID, Version: 4}, permit.Notification{PermitID: ready.ID, Version: 5})
+
+	assert.Equal(t, []string{"Q-101", "T-101"}, listPointCodes(actual.Points))
+}
+
+func TestMergedChangeKeepsEarlierStateChange(t *testing.T) {
+	f := newFixture(t)
+	permitID := f.createIsolatingPermit().ID
+
+	actual := f.loadChange(permit.Notification{PermitID: permitID, IsStateChanged: true}, permit.Notification{PermitID: permitID})
+
+	assert.True(t, actual.IsStateChanged)
+}
+
+func TestMergedChangeKeepsEarlierFormerUser(t *testing.T) {
+	f := newFixture(t)
+	permitID, formerUserID := f.createIsolatingPermit().ID, uuid.New()
+
+	actual := f.loadChange(
+		permit.Notification{PermitID: permitID, FormerUserIDs: []uuid.UUID{formerUserID}},
+		permit.Notification{PermitID: permitID},
+	)
+
+	assert.Contains(t, actual.UserIDs, formerUserID)
+}
+
+func TestChangesOfDifferentPermitsHoldTheirOwnPoints(t *testing.T) {
+	f := newFixture(t)
+	locked, ready := f.createLockedPermit(), f.createReadyPermit()
+
+	changes, err := permit.LoadChanges(t.Context(), f.DB.Queries, []permit.Notification{
+		{PermitID: ready.ID, Version: 4},
+		{PermitID: locked.ID, Version: 3},
+	})
 
 	require.NoError(t, err)
-	assert.ElementsMatch(t, []uuid.UUID{f.issuer.User.ID, f.worker.User.ID}, actual.UserIDs)
+	actual := map[uuid.UUID][]string{}
+	for _, change := range changes {
+		actual[change.Permit.ID] = listPointCodes(change.Points)
+	}
+	assert.Equal(t, map[uuid.UUID][]string{locked.ID: {"Q-101"}, ready.ID: {"Q-101", "T-101"}}, actual)
 }
 
 func TestLargestNotificationFitsPayloadLimit(t *testing.T) {

@@ -17,8 +17,6 @@ import (
 	"hasp/server/internal/store"
 )
 
-var likeEscaper = strings.NewReplacer(`\`, `\\`, `%`, `\%`, `_`, `\_`)
-
 // GetPermit returns a permit. One that the caller cannot read is reported as not found.
 func (s *Service) GetPermit(ctx context.Context, permitID uuid.UUID) (api.Permit, error) {
 	row, err := getReadablePermit(ctx, s.db.Queries, permitID)
@@ -40,7 +38,7 @@ func (s *Service) ListPermits(ctx context.Context, params api.ListPermitsParams)
 		State:                (*string)(params.State),
 		IsOpen:               params.IsOpen,
 		EquipmentID:          params.EquipmentID,
-		SearchPattern:        "%" + likeEscaper.Replace(trimOptional(params.Search)) + "%",
+		SearchPattern:        store.BuildSearchPattern(params.Search),
 		RowLimit:             limit + 1,
 	})
 	if err != nil {

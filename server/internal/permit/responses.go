@@ -45,8 +45,14 @@ func getPermitPointID(permitID, pointID uuid.UUID) uuid.UUID {
 	return uuid.NewSHA1(permitID, pointID[:])
 }
 
-func toAPIPoint(row store.ListPermitPointsRow, lockRows []store.ListPermitLocksRow) api.PermitPoint {
-	step := row.PermitPoint
+func toAPIPoints(rows store.PermitRows) []api.PermitPoint {
+	locksByPointID := lo.GroupBy(rows.Locks, func(lock store.ListPermitLocksRow) uuid.UUID { return lock.PointID })
+	return lo.Map(rows.Points, func(step store.ListPermitPointsRow, _ int) api.PermitPoint {
+		return toAPIPoint(step, locksByPointID[step.PointID])
+	})
+}
+
+func toAPIPoint(step store.ListPermitPointsRow, lockRows []store.ListPermitLocksRow) api.PermitPoint {
 	point := api.PermitPoint{
 		ID:              getPermitPointID(step.PermitID, step.PointID),
 		PermitID:        step.PermitID,
@@ -68,7 +74,7 @@ func toAPIPoint(row store.ListPermitPointsRow, lockRows []store.ListPermitLocksR
 		MarkerState:     (*api.MarkerState)(step.MarkerState),
 		IsConfirmed:     step.IsConfirmed,
 		ActorID:         step.ActorID,
-		ActorName:       row.ActorName,
+		ActorName:       step.ActorName,
 		At:              step.ActedAt,
 		MeasuredValue:   toOptionalFloat(step.MeasuredValue),
 		Version:         step.Version,
@@ -89,7 +95,7 @@ func toAPIPoint(row store.ListPermitPointsRow, lockRows []store.ListPermitLocksR
 	return point
 }
 
-func toAPITest(step store.PermitPoint) api.PermitTest {
+func toAPITest(step store.ListPermitPointsRow) api.PermitTest {
 	limits := isolation.Limits{ExpectedValue: *step.ExpectedValue, Tolerance: *step.Tolerance}
 	return api.PermitTest{
 		Kind:          api.TestKind(*step.TestKind),

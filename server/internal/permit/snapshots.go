@@ -34,29 +34,29 @@ func LoadSnapshots(ctx context.Context, queries *store.Queries, permitIDs []uuid
 	if err != nil {
 		return nil, err
 	}
-	snapshots := make([]api.PermitSnapshot, len(rows))
-	for index, row := range rows {
-		points, err := loadPoints(ctx, queries, row.ID, 0)
-		if err != nil {
-			return nil, err
-		}
-		snapshots[index] = api.PermitSnapshot{Permit: toAPIPermit(row), Points: points}
+	return attachPoints(ctx, queries, rows, nil)
+}
+
+// attachPoints adds to each permit the points that changed after its version in afterVersions.
+// A permit that is not in afterVersions gets all of its points.
+func attachPoints(ctx context.Context, queries *store.Queries, permits []store.Permit, afterVersions map[uuid.UUID]int) ([]api.PermitSnapshot, error) {
+	selections := lo.Map(permits, func(permit store.Permit, _ int) store.ListPermitPointsParams {
+		return store.ListPermitPointsParams{PermitID: permit.ID, AfterVersion: afterVersions[permit.ID]}
+	})
+	results, err := queries.LoadPermitRows(ctx, selections)
+	if err != nil {
+		return nil, fmt.Errorf("load points of %d permits: %w", len(permits), err)
 	}
-	return snapshots, nil
+	return lo.Map(permits, func(permit store.Permit, index int) api.PermitSnapshot {
+		return api.PermitSnapshot{Permit: toAPIPermit(permit), Points: toAPIPoints(results[index])}
+	}), nil
 }
 
 // loadPoints returns the points whose last change came after permit version afterVersion.
 func loadPoints(ctx context.Context, queries *store.Queries, permitID uuid.UUID, afterVersion int) ([]api.PermitPoint, error) {
-	rows, err := queries.ListPermitPoints(ctx, store.ListPermitPointsParams{PermitID: permitID, AfterVersion: afterVersion})
+	results, err := queries.LoadPermitRows(ctx, []store.ListPermitPointsParams{{PermitID: permitID, AfterVersion: afterVersion}})
 	if err != nil {
-		return nil, fmt.Errorf("list points of permit %s: %w", permitID, err)
+		return nil, fmt.Errorf("load points of permit %s: %w", permitID, err)
 	}
-	locks, err := queries.ListPermitLocks(ctx, permitID)
-	if err != nil {
-		return nil, fmt.Errorf("list locks of permit %s: %w", permitID, err)
-	}
-	locksByPointID := lo.GroupBy(locks, func(lock store.ListPermitLocksRow) uuid.UUID { return lock.PointID })
-	return lo.Map(rows, func(row store.ListPermitPointsRow, _ int) api.PermitPoint {
-		return toAPIPoint(row, locksByPointID[row.PermitPoint.PointID])
-	}), nil
+	return toAPIPoints(results[0]), nil
 }

@@ -10,6 +10,7 @@ import (
 	"sync/atomic"
 	"time"
 
+	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/zishang520/socket.io/servers/socket/v3"
 	"github.com/zishang520/socket.io/v3/pkg/types"
 
@@ -40,6 +41,8 @@ type Hub struct {
 
 	server  *socket.Server
 	handler http.Handler
+	// notifications is the queue from the listener to dispatchNotifications.
+	notifications chan *pgconn.Notification
 	// activeChannelCount is the number of channels that the current database connection listens to.
 	activeChannelCount atomic.Int32
 }
@@ -56,6 +59,7 @@ func NewHub(db *store.DB, now func() time.Time, authService *auth.Service, permi
 	options.SetMaxHttpBufferSize(maxMessageBytes)
 
 	hub := &Hub{db: db, now: now, auth: authService, permits: permits, server: socket.NewServer(nil, options)}
+	hub.notifications = make(chan *pgconn.Notification, maxQueuedNotifications)
 	hub.server.Use(hub.authorizeConnection)
 	_ = hub.server.On("connection", func(args ...any) { hub.handleConnection(args[0].(*socket.Socket)) })
 	hub.handler = hub.server.ServeHandler(options)

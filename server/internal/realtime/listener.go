@@ -4,13 +4,13 @@ import (
 	"context"
 	"log/slog"
 	"net"
+	"sync"
 	"time"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/jackc/pgxlisten"
 
-	"hasp/server/internal/identity"
 	"hasp/server/internal/permit"
 )
 
@@ -33,6 +33,10 @@ var listenerDialer = net.Dialer{
 // Run listens for database notifications until ctx is cancelled, then closes every socket.
 func (h *Hub) Run(ctx context.Context) {
 	defer h.server.Close(nil)
+	var dispatcher sync.WaitGroup
+	defer dispatcher.Wait()
+	dispatcher.Go(func() { h.dispatchNotifications(ctx) })
+
 	listener := pgxlisten.Listener{Connect: h.connectListener, LogError: h.handleOutage, ReconnectDelay: reconnectDelay}
 	for _, channel := range channels {
 		listener.Handle(channel, h)
@@ -70,26 +74,9 @@ func (h *Hub) HandleBacklog(context.Context, string, *pgx.Conn) error {
 // HandleNotification implements pgxlisten.Handler. It returns no error, because pgxlisten would
 // pass it to handleOutage without reconnecting, and the hub would refuse sockets permanently.
 func (h *Hub) HandleNotification(ctx context.Context, notification *pgconn.Notification, _ *pgx.Conn) error {
-	var err error
-	switch notification.Channel {
-	case sessionChannel:
-		h.closeSessionSockets(notification.Payload)
-	case permit.NotificationChannel:
-		err = h.publishChange(ctx, notification.Payload)
-	case planChannel:
-		err = h.publishPlanChange(notification.Payload)
-	}
-	if err != nil && ctx.Err() == nil {
-		slog.ErrorContext(ctx, "publishing a change failed", "channel", notification.Channel, "error", err)
-		h.closeAllSockets()
+	select {
+	case h.notifications <- notification:
+	case <-ctx.Done():
 	}
 	return nil
-}
-
-func (h *Hub) closeSessionSockets(sessionID string) {
-	for _, client := range h.listSockets() {
-		if client.Data().(identity.Caller).SessionID.String() == sessionID {
-			closeSocket(client)
-		}
-	}
 }

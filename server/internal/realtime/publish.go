@@ -4,7 +4,6 @@ import (
 	"context"
 	"encoding/json"
 	"fmt"
-	"slices"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
@@ -12,45 +11,58 @@ import (
 
 	"hasp/server/api"
 	"hasp/server/internal/permit"
+	"hasp/server/internal/store"
 )
 
-// publishChange emits the events of one permit.Notification. A socket that is in several of the
-// target rooms receives each event once.
-func (h *Hub) publishChange(ctx context.Context, payload string) error {
-	if h.server.Sockets().Sockets().Len() == 0 {
+// publishChanges emits the events of the permit.Notification in each of payloads.
+func (h *Hub) publishChanges(ctx context.Context, payloads []string) error {
+	if len(payloads) == 0 || h.server.Sockets().Sockets().Len() == 0 {
 		return nil
 	}
+	notifications := make([]permit.Notification, len(payloads))
+	for index, payload := range payloads {
+		if err := json.Unmarshal([]byte(payload), &notifications[index]); err != nil {
+			return fmt.Errorf("decode notification %q: %w", payload, err)
+		}
+	}
+
 	ctx, cancel := context.WithTimeout(ctx, queryTimeout)
 	defer cancel()
-
-	var notification permit.Notification
-	if err := json.Unmarshal([]byte(payload), &notification); err != nil {
-		return fmt.Errorf("decode notification %q: %w", payload, err)
-	}
-	change, err := permit.LoadChange(ctx, h.db, notification)
+	var changes []permit.Change
+	var plans planRooms
+	err := h.db.RunSnapshot(ctx, func(queries *store.Queries) (err error) {
+		if changes, err = permit.LoadChanges(ctx, queries, notifications); err != nil {
+			return err
+		}
+		plans, err = loadPlanRooms(ctx, queries, changes)
+		return err
+	})
 	if err != nil {
 		return err
 	}
 
+	for _, change := range changes {
+		if err := h.emitChange(change, plans); err != nil {
+			return fmt.Errorf("emit change of permit %s: %w", change.Permit.ID, err)
+		}
+	}
+	return nil
+}
+
+// emitChange sends each event once to a socket, even if that is in several of the event's rooms.
+func (h *Hub) emitChange(change permit.Change, plans planRooms) error {
 	rooms := []socket.Room{getPermitRoom(change.Permit.ID)}
 	for _, userID := range change.UserIDs {
 		rooms = append(rooms, getUserRoom(userID))
 	}
-	if err := h.publishPointStates(ctx, buildPointEvents(change), rooms); err != nil {
-		return err
-	}
+	recipients := h.server.To(rooms...)
 
-	rooms = append(rooms, permitListRoom)
-	if notification.IsStateChanged {
-		planIDs, err := h.db.ListPermitPlanIDs(ctx, change.Permit.ID)
-		if err != nil {
-			return fmt.Errorf("list plans of permit %s: %w", change.Permit.ID, err)
-		}
-		for _, planID := range planIDs {
-			rooms = append(rooms, getPlanRoom(planID))
+	for _, event := range buildPointEvents(change) {
+		if err := recipients.To(plans.byEnergyPointID[event.EnergyPointID]...).Emit("point:state", event); err != nil {
+			return err
 		}
 	}
-	return h.server.To(rooms...).Emit("permit:state", change.Permit)
+	return recipients.To(permitListRoom).To(plans.byPermitID[change.Permit.ID]...).Emit("permit:state", change.Permit)
 }
 
 // publishPlanChange notifies a plan's room that its set of points has changed. payload is the plan's id.
@@ -60,30 +72,6 @@ func (h *Hub) publishPlanChange(payload string) error {
 		return fmt.Errorf("parse plan id %q: %w", payload, err)
 	}
 	return h.server.To(getPlanRoom(planID)).Emit("plan:changed", map[string]any{"planId": payload})
-}
-
-// publishPointStates emits each event to permitRooms, and to the room of the plan that shows its point.
-func (h *Hub) publishPointStates(ctx context.Context, events []api.PointStateEvent, permitRooms []socket.Room) error {
-	energyPointIDs := lo.Map(events, func(event api.PointStateEvent, _ int) uuid.UUID { return event.EnergyPointID })
-	rows, err := h.db.ListPointPlans(ctx, energyPointIDs)
-	if err != nil {
-		return fmt.Errorf("list plans of %d points: %w", len(events), err)
-	}
-	planIDsByPointID := map[uuid.UUID]uuid.UUID{}
-	for _, row := range rows {
-		planIDsByPointID[row.EnergyPointID] = row.PlanID
-	}
-
-	for _, event := range events {
-		rooms := slices.Clone(permitRooms)
-		if planID, isPlaced := planIDsByPointID[event.EnergyPointID]; isPlaced {
-			rooms = append(rooms, getPlanRoom(planID))
-		}
-		if err := h.server.To(rooms...).Emit("point:state", event); err != nil {
-			return fmt.Errorf("emit state of point %s: %w", event.EnergyPointID, err)
-		}
-	}
-	return nil
 }
 
 // buildPointEvents returns one event per energy point that has a changed row, in step order.

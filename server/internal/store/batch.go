@@ -18,12 +18,25 @@ func (q *Queries) RunBatch(ctx context.Context, queue func(batch *Queries) error
 	return q.sendBatch(ctx, &deferred.batch)
 }
 
+// batchSender is a pool or a transaction.
+type batchSender interface {
+	SendBatch(ctx context.Context, batch *pgx.Batch) pgx.BatchResults
+}
+
 func (q *Queries) sendBatch(ctx context.Context, batch *pgx.Batch) error {
-	tx, ok := q.db.(pgx.Tx)
+	sender, ok := q.db.(batchSender)
 	if !ok {
-		return fmt.Errorf("send batch: connection of type %T is not a transaction", q.db)
+		return fmt.Errorf("connection of type %T cannot send a batch", q.db)
 	}
-	return tx.SendBatch(ctx, batch).Close()
+	return sender.SendBatch(ctx, batch).Close()
+}
+
+// queueRows adds a generated query to batch. Sending the batch stores the query's rows in result.
+func queueRows[Row any](batch *pgx.Batch, result *[]Row, sql string, arguments ...any) {
+	batch.Queue(sql, arguments...).Query(func(rows pgx.Rows) (err error) {
+		*result, err = pgx.CollectRows(rows, pgx.RowToStructByPos[Row])
+		return err
+	})
 }
 
 // deferredExec is a DBTX whose Exec appends to batch.

@@ -27,14 +27,8 @@ func (q *Queries) LockAndLoadPermit(ctx context.Context, id uuid.UUID) (LockedPe
 	batch.Queue(getPermitTimeZone, id).QueryRow(func(row pgx.Row) error {
 		return row.Scan(&locked.TimeZone)
 	})
-	batch.Queue(listPermitPointStates, id).Query(func(rows pgx.Rows) (err error) {
-		locked.Points, err = pgx.CollectRows(rows, pgx.RowToStructByPos[ListPermitPointStatesRow])
-		return err
-	})
-	batch.Queue(listPermitLocks, id).Query(func(rows pgx.Rows) (err error) {
-		locked.Locks, err = pgx.CollectRows(rows, pgx.RowToStructByPos[ListPermitLocksRow])
-		return err
-	})
+	queueRows(&batch, &locked.Points, listPermitPointStates, id)
+	queueRows(&batch, &locked.Locks, listPermitLocks, id)
 	err := q.sendBatch(ctx, &batch)
 	return locked, err
 }

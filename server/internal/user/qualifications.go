@@ -6,6 +6,7 @@ import (
 	"slices"
 
 	"github.com/google/uuid"
+	"github.com/samber/lo"
 
 	"hasp/server/api"
 	"hasp/server/internal/apperror"
@@ -49,20 +50,19 @@ func loadQualifiedUsers(ctx context.Context, queries *store.Queries, accounts []
 		usersByID[account.ID] = &users[index]
 	}
 
-	trainings, err := queries.ListTrainings(ctx, userIDs)
+	rows, err := queries.LoadQualificationRows(ctx, userIDs)
 	if err != nil {
-		return nil, fmt.Errorf("list trainings: %w", err)
+		return nil, fmt.Errorf("load qualifications of %d users: %w", len(userIDs), err)
 	}
-	for _, row := range trainings {
-		user := usersByID[row.Training.UserID]
-		user.trainings = append(user.trainings, convertTraining(row.Training, row.QualificationType))
+	typesByID := lo.KeyBy(rows.Types, func(row store.QualificationType) uuid.UUID { return row.ID })
+	for _, row := range rows.Trainings {
+		// The type is absent if it was deleted, after its trainings, between the two statements.
+		if qualificationType, ok := typesByID[row.QualificationTypeID]; ok {
+			user := usersByID[row.UserID]
+			user.trainings = append(user.trainings, convertTraining(row, qualificationType))
+		}
 	}
-
-	certificates, err := queries.ListHealthCertificates(ctx, userIDs)
-	if err != nil {
-		return nil, fmt.Errorf("list health certificates: %w", err)
-	}
-	for _, row := range certificates {
+	for _, row := range rows.HealthCertificates {
 		user := usersByID[row.UserID]
 		user.healthCertificates = append(user.healthCertificates, convertHealthCertificate(row))
 	}

@@ -10,10 +10,7 @@ WHERE audit_log.id < @before_id
     AND (cardinality(@entity_types::text[]) = 0 OR audit_log.entity_type = ANY (@entity_types::text[]))
     AND (sqlc.narg(entity_id)::uuid IS NULL OR audit_log.entity_id = sqlc.narg(entity_id))
     AND (sqlc.narg(user_id)::uuid IS NULL OR audit_log.user_id = sqlc.narg(user_id))
-    AND (
-        strpos(lower(audit_log.label), lower(@search::text)) > 0
-        OR strpos(lower(users.name), lower(@search::text)) > 0
-    )
+    AND (audit_log.label ILIKE @search_pattern::text OR audit_log.user_id = ANY (@matching_user_ids::uuid[]))
 ORDER BY audit_log.id DESC
 LIMIT @row_limit;
 

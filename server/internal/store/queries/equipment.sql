@@ -6,7 +6,7 @@ SELECT sqlc.embed(equipment), lower(code) AS sort_code
 FROM equipment
 WHERE (lower(code), id) > (@after_code::text, @after_id::uuid)
     AND (sqlc.narg(location_id)::uuid IS NULL OR location_id = sqlc.narg(location_id))
-    AND strpos(lower(code || ' ' || name), lower(@search::text)) > 0
+    AND (code || ' ' || name) ILIKE @search_pattern::text
 ORDER BY lower(code), id
 LIMIT @row_limit;
 

@@ -15,6 +15,18 @@ ON CONFLICT (id) DO UPDATE SET
 -- name: MarkPermitLockRemoved :exec
 UPDATE permit_locks SET removed_at = @removed_at, removed_by = @removed_by WHERE id = @id;
 
+-- name: ListLocksOfChangedPoints :many
+-- The rows of ListPermitLocks that belong to the rows of ListPermitPoints.
+SELECT
+    locks.id, locks.point_id, locks.owner_id, users.name AS owner_name,
+    locks.lock_number, locks.device_id, locks.applied_at, locks.applied_version,
+    locks.is_confirmed, locks.is_rejected
+FROM permit_points AS step
+JOIN permit_locks AS locks ON locks.permit_id = step.permit_id AND locks.point_id = step.point_id
+JOIN users ON users.id = locks.owner_id
+WHERE step.permit_id = @permit_id AND step.version > @after_version AND locks.removed_at IS NULL
+ORDER BY locks.applied_version;
+
 -- name: ListPermitLocks :many
 -- The padlocks that have not been removed, oldest first.
 SELECT

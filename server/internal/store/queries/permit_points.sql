@@ -113,7 +113,7 @@ UPDATE permit_points SET
 WHERE permit_id = @permit_id AND point_id = @point_id;
 
 -- name: ListPermitPoints :many
-SELECT sqlc.embed(permit_points), users.name AS actor_name
+SELECT permit_points.*, users.name AS actor_name
 FROM permit_points
 LEFT JOIN users ON users.id = permit_points.actor_id
 WHERE permit_points.permit_id = @permit_id AND permit_points.version > @after_version

@@ -68,9 +68,9 @@ JOIN equipment ON equipment.id = permits.equipment_id
 JOIN locations AS sites ON sites.id = equipment.site_id
 WHERE permits.id = $1;
 
--- name: GetPermit :one
--- Unlike the queries for readable permits, this also returns a deleted draft.
-SELECT * FROM permits WHERE id = $1;
+-- name: ListPermitsByID :many
+-- Unlike the queries for readable permits, this also returns deleted drafts.
+SELECT * FROM permits WHERE id = ANY(@ids::uuid[]);
 
 -- name: ListReadablePermitsByID :many
 SELECT * FROM permits

@@ -1,9 +1,5 @@
 -- name: ListTrainings :many
-SELECT sqlc.embed(trainings), sqlc.embed(qualification_types)
-FROM trainings
-JOIN qualification_types ON qualification_types.id = trainings.qualification_type_id
-WHERE trainings.user_id = ANY (@user_ids::uuid[])
-ORDER BY trainings.expires_at DESC, trainings.id;
+SELECT * FROM trainings WHERE user_id = ANY (@user_ids::uuid[]) ORDER BY expires_at DESC, id;
 
 -- name: InsertTraining :one
 INSERT INTO trainings (user_id, qualification_type_id, issued_at, expires_at, document_url)

@@ -13,6 +13,9 @@ WHERE (lower(name), id) > (lower(@after_name::text), @after_id::uuid)
 ORDER BY lower(name), id
 LIMIT sqlc.narg(row_limit)::integer;
 
+-- name: SearchUserIDs :many
+SELECT id FROM users WHERE name ILIKE @search_pattern::text;
+
 -- name: ListActiveUserAccounts :many
 SELECT * FROM user_accounts WHERE active ORDER BY id;
 

@@ -1,0 +1,27 @@
+package store
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+)
+
+// QualificationRows are the trainings and health certificates of some users, and every
+// qualification type. A join would repeat the few types, with their arrays, for every training.
+type QualificationRows struct {
+	Trainings          []Training
+	Types              []QualificationType
+	HealthCertificates []HealthCertificate
+}
+
+// LoadQualificationRows reads the records of userIDs in one round trip.
+func (q *Queries) LoadQualificationRows(ctx context.Context, userIDs []uuid.UUID) (QualificationRows, error) {
+	var rows QualificationRows
+	var batch pgx.Batch
+	queueRows(&batch, &rows.Trainings, listTrainings, userIDs)
+	queueRows(&batch, &rows.Types, listQualificationTypes)
+	queueRows(&batch, &rows.HealthCertificates, listHealthCertificates, userIDs)
+	err := q.sendBatch(ctx, &batch)
+	return rows, err
+}
