@@ -56,6 +56,8 @@ export async function createDensePlan(
           buildBreaker({
             code: `Q-${firstNumber + index}`,
             name: 'Feeder breaker',
+            // This device has no demo picture, which saves 500 uploads.
+            device: 'Circuit breaker',
             isUntagged: true,
             tests: [buildVoltageTest(`TP-${firstNumber + index}`)],
           }),
