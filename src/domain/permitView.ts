@@ -56,13 +56,21 @@ export function isOpenOrDraft(permit: Permit): boolean {
   return permit.isOpen || permit.state === 'draft';
 }
 
+/** Whether `userId` created the permit, or was the last to start or resume its work. */
+export function isPermitIssuer(
+  { issuerId, startedById = issuerId }: Permit,
+  userId: string | undefined,
+): boolean {
+  return userId === issuerId || userId === startedById;
+}
+
 /** Whether `userId` issued the permit, is assigned to it or has a lock in it. */
 export function isUserInvolved(
   { permit, points = [] }: PermitWithPoints,
   userId: string | undefined,
 ): boolean {
   return (
-    permit.issuerId === userId ||
+    isPermitIssuer(permit, userId) ||
     permit.assignedUserIds.some(id => id === userId) ||
     points.some(point => hasOwnLock(point, userId))
   );

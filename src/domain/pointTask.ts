@@ -54,6 +54,17 @@ export function isLastLock(lockStep: PointView, lock: LockView): boolean {
   );
 }
 
+/** An unconfirmed padlock may be on another device, so the server does not rely on it. */
+export function isLastConfirmedLock(
+  lockStep: PointView,
+  lock: LockView,
+): boolean {
+  const confirmedLocks = lockStep.locks?.filter(
+    ({ isConfirmed, isRejected }) => isConfirmed && !isRejected,
+  );
+  return confirmedLocks?.length === 1 && confirmedLocks[0]?.id === lock.id;
+}
+
 export function hasAcceptedLock(lockStep: PointView, userId?: string): boolean {
   return (lockStep.locks ?? []).some(
     lock => lock.ownerId === userId && !lock.isRejected,

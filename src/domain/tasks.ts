@@ -2,6 +2,7 @@ import type { Permission } from '../services/api';
 import { listRemainingSteps, type PermitStep } from './permitSteps';
 import {
   isPermitActive,
+  isPermitIssuer,
   type PermitView,
   type PermitWithPoints,
 } from './permitView';
@@ -56,7 +57,7 @@ function listPointTasks(
           lockedPointIds.has(point.energyPointId)
         );
       case 'confirm':
-        return isAssigned || permit.issuerId === userId;
+        return isAssigned || isPermitIssuer(permit, userId);
       case 'remove':
         return true;
     }
@@ -92,7 +93,7 @@ function listIssuerTasks(
   now: number,
 ): IssuerTask[] {
   const isIssuer =
-    permit.issuerId === userId && permissions.includes('issue_permit');
+    isPermitIssuer(permit, userId) && permissions.includes('issue_permit');
   const type = isIssuer ? getIssuerTaskType(permit, now) : undefined;
   return type ? [{ type, permit }] : [];
 }

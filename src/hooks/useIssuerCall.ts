@@ -7,12 +7,14 @@ import { selectUserId } from '../redux/session/selectors';
 import type { Permit } from '../services/api';
 import { usePhoneCall } from './usePhoneCall';
 
-/** Returns the action that calls the issuer, unless that is the user or has no phone number. */
+/** Returns the action that calls the issuer in charge, unless that is the user or has no phone number. */
 export function useIssuerCall(permit: Permit): LinkAction | undefined {
   const { t } = useTranslation();
   const callPhone = usePhoneCall();
   const userId = useAppSelector(selectUserId);
-  const issuer = useAppSelector(state => selectPerson(state, permit.issuerId));
+  const issuer = useAppSelector(state =>
+    selectPerson(state, permit.startedById ?? permit.issuerId),
+  );
 
   if (!issuer?.phone || issuer.id === userId) {
     return undefined;

@@ -109,7 +109,8 @@ export const catalogueForms = {
       },
       block: {
         device: 'Safety block',
-        method: 'Fit the block under the raised part and lock it in place.',
+        method:
+          'Without reaching under the raised part, fit the block. Rest the part on it, then lock the block in place.',
         normalState: 'Stowed',
         isolatedState: 'Fitted',
       },
@@ -149,7 +150,8 @@ export const catalogueForms = {
       },
       pressure: {
         label: 'Pressure',
-        method: 'Vent the isolated side, then read the gauge.',
+        method:
+          'Vent the isolated side slowly, clear of the outlet. Read the gauge, and check that it does not rise again.',
         unit: 'bar',
         instrument: 'Pressure gauge',
       },
@@ -160,7 +162,8 @@ export const catalogueForms = {
       },
       drain: {
         label: 'Drain runs dry',
-        method: 'Open the drain. It must run dry.',
+        method:
+          'Stand clear and open the drain slowly. It must run dry. If nothing comes out, make sure that it is not blocked.',
       },
     },
   },

@@ -37,7 +37,7 @@ export const permitDetail = {
       'Nobody else knows yet. Stop the work and call the issuer.',
     inProgressTitle: 'Work started {{time}}',
     inProgressMessage:
-      'Every point stays locked until an issuer ends the work.',
+      'Every point stays locked until an issuer ends the work. This phone can warn you of a failed test only while Hasp is open.',
     inProgressNotLive:
       'Without live updates, this phone cannot warn you if the work is stopped.',
     stoppedTitle: 'Work is stopped. Keep clear.',

@@ -71,6 +71,9 @@ export const permitLifecycle = {
     insideWindow: 'Within the planned window',
     beforeWindow: 'Early: planned to start {{time}}',
     afterWindow: 'Late: the planned window ended {{time}}',
+    acceptOmitted: 'This work is safe without a lock on {{codes}}',
+    omittedReason:
+      'If in doubt, do not start. Ask a safety planner to check the LOTO tree.',
     acceptUntagged_one: 'I accept {{count}} point without a tag',
     acceptUntagged_other: 'I accept {{count}} points without a tag',
     untaggedCodes: '{{codes}}: identified by code and photo only.',

@@ -9,6 +9,16 @@ export const permits = {
   call: 'Call {{name}}',
   callFailed: 'This device cannot place calls. The number is {{phone}}.',
   unknownPerson: 'Unknown person',
+  omittedPoints: {
+    title_one: '{{count}} energy point is left out',
+    title_other: '{{count}} energy points are left out',
+    tree_one:
+      'The published LOTO tree does not lock {{codes}}, so permits leave it live.',
+    tree_other:
+      'The published LOTO tree does not lock {{codes}}, so permits leave them live.',
+    permit_one: 'This permit does not lock {{codes}}. Treat it as live.',
+    permit_other: 'This permit does not lock {{codes}}. Treat them as live.',
+  },
   list: {
     title: 'Permits',
     create: 'New permit',

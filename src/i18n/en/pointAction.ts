@@ -70,10 +70,11 @@ export const pointAction = {
     waitInstruction: 'Leave the padlock on until the removal is recorded.',
     normalState: 'Normal position: {{state}}',
     lastLockTitle: 'This is the last lock on the point',
+    lastConfirmedLockTitle: 'This is the last confirmed lock on the point',
     lastLockMessage:
       'Its tests are reset. It must be locked and tested again before work can start.',
     lastLockDuringWork:
-      'It must stay on until a colleague adds a lock or the issuer ends the work.',
+      'It must stay on until a colleague’s lock is on and confirmed, or the issuer ends the work.',
     submit: 'Remove lock',
     needsConnection:
       'The server must accept this removal before the padlock comes off.',
@@ -114,6 +115,8 @@ export const pointAction = {
       'Nobody else knows yet. Stop the work and call the issuer.',
     call: 'Call {{name}}',
     restore: 'Return it to its normal position: {{state}}.',
+    restoreUnchecked:
+      'This phone could not check for other permits. Ask the issuer before you re-energise.',
     leaveIsolated:
       'Leave the point isolated, and leave every other padlock on.',
     next: 'Next: {{step}}',

@@ -124,14 +124,19 @@ export const tree = {
     created: 'Pass or fail check {{code}} added. Tap it to review its method.',
     methods: {
       electrical:
-        'Try to start the equipment. Nothing may run or light up. Set the controls back to off.',
-      pneumatic: 'Open the vent. No air may flow once it has bled down.',
-      hydraulic: 'Open the drain. Nothing may flow once it has emptied.',
-      mechanical: 'Check that every moving part has stopped and cannot move.',
-      thermal: 'Check that the equipment has reached a safe temperature.',
-      chemical: 'Check at the bleed that nothing passes the isolation.',
+        'Check that everyone is clear, then try to start the equipment. Nothing may run or light up. Set the controls back to off.',
+      pneumatic:
+        'Stand clear and open the vent slowly. No air may flow once it has bled down.',
+      hydraulic:
+        'Support any load and release the pressure. Stand clear and open the drain slowly. Nothing may flow once it has emptied.',
+      mechanical:
+        'From outside the guards, check that every moving part has stopped and cannot move.',
+      thermal:
+        'Without touching it, check that the equipment has reached a safe temperature.',
+      chemical:
+        'Wearing the protection for this chemical, check at the bleed that nothing passes the isolation.',
       gravitational:
-        'Check that every raised part is lowered or rests on its block.',
+        'Without going under it, check that every raised part is lowered or rests on its block.',
       other: 'Check that no stored energy remains.',
     },
   },

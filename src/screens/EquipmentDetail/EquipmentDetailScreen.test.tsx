@@ -41,6 +41,10 @@ function renderDetail({
       energyPoints,
       testPoints: [buildTestPoint({ tagUid: undefined })],
     },
+    arrange: ({ apiClient }) =>
+      apiClient.respondWith('getTree', {
+        published: { steps: [{ kind: 'lock', pointId: breaker.id }] },
+      }),
     ...options,
   });
 }
@@ -53,6 +57,16 @@ it.each([
   await renderDetail();
 
   expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+});
+
+it('names the unarchived energy points that the published tree leaves out', async () => {
+  await renderDetail();
+
+  expect(
+    await screen.findByText(
+      'The published LOTO tree does not lock V-101A, so permits leave it live.',
+    ),
+  ).toBeOnTheScreen();
 });
 
 it('opens the pressed point', async () => {

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import {
+  buildEnergyPoint,
   buildId,
   buildLock,
   buildLockedRow,
@@ -63,6 +64,25 @@ describe('summary', () => {
 
     expect(screen.queryByText('Ready to start')).toBeNull();
     expect(screen.queryByText('Ready')).toBeNull();
+  });
+
+  it('tells a screen reader that a point’s state is not live', async () => {
+    await renderPermit(buildReadySnapshot(), { isOnline: false });
+
+    expect(screen.getByLabelText(/^Q-101.*when last synced/)).toBeOnTheScreen();
+  });
+
+  it('names an energy point of the equipment that the permit leaves out', async () => {
+    const energyPoints = [
+      buildEnergyPoint(),
+      buildEnergyPoint({ id: buildId(900), code: 'Q-102' }),
+    ];
+
+    await renderPermit(buildSnapshot(), { catalogue: { energyPoints } });
+
+    expect(
+      screen.getByText('This permit does not lock Q-102. Treat it as live.'),
+    ).toBeOnTheScreen();
   });
 
   it('says that nobody else knows of a queued failure', async () => {
@@ -166,7 +186,7 @@ describe('points', () => {
 
     expect(
       screen.getByRole('button', {
-        name: /Locked, .*TP-101 read 0.3 V, Pending sync/,
+        name: /Locked when last synced, .*TP-101 read 0.3 V, Pending sync/,
       }),
     ).toBeOnTheScreen();
   });

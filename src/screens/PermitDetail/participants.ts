@@ -1,4 +1,8 @@
-import type { PermitView, PointView } from '../../domain/permitView';
+import {
+  isPermitIssuer,
+  type PermitView,
+  type PointView,
+} from '../../domain/permitView';
 import { countLocksByOwner } from './pointGroups';
 
 export interface Participant {
@@ -16,13 +20,14 @@ export function listParticipants(
   const lockCounts = countLocksByOwner(points);
   const userIds = new Set([
     permit.issuerId,
+    permit.startedById ?? permit.issuerId,
     ...permit.assignedUserIds,
     ...lockCounts.keys(),
   ]);
 
   return [...userIds].map(userId => ({
     userId,
-    isIssuer: userId === permit.issuerId,
+    isIssuer: isPermitIssuer(permit, userId),
     isAssigned: permit.assignedUserIds.includes(userId),
     lockCount: lockCounts.get(userId) ?? 0,
   }));

@@ -3,6 +3,7 @@ import { subHours } from 'date-fns';
 
 import {
   buildAccount,
+  buildEnergyPoint,
   buildEquipment,
   buildId,
   buildLockedRow,
@@ -87,6 +88,20 @@ describe('Start', () => {
       screen.getByText('Q-101: identified by code and photo only.'),
     ).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Start work' })).toBeDisabled();
+  });
+
+  it('requires the issuer to accept an energy point that is left out', async () => {
+    const energyPoints = [
+      buildEnergyPoint({ id: buildId(900), code: 'Q-102' }),
+    ];
+    await renderAsIssuer(buildReadySnapshot(), { catalogue: { energyPoints } });
+    await pressButton('Start work');
+    checkAll(/I have checked/);
+    expect(screen.getByRole('button', { name: 'Start work' })).toBeDisabled();
+
+    checkAll(/This work is safe without a lock on Q-102/);
+
+    expect(screen.getByRole('button', { name: 'Start work' })).toBeEnabled();
   });
 
   it('shows the age of the oldest test', async () => {

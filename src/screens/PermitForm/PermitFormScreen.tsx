@@ -6,13 +6,14 @@ import { CrewPicker } from '../../components/CrewPicker';
 import { DateTimeField } from '../../components/form/DateTimeField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
+import { OmittedPointsNotice } from '../../components/OmittedPointsNotice';
+import { usePublishedTree } from '../../hooks/usePublishedTree';
 import type { AppScreenProps } from '../../navigation/types';
 import { selectEquipment } from '../../redux/catalogue/selectors';
 import { useAppSelector } from '../../redux/hooks';
 import { EquipmentField } from './components/EquipmentField';
 import { TreePreview } from './components/TreePreview';
 import { usePermitForm } from './hooks/usePermitForm';
-import { usePublishedTree } from './hooks/usePublishedTree';
 
 export function PermitFormScreen({
   route,
@@ -48,6 +49,11 @@ export function PermitFormScreen({
           }
         />
       )}
+      <OmittedPointsNotice
+        equipmentId={equipmentId}
+        steps={tree.steps}
+        stepSource="tree"
+      />
       <DateTimeField
         control={control}
         name="plannedStart"

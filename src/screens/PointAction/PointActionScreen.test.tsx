@@ -315,6 +315,26 @@ describe('test', () => {
     expect(screen.getByText('Q-101 is not locked yet')).toBeOnTheScreen();
   });
 
+  it('lets a tester report energy at a point that only another permit has locked', async () => {
+    await renderSheet({
+      params: { pointId: ids.testPoint },
+      otherSnapshots: [otherSnapshot],
+    });
+    expect(
+      screen.getByRole('button', { name: 'Report energy present' }),
+    ).toBeOnTheScreen();
+  });
+
+  it('applies limits that a failure tightens while the sheet is open', async () => {
+    const { realtimeClient } = await renderSheet({ snapshot: lockedSnapshot });
+    const test = { ...buildTestRow().test, maxValue: 0.1 };
+    await act(async () =>
+      realtimeClient.emitPoints([buildTestRow({ test, version: 2 })]),
+    );
+    enterText('Measured value', '0.4');
+    expect(screen.getByText('Energy is still present')).toBeOnTheScreen();
+  });
+
   it('lets an unassigned tester report a failure', async () => {
     const { getActions } = await renderSheet({
       snapshot: buildSnapshot(
@@ -380,6 +400,30 @@ describe('removal', () => {
     await pressButton('Remove lock');
     expect(
       screen.getByText('Return it to its normal position: On.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('does not say to re-energise when other permits could not be checked', async () => {
+    await renderSheet({ snapshot, isOnline: false });
+    await pressButton('Remove lock');
+    expect(
+      screen.getByText(/could not check for other permits/),
+    ).toBeOnTheScreen();
+  });
+
+  it('warns when the only other lock is unconfirmed', async () => {
+    const locks = [
+      buildLock(),
+      { ...colleagueLock, id: buildId(9), isConfirmed: false },
+    ];
+    await renderSheet({
+      snapshot: buildSnapshot({ state: 'in_progress' }, [
+        buildLockedRow({ locks }),
+      ]),
+    });
+    await pressButton(/Remove Ana Souza’s lock/);
+    expect(
+      screen.getByText('This is the last confirmed lock on the point'),
     ).toBeOnTheScreen();
   });
 

@@ -1,6 +1,10 @@
 import { useState, type ReactElement } from 'react';
 
-import { chooseInitialTask, type PointTask } from '../../domain/pointTask';
+import {
+  chooseInitialTask,
+  type PointTask,
+  type TestStep,
+} from '../../domain/pointTask';
 import { useHasPermission } from '../../hooks/useHasPermission';
 import { useAppSelector } from '../../redux/hooks';
 import { selectUserId } from '../../redux/session/selectors';
@@ -44,11 +48,16 @@ export function TaskSwitch({ pointId, target }: TaskSwitchProps): ReactElement {
     setTaskCount(taskCount + 1);
   }
 
+  /** A failure in another permit can change a test's limits while its sheet is open. */
+  function findCurrentTest(step: TestStep): TestStep {
+    return target.testSteps.find(({ id }) => id === step.id) ?? step;
+  }
+
   return (
     <PointActionContext key={taskCount} value={{ ...target, openTask }}>
       {task.type === 'overview' && <OverviewSheet />}
       {task.type === 'lock' && <LockSheet />}
-      {task.type === 'test' && <TestSheet step={task.step} />}
+      {task.type === 'test' && <TestSheet step={findCurrentTest(task.step)} />}
       {task.type === 'confirm' && <ConfirmSheet step={task.step} />}
       {task.type === 'remove' &&
         (task.lock.ownerId === userId ? (

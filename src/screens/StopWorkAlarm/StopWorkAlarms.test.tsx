@@ -4,6 +4,7 @@ import { Vibration } from 'react-native';
 import {
   buildId,
   buildPermit,
+  buildPerson,
   buildSnapshot,
   ids,
 } from '../../../test/builders';
@@ -62,16 +63,49 @@ it('raises an alarm for each stopped permit', async () => {
   expect(screen.getByText(/Get everyone clear of CV-220/)).toBeOnTheScreen();
 });
 
-it('raises the alarm again when resumed work stops for the same reason', async () => {
-  const { realtimeClient } = await renderAlarms(stopped);
+it('raises the alarm again for a later failure with the same reason', async () => {
+  const { realtimeClient } = await renderAlarms({
+    ...stopped,
+    workStoppedAt: '2027-01-08T10:00:00Z',
+  });
   await pressButton('I understand');
 
   await act(async () =>
-    realtimeClient.emitPermit(buildPermit({ ...working, version: 2 })),
-  );
-  await act(async () =>
-    realtimeClient.emitPermit(buildPermit({ ...stopped, version: 3 })),
+    realtimeClient.emitPermit(
+      buildPermit({
+        ...stopped,
+        workStoppedAt: '2027-01-08T11:00:00Z',
+        version: 4,
+      }),
+    ),
   );
 
-  expect(await screen.findByText('Stop work')).toBeOnTheScreen();
+  expect(screen.getByText('Stop work')).toBeOnTheScreen();
+});
+
+it('raises the alarm for the issuer who started a colleague’s permit', async () => {
+  await renderAlarms({
+    ...stopped,
+    assignedUserIds: [],
+    startedById: ids.user,
+  });
+
+  expect(screen.getByText('Stop work')).toBeOnTheScreen();
+});
+
+it('offers a call to the issuer who started the work', async () => {
+  const nightIssuer = buildPerson({
+    id: buildId(902),
+    name: 'Marcus Lee',
+    phone: '07700 900123',
+  });
+
+  await renderScreen(StopWorkAlarms, {
+    permits: [buildSnapshot({ ...stopped, startedById: nightIssuer.id })],
+    catalogue: { people: [nightIssuer] },
+  });
+
+  expect(
+    screen.getByRole('button', { name: 'Call Marcus Lee' }),
+  ).toBeOnTheScreen();
 });

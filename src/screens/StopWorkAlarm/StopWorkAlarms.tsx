@@ -8,8 +8,9 @@ import type { Permit } from '../../services/api';
 import { TopmostOverlay } from './components/TopmostOverlay';
 import { StopWorkAlarmScreen } from './StopWorkAlarmScreen';
 
+/** Differs for each failure, so that acknowledging one never silences a later one. */
 function getAlarmKey(permit: Permit): string {
-  return `${permit.id}:${permit.stopWorkReason}`;
+  return `${permit.id}:${permit.workStoppedAt}`;
 }
 
 /** Covers the app with one alarm at a time, until each of the user's stopped permits is acknowledged. */
@@ -18,21 +19,13 @@ export function StopWorkAlarms(): ReactElement | null {
   const stoppedPermits = useAppSelector(selectStoppedPermits, shallowEqual);
   const [acknowledgedKeys, setAcknowledgedKeys] = useState<string[]>([]);
 
-  // An acknowledgement ends when work resumes, so a second stop with the same reason alarms again.
-  const currentKeys = acknowledgedKeys.filter(key =>
-    stoppedPermits.some(permit => getAlarmKey(permit) === key),
-  );
-  if (currentKeys.length < acknowledgedKeys.length) {
-    setAcknowledgedKeys(currentKeys);
-  }
-
   function acknowledgeAlarm(permit: Permit): void {
-    setAcknowledgedKeys([...currentKeys, getAlarmKey(permit)]);
+    setAcknowledgedKeys([...acknowledgedKeys, getAlarmKey(permit)]);
     openPermit(permit.id);
   }
 
   const alarmedPermit = stoppedPermits.find(
-    permit => !currentKeys.includes(getAlarmKey(permit)),
+    permit => !acknowledgedKeys.includes(getAlarmKey(permit)),
   );
   if (!alarmedPermit) {
     return null;

@@ -42,7 +42,8 @@ it('creates a measurement from a preset and a tolerance with a decimal comma', a
     energyPointId: ids.energyPoint,
     code: 'Q-101-T2',
     kind: 'measurement',
-    method: 'Vent the isolated side, then read the gauge.',
+    method:
+      'Vent the isolated side slowly, clear of the outlet. Read the gauge, and check that it does not rise again.',
     expectedValue: 0,
     unit: 'bar',
     tolerance: 0.1,

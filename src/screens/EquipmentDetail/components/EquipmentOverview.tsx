@@ -6,10 +6,12 @@ import { Badge } from '../../../components/Badge';
 import { IconCircle } from '../../../components/IconCircle';
 import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
+import { OmittedPointsNotice } from '../../../components/OmittedPointsNotice';
 import { RowGroup } from '../../../components/RowGroup';
 import { Text } from '../../../components/Text';
 import { useHasPermission } from '../../../hooks/useHasPermission';
 import { usePermitListWatch } from '../../../hooks/useLiveWatch';
+import { usePublishedTree } from '../../../hooks/usePublishedTree';
 import { joinDetails } from '../../../i18n/format';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectOpenPermitsForEquipment } from '../../../redux/permits/selectors';
@@ -24,6 +26,7 @@ export function EquipmentOverview({
   const permits = useAppSelector(state =>
     selectOpenPermitsForEquipment(state, equipment.id),
   );
+  const { steps } = usePublishedTree(equipment);
   usePermitListWatch();
 
   return (
@@ -45,6 +48,11 @@ export function EquipmentOverview({
         ))}
         <TreeRow equipment={equipment} />
       </RowGroup>
+      <OmittedPointsNotice
+        equipmentId={equipment.id}
+        steps={steps}
+        stepSource="tree"
+      />
     </>
   );
 }

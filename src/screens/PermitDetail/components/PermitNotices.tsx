@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../../components/Notice';
 import { OfflineReadinessLabel } from '../../../components/OfflineReadinessLabel';
+import { OmittedPointsNotice } from '../../../components/OmittedPointsNotice';
 import { isPermitActive } from '../../../domain/permitView';
 import { useIssuerCall } from '../../../hooks/useIssuerCall';
 import { useNow } from '../../../hooks/useNow';
@@ -16,7 +17,7 @@ import { StateSummary } from './StateSummary';
 /** What the permit's state means for the crew, followed by any warnings. */
 export function PermitNotices(permitProps: PermitProps): ReactElement {
   const { t } = useTranslation();
-  const { permit } = permitProps;
+  const { permit, points } = permitProps;
   const now = useNow();
   const issuerCall = useIssuerCall(permit);
   const overlappingNumbers = useOverlappingPermits(permit).map(
@@ -35,6 +36,13 @@ export function PermitNotices(permitProps: PermitProps): ReactElement {
         />
       ) : (
         <StateSummary {...permitProps} />
+      )}
+      {(isPermitActive(permit) || permit.state === 'draft') && (
+        <OmittedPointsNotice
+          equipmentId={permit.equipmentId}
+          steps={points}
+          stepSource="permit"
+        />
       )}
       <QueueNotices permitId={permit.id} />
       {isPermitActive(permit) && isAfter(now, permit.plannedEnd) && (

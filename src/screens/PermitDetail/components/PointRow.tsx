@@ -9,6 +9,7 @@ import { StateMarker } from '../../../components/StateMarker';
 import { Text } from '../../../components/Text';
 import type { PermitView } from '../../../domain/permitView';
 import { joinDetails } from '../../../i18n/format';
+import { formatMarkerState } from '../../../i18n/formatMarkerState';
 import {
   findNextTest,
   findUnconfirmedStep,
@@ -66,7 +67,7 @@ export function PointRow({
       title={title}
       label={[
         title,
-        t(`common.markerStates.${markerState}`),
+        formatMarkerState(markerState, isLive),
         ...lines.map(line => line.text),
         ...badges.map(badge => badge.label),
       ].join(', ')}

@@ -6,6 +6,7 @@ import { CheckboxRow } from '../../../components/CheckboxRow';
 import { Notice } from '../../../components/Notice';
 import { Sheet } from '../../../components/Sheet';
 import { useDependencies } from '../../../device/DependenciesContext';
+import { useOmittedPointCodes } from '../../../hooks/useOmittedPointCodes';
 import { useToast } from '../../../hooks/useToast';
 import { formatList } from '../../../i18n/format';
 import { describeStartBlockers } from '../../../i18n/permitText';
@@ -40,10 +41,19 @@ export function StartSheet({
   const crewNames = useNameList(permit.assignedUserIds) || t('unnamedCrew');
   const [isCrewContacted, setIsCrewContacted] = useState(false);
   const [areUntaggedAccepted, setAreUntaggedAccepted] = useState(false);
+  const [acceptedOmittedCodes, setAcceptedOmittedCodes] = useState('');
 
   const untaggedCodes = listUntaggedPoints(points).map(point => point.code);
+  const omittedCodes = formatList(
+    useOmittedPointCodes(permit.equipmentId, points),
+  );
+  // Compared by value, because a sync can add a point after the issuer has accepted the others.
+  const areOmittedAccepted =
+    omittedCodes === '' || omittedCodes === acceptedOmittedCodes;
   const isConfirmed =
-    isCrewContacted && (areUntaggedAccepted || untaggedCodes.length === 0);
+    isCrewContacted &&
+    areOmittedAccepted &&
+    (areUntaggedAccepted || untaggedCodes.length === 0);
   const title = t('title', { equipmentCode: permit.equipmentCode });
   const sheetProps = { isOpen: true, onClose, label: title, title };
 
@@ -102,6 +112,16 @@ export function StartSheet({
       }
     >
       <StartChecklist permit={permit} points={points} />
+      {omittedCodes !== '' && (
+        <CheckboxRow
+          label={t('acceptOmitted', { codes: omittedCodes })}
+          description={t('omittedReason')}
+          isChecked={areOmittedAccepted}
+          onChange={isChecked =>
+            setAcceptedOmittedCodes(isChecked ? omittedCodes : '')
+          }
+        />
+      )}
       {untaggedCodes.length > 0 && (
         <CheckboxRow
           label={t('acceptUntagged', { count: untaggedCodes.length })}

@@ -7,8 +7,8 @@ import { EnergyTypeIcon } from '../../../components/EnergyTypeIcon';
 import { Notice } from '../../../components/Notice';
 import { RowsSkeleton } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
+import type { PublishedTree } from '../../../hooks/usePublishedTree';
 import { joinDetails } from '../../../i18n/format';
-import type { PublishedTree } from '../hooks/usePublishedTree';
 import { styles } from '../styles';
 
 const MAX_LISTED_POINT_COUNT = 8;

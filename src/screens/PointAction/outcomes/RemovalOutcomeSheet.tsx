@@ -41,8 +41,10 @@ export function RemovalOutcomeSheet({
     Boolean(lockStep.locks?.length) ||
     otherPermitNumbers.length > 0;
   const restoreMessage =
-    lockStep.normalState &&
-    t('pointAction.result.restore', { state: lockStep.normalState });
+    outcome.status === 'queued'
+      ? t('pointAction.result.restoreUnchecked')
+      : lockStep.normalState &&
+        t('pointAction.result.restore', { state: lockStep.normalState });
 
   return (
     <ResultSheet

@@ -6,7 +6,11 @@ import { Notice } from '../../../components/Notice';
 import { RowGroup } from '../../../components/RowGroup';
 import { Text } from '../../../components/Text';
 import { isPermitActive } from '../../../domain/permitView';
-import { isLastLock, type LockView } from '../../../domain/pointTask';
+import {
+  isLastConfirmedLock,
+  isLastLock,
+  type LockView,
+} from '../../../domain/pointTask';
 import { isQueueable } from '../../../domain/queuedAction';
 import { joinDetails } from '../../../i18n/format';
 import { useAppSelector } from '../../../redux/hooks';
@@ -34,6 +38,7 @@ export function RemoveSheet({ lock }: { lock: LockView }): ReactElement {
   const otherPermitNumbers = useOtherPermitNumbers();
   const fields = { type: 'remove', lockId: lock.id } as const;
   const canSubmit = isOnline || isQueueable(fields, permit.state);
+  const isLast = isLastLock(lockStep, lock);
 
   async function removeLock(): Promise<void> {
     if (await confirmOrder()) {
@@ -77,17 +82,22 @@ export function RemoveSheet({ lock }: { lock: LockView }): ReactElement {
         <LockRow lock={lock} />
       </RowGroup>
       <ReenergiseWarning permitNumbers={otherPermitNumbers} />
-      {isPermitActive(permit) && isLastLock(lockStep, lock) && (
-        <Notice
-          tone="warning"
-          title={t('pointAction.remove.lastLockTitle')}
-          message={t(
-            permit.state === 'in_progress'
-              ? 'pointAction.remove.lastLockDuringWork'
-              : 'pointAction.remove.lastLockMessage',
-          )}
-        />
-      )}
+      {isPermitActive(permit) &&
+        (isLast || isLastConfirmedLock(lockStep, lock)) && (
+          <Notice
+            tone="warning"
+            title={t(
+              isLast
+                ? 'pointAction.remove.lastLockTitle'
+                : 'pointAction.remove.lastConfirmedLockTitle',
+            )}
+            message={t(
+              permit.state === 'in_progress'
+                ? 'pointAction.remove.lastLockDuringWork'
+                : 'pointAction.remove.lastLockMessage',
+            )}
+          />
+        )}
     </StepSheet>
   );
 }

@@ -5,10 +5,11 @@ import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { Notice } from '../../../components/Notice';
 import { parseReading } from '../../../domain/parseReading';
-import { isPassingReading } from '../../../domain/permitView';
+import { isPassingReading, isPermitActive } from '../../../domain/permitView';
 import type { TestStep } from '../../../domain/pointTask';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
 import { useAppSelector } from '../../../redux/hooks';
+import { selectLocksAtPoint } from '../../../redux/permits/lockSelectors';
 import { selectIsOnline } from '../../../redux/sync/selectors';
 import { Identification } from '../components/Identification';
 import { ReadingField } from '../components/ReadingField';
@@ -28,6 +29,11 @@ export function TestSheet({ step }: { step: TestStep }): ReactElement {
   const { t } = useTranslation();
   const { test } = step;
   const isOnline = useAppSelector(selectIsOnline);
+  const isLockedInAnyPermit = useAppSelector(state =>
+    selectLocksAtPoint(state, step.energyPointId).some(
+      ({ permit, lock }) => isPermitActive(permit) && !lock.isRejected,
+    ),
+  );
   const { outcome, isSubmitting, submitFields, clearOutcome } =
     useActionSubmission(step);
   const refusal = useLocalRefusal('test');
@@ -71,7 +77,7 @@ export function TestSheet({ step }: { step: TestStep }): ReactElement {
     // The server records a refused failure too, unless it knows that the point is unlocked.
     const canReportFailure =
       refusal.code !== 'permission_denied' &&
-      (refusal.code !== 'point_not_locked' || !isOnline);
+      (refusal.code !== 'point_not_locked' || isLockedInAnyPermit || !isOnline);
     return (
       <RefusalSheet
         step={{ type: 'test', point: step }}

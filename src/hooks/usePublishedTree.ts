@@ -1,16 +1,19 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 
-import { selectCatalogue } from '../../../redux/catalogue/selectors';
-import { useAppSelector } from '../../../redux/hooks';
+import { selectCatalogue } from '../redux/catalogue/selectors';
+import { useAppSelector } from '../redux/hooks';
 import {
   useGetTreeQuery,
   type EnergyPoint,
   type Equipment,
-} from '../../../services/api';
-import { getErrorMessage } from '../../../services/errorMessages';
+  type TreeStep,
+} from '../services/api';
+import { getErrorMessage } from '../services/errorMessages';
 
 export interface PublishedTree {
-  /** In step order. Empty until the tree has loaded. */
+  /** Empty until the tree has loaded. */
+  steps: TreeStep[];
+  /** In step order. */
   energyPoints: EnergyPoint[];
   testCount: number;
   isLoading: boolean;
@@ -30,6 +33,7 @@ export function usePublishedTree(
   const steps = currentData?.published?.steps ?? [];
 
   return {
+    steps,
     energyPoints: steps.flatMap(step => energyPointsById[step.pointId] ?? []),
     testCount: steps.filter(step => step.kind === 'test').length,
     isLoading: isFetching,
