@@ -9,6 +9,7 @@ import {
   writeFile,
 } from '@dr.pogodin/react-native-fs';
 import type { FileStore } from '../FileStore';
+import { decodeBase64Text, encodeBase64Text } from './base64Text';
 
 const TEMPORARY_SUFFIX = '.tmp';
 const BACKUP_SUFFIX = '.bak';
@@ -37,7 +38,7 @@ async function writeContent(path: string, content: string): Promise<void> {
     NSURLIsExcludedFromBackupKey: true,
   });
   // patches/ makes writeFile call fsync before it resolves.
-  await writeFile(temporaryPath, content, 'utf8');
+  await writeFile(temporaryPath, encodeBase64Text(content), 'base64');
   if (await exists(path)) {
     await removeIfExists(backupPath);
     await moveFile(path, backupPath);
@@ -49,7 +50,7 @@ async function writeContent(path: string, content: string): Promise<void> {
 async function readContent(path: string): Promise<string | undefined> {
   for (const candidatePath of [path, path + BACKUP_SUFFIX]) {
     if (await exists(candidatePath)) {
-      return readFile(candidatePath, 'utf8');
+      return decodeBase64Text(await readFile(candidatePath, 'base64'));
     }
   }
   return undefined;
