@@ -13,6 +13,7 @@ import { photoRoutes } from './routes/photoRoutes';
 import { pointActionRoutes } from './routes/pointActionRoutes';
 import { scanRoutes } from './routes/scanRoutes';
 import { treeRoutes } from './routes/treeRoutes';
+import { renderScreenLayout } from './ScreenStoreProvider';
 import { AppStack } from './stacks';
 import { TabNavigator } from './TabNavigator';
 
@@ -22,18 +23,20 @@ export function AppNavigator(): ReactElement {
   return (
     <AppStack.Navigator screenOptions={{ headerShown: false }}>
       <AppStack.Screen name="Tabs" component={TabNavigator} />
-      {accountRoutes}
-      {isAdministrator && administrationRoutes}
-      {catalogueRoutes}
-      {floorPlanRoutes}
-      {homeRoutes}
-      {nfcRoutes}
-      {panoramaRoutes}
-      {permitRoutes}
-      {photoRoutes}
-      {pointActionRoutes}
-      {scanRoutes}
-      {treeRoutes}
+      <AppStack.Group screenLayout={renderScreenLayout}>
+        {accountRoutes}
+        {isAdministrator && administrationRoutes}
+        {catalogueRoutes}
+        {floorPlanRoutes}
+        {homeRoutes}
+        {nfcRoutes}
+        {panoramaRoutes}
+        {permitRoutes}
+        {photoRoutes}
+        {pointActionRoutes}
+        {scanRoutes}
+        {treeRoutes}
+      </AppStack.Group>
     </AppStack.Navigator>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useAppSelector } from '../redux/hooks';
 import { selectPermissions } from '../redux/session/selectors';
+import { renderScreenLayout } from './ScreenStoreProvider';
 import { TabBar } from './TabBar';
 import { tabs } from './tabs';
 import type { TabParams } from './types';
@@ -21,6 +22,7 @@ export function TabNavigator(): ReactElement {
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
+      screenLayout={renderScreenLayout}
       tabBar={props => <TabBar {...props} />}
     >
       {permittedTabs.map(tab => (
