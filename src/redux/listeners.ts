@@ -18,7 +18,11 @@ import {
 import { clearImages } from './media/thunks';
 import { prefetchPermitImages } from './offlineUse/thunks';
 import { selectMyLocks } from './permits/lockSelectors';
-import { pointsReceived, snapshotsReceived } from './permits/slice';
+import {
+  permitReceived,
+  pointsReceived,
+  snapshotsReceived,
+} from './permits/slice';
 import { fetchMissingSnapshots } from './permits/thunks';
 import { selectHasDeferredEntries } from './queue/selectors';
 import { selectReminderSources, updateReminders } from './reminders/thunks';
@@ -26,12 +30,12 @@ import { signedOut } from './session/slice';
 import { selectIsOnline, selectShouldConnect } from './sync/selectors';
 import { checkpointReached } from './sync/slice';
 import { syncNow } from './sync/thunks';
-import type { AppDispatch, RootState } from './types';
+import type { AppDispatch, AppThunk, RootState } from './types';
 
 const SYNC_INTERVAL_MS = 30_000;
 const FIRST_RETRY_DELAY_MS = 2_000;
 const CONNECTION_GRACE_PERIOD_MS = 3_000;
-const CACHE_SAVE_DELAY_MS = 1_000;
+const THROTTLE_INTERVAL_MS = 1_000;
 
 type ListenerApi = ListenerEffectAPI<RootState, AppDispatch>;
 type StatePredicate = (
@@ -49,6 +53,8 @@ const isSelfContainedMutation = isAnyOf(
   api.endpoints.recordAction.matchFulfilled,
   api.endpoints.validateTree.matchFulfilled,
 );
+
+const isLiveEvent = isAnyOf(permitReceived, pointsReceived);
 
 function matchChange(selector: (state: RootState) => unknown): StatePredicate {
   return (_action, state, previousState) =>
@@ -80,6 +86,17 @@ async function runSyncLoop(listenerApi: ListenerApi): Promise<void> {
       retryDelayMs = Math.min(retryDelayMs * 2, SYNC_INTERVAL_MS);
     }
   }
+}
+
+/** Dispatches `thunk` after a delay, during which the listener ignores further actions. */
+async function dispatchThrottled(
+  { delay, dispatch, subscribe, unsubscribe }: ListenerApi,
+  thunk: AppThunk<Promise<void>>,
+): Promise<void> {
+  unsubscribe();
+  await delay(THROTTLE_INTERVAL_MS);
+  subscribe();
+  await dispatch(thunk);
 }
 
 export function createListeners(): Middleware {
@@ -156,17 +173,21 @@ export function createListeners(): Middleware {
 
   startListening({
     predicate: matchChange(selectCacheContent),
-    effect: async (_, { delay, dispatch, subscribe, unsubscribe }) => {
-      unsubscribe();
-      await delay(CACHE_SAVE_DELAY_MS);
-      subscribe();
-      await dispatch(saveCache());
-    },
+    effect: (_, listenerApi) => dispatchThrottled(listenerApi, saveCache()),
   });
 
   startListening({
-    predicate: matchChange(selectReminderSources),
+    predicate: (action, ...states) =>
+      !isLiveEvent(action) &&
+      matchChange(selectReminderSources)(action, ...states),
     effect: (_, { dispatch }) => dispatch(updateReminders()),
+  });
+
+  // During a shutdown, several live events arrive every second.
+  startListening({
+    matcher: isLiveEvent,
+    effect: (_, listenerApi) =>
+      dispatchThrottled(listenerApi, updateReminders()),
   });
 
   startListening({
