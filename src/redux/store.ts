@@ -20,6 +20,7 @@ export function createStore(dependencies: Dependencies): AppStore {
     runSync: createSerialRunner(),
     runReplay: createSerialRunner(),
     runSnapshotFetch: createSerialRunner(),
+    runCatalogueRead: createSerialRunner(),
     runCacheSave: createSerialRunner(),
     runImagePrefetch: createSerialRunner(),
     runReminderUpdate: createSerialRunner(),

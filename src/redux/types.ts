@@ -17,6 +17,7 @@ export interface ThunkExtra extends Dependencies {
   runSync: SerialRunner<ApiError | undefined>;
   runReplay: SerialRunner<ReplayOutcomes>;
   runSnapshotFetch: SerialRunner<ApiError | undefined>;
+  runCatalogueRead: SerialRunner<void>;
   runCacheSave: SerialRunner<void>;
   runImagePrefetch: SerialRunner<void>;
   runReminderUpdate: SerialRunner<void>;

@@ -10,6 +10,7 @@ const FORMAT_VERSION = 1;
 
 /** A change rewrites one shard, and loading yields between shards. */
 const shardCounts: Record<string, number> = {
+  permits: 8,
   pointSets: 16,
   equipment: 4,
   energyPoints: 16,

@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import { advanceClock } from '../../domain/serverClock';
 import type { Account } from '../../services/api';
+import { selectIsCatalogueUnread } from '../catalogue/selectors';
 import {
   catalogueCacheRead,
   catalogueTableNames,
@@ -10,7 +11,10 @@ import {
 import { cacheSaved, cacheSaveFailed } from '../offlineUse/slice';
 import { permitCacheRead } from '../permits/slice';
 import type { PermitTables } from '../permits/tables';
-import { selectSessionGeneration } from '../session/selectors';
+import {
+  selectSessionGeneration,
+  selectSessionStatus,
+} from '../session/selectors';
 import { checkpointReached, clockSet } from '../sync/slice';
 import type { AppThunk, RootState } from '../types';
 
@@ -95,17 +99,22 @@ export function loadPermitCache(
   };
 }
 
-/** Reads the cached catalogue, once per session. */
+/** Reads the cached catalogue, once per session. A later call waits for that read. */
 export function loadCatalogueCache(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { cacheStore }) => {
-    if (getState().catalogue.status !== 'unread') {
-      return;
-    }
-    const generation = selectSessionGeneration(getState());
-    const tables =
-      await cacheStore.readTables<CatalogueTables>(catalogueTableNames);
-    if (selectSessionGeneration(getState()) === generation) {
-      dispatch(catalogueCacheRead(tables));
-    }
-  };
+  return (dispatch, getState, { cacheStore, runCatalogueRead }) =>
+    runCatalogueRead(async () => {
+      const state = getState();
+      if (
+        selectSessionStatus(state) !== 'signedIn' ||
+        !selectIsCatalogueUnread(state)
+      ) {
+        return;
+      }
+      const generation = selectSessionGeneration(state);
+      const tables =
+        await cacheStore.readTables<CatalogueTables>(catalogueTableNames);
+      if (selectSessionGeneration(getState()) === generation) {
+        dispatch(catalogueCacheRead(tables));
+      }
+    });
 }

@@ -67,6 +67,10 @@ export const selectCatalogue = (state: RootState): CatalogueTables =>
 export const selectIsCatalogueLoaded = (state: RootState): boolean =>
   state.catalogue.status === 'loaded';
 
+/** Home opens before the cached catalogue has been read. */
+export const selectIsCatalogueUnread = (state: RootState): boolean =>
+  state.catalogue.status === 'unread';
+
 export const selectLocation = createRecordSelector(selectLocationTable);
 export const selectEquipment = createRecordSelector(selectEquipmentTable);
 export const selectEnergyPoint = createRecordSelector(selectEnergyPointTable);

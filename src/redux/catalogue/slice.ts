@@ -50,6 +50,12 @@ function applyPage(tables: CatalogueTables, page: Changes): void {
   }
 }
 
+/** Immer skips frozen objects. It would otherwise traverse every record in one long task. */
+function freezeTables(tables: CatalogueTables): CatalogueTables {
+  Object.values(tables).forEach(table => Object.freeze(table));
+  return tables;
+}
+
 const initialState: CatalogueState = {
   status: 'unread',
   tables: createEmptyTables(),
@@ -113,16 +119,17 @@ export const catalogueSlice = createSlice({
       { payload: tables }: PayloadAction<CatalogueTables | undefined>,
     ) => {
       state.status = tables ? 'loaded' : 'missing';
-      state.tables = tables ?? createEmptyTables();
+      state.tables = freezeTables(tables ?? createEmptyTables());
     },
     catalogueChangesReceived(
       state,
       { payload }: PayloadAction<{ pages: Changes[]; isReset: boolean }>,
     ) {
+      const tables = payload.isReset ? createEmptyTables() : state.tables;
+      payload.pages.forEach(page => applyPage(tables, page));
       if (payload.isReset) {
-        state.tables = createEmptyTables();
+        state.tables = freezeTables(tables);
       }
-      payload.pages.forEach(page => applyPage(state.tables, page));
       state.status = 'loaded';
     },
   },

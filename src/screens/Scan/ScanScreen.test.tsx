@@ -10,8 +10,11 @@ import {
   buildSnapshot,
   ids,
 } from '../../../test/builders';
+import { flushPromises } from '../../../test/flushPromises';
 import { failSession, tapTag } from '../../../test/nfc/tapTag';
 import { renderScreen } from '../../../test/renderScreen';
+import { selectCatalogue } from '../../redux/catalogue/selectors';
+import { CacheStore } from '../../services/CacheStore';
 import { ScanScreen } from './ScanScreen';
 
 const TAG_UID = '04A1B2C3D4E5F6';
@@ -42,6 +45,25 @@ function pressButton(name) {
 }
 
 describe('a registered tag', () => {
+  it('waits for a cached catalogue that is still being read', async () => {
+    let finishRead;
+    jest
+      .spyOn(CacheStore.prototype, 'readTables')
+      .mockReturnValueOnce(new Promise(resolve => (finishRead = resolve)));
+    const { tagIO, store, getCurrentRoute } = await renderScan({
+      isSynced: false,
+    });
+    await tapTag(tagIO, breakerTag);
+
+    finishRead({
+      ...selectCatalogue(store.getState()),
+      energyPoints: { [breaker.id]: breaker },
+    });
+    await act(flushPromises);
+
+    expect(getCurrentRoute().name).toBe('PointDetail');
+  });
+
   it('opens point detail when no permit contains the point', async () => {
     const { tagIO, getCurrentRoute } = await renderScan();
 

@@ -11,6 +11,8 @@ import {
 } from '../../domain/resolveScan';
 import type { ScannedTag } from '../../domain/tagRecord';
 import { useTagScanner, type TagScanner } from '../../hooks/useTagScanner';
+import { loadCatalogueCache } from '../../redux/cache/thunks';
+import { selectIsCatalogueUnread } from '../../redux/catalogue/selectors';
 import { useAppStore } from '../../redux/hooks';
 import { syncNow } from '../../redux/sync/thunks';
 import { createScanCache } from './createScanCache';
@@ -43,8 +45,7 @@ export function useScanFlow({
   const [failure, setFailure] = useState<ScanFailure>();
   const lastTag = useRef<ScannedTag>(undefined);
 
-  function handleTag(tag: ScannedTag): void {
-    lastTag.current = tag;
+  function openTag(tag: ScannedTag): void {
     const result = resolveScan(tag, createScanCache(store.getState()), intent);
     if (isScanFailure(result)) {
       haptics.play(result.outcome === 'not_in_permit' ? 'error' : 'warning');
@@ -54,6 +55,24 @@ export function useScanFlow({
     haptics.play('success');
     setFailure(undefined);
     onDestination(result, tag);
+  }
+
+  /** Drops the last tag if the user scans another or leaves before `operation` ends. */
+  async function openLastTagAfter(operation: Promise<unknown>): Promise<void> {
+    const tag = lastTag.current;
+    await operation;
+    if (tag && tag === lastTag.current && navigation.isFocused()) {
+      openTag(tag);
+    }
+  }
+
+  function handleTag(tag: ScannedTag): void {
+    lastTag.current = tag;
+    if (selectIsCatalogueUnread(store.getState())) {
+      void openLastTagAfter(store.dispatch(loadCatalogueCache()));
+    } else {
+      openTag(tag);
+    }
   }
 
   const scanner = useTagScanner({ onTag: handleTag, isEnabled });
@@ -69,12 +88,8 @@ export function useScanFlow({
     scanner.startScan();
   }
 
-  async function syncAndRetry(): Promise<void> {
-    const tag = lastTag.current;
-    await store.dispatch(syncNow());
-    if (tag && tag === lastTag.current && navigation.isFocused()) {
-      handleTag(tag);
-    }
+  function syncAndRetry(): Promise<void> {
+    return openLastTagAfter(store.dispatch(syncNow()));
   }
 
   return { scanner, failure, handleTag, restartScan, syncAndRetry };
