@@ -1,8 +1,9 @@
+import { decomposeText } from './decomposeText';
+
 const PADDED_DIGIT_COUNT = 12;
 
 function getSortKey(text: string): string {
-  return text
-    .normalize('NFD')
+  return decomposeText(text)
     .toLowerCase()
     .replace(/\d+/g, digits => digits.padStart(PADDED_DIGIT_COUNT, '0'));
 }

@@ -1,12 +1,11 @@
+import { decomposeText } from './decomposeText';
+
 /** Joins `fields` and removes letter case, accents and code separators, so "p101" matches "P-101". */
 export function buildSearchText(
   fields: readonly (string | undefined)[],
 ): string {
-  return fields
-    .join(' ')
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[-\u2010-\u2015_./]/g, '')
+  return decomposeText(fields.join(' '))
+    .replace(/[\u0300-\u036f\u2010-\u2015_./-]/g, '')
     .toLowerCase();
 }
 

@@ -1,31 +1,41 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 
-import { buildSearchText, createSearchPredicate } from '../domain/search';
+import { SearchIndex, type SearchFieldsGetter } from '../domain/SearchIndex';
+
+/** The number of items indexed in one task. */
+const BATCH_SIZE = 1_000;
 
 /**
- * Filters a long list by `query`. Items are normalised on the first keystroke instead of on
- * each one, provided that `items` and `getFields` keep their identity.
+ * Filters a long list by `query`. The list is indexed in short tasks while the user reaches for
+ * the keyboard, and again whenever `items` or `getFields` changes identity.
  */
 export function useSearchResults<Item>(
   items: readonly Item[],
-  getFields: (item: Item) => (string | undefined)[],
+  getFields: SearchFieldsGetter<Item>,
   query: string,
+  maxCount = Infinity,
 ): readonly Item[] {
-  const hasQuery = query.trim() !== '';
-  const searchIndex = useMemo(
-    () =>
-      hasQuery
-        ? items.map(item => ({ item, text: buildSearchText(getFields(item)) }))
-        : undefined,
-    [hasQuery, items, getFields],
+  const index = useMemo(
+    () => new SearchIndex(items, getFields),
+    [items, getFields],
   );
 
-  return useMemo(() => {
-    const isMatch = createSearchPredicate(query);
-    return (
-      searchIndex
-        ?.filter(entry => isMatch(entry.text))
-        .map(entry => entry.item) ?? items
-    );
-  }, [searchIndex, items, query]);
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    function scheduleBatch(): void {
+      if (index.unindexedCount > BATCH_SIZE) {
+        timer = setTimeout(() => {
+          index.indexItems(BATCH_SIZE);
+          scheduleBatch();
+        }, 0);
+      }
+    }
+    scheduleBatch();
+    return (): void => clearTimeout(timer);
+  }, [index]);
+
+  return useMemo(
+    () => index.findMatches(query, maxCount),
+    [index, query, maxCount],
+  );
 }

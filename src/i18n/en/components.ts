@@ -5,6 +5,7 @@ export const components = {
   clearText: 'Clear text',
   selected: 'selected',
   noOptions: 'There is nothing to choose from yet.',
+  moreOptions: 'These are the first {{maxCount}}. Search to find the others.',
   showPassword: 'Show password',
   hidePassword: 'Hide password',
   chooseDate: 'Choose a date',

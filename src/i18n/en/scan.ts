@@ -26,6 +26,7 @@ export const scan = {
   },
   manual: {
     title: 'Choose a point',
+    loading: 'Loading the points saved on this phone…',
     noPoints:
       'No points are saved on this phone yet. Connect to the server to download them.',
   },

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '../../../components/Badge';
@@ -16,7 +16,7 @@ interface EquipmentRowProps {
   isCompact?: boolean;
 }
 
-export function EquipmentRow({
+export const EquipmentRow = memo(function EquipmentRow({
   equipment,
   isLive,
   isCompact = false,
@@ -61,4 +61,4 @@ export function EquipmentRow({
       }
     />
   );
-}
+});

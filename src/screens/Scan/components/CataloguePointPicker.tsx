@@ -1,32 +1,48 @@
-import { useMemo, type ReactElement } from 'react';
+import { createSelector } from '@reduxjs/toolkit';
+import { useCallback, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 
-import { OptionSheet } from '../../../components/OptionSheet';
+import { LazyOptionSheet } from '../../../components/OptionSheet';
 import { PointIcon } from '../../../components/PointIcon';
 import { joinDetails } from '../../../i18n/format';
 import { formatPointName } from '../../../i18n/formatPoint';
 import { isPointArchived } from '../../../redux/catalogue/isPointArchived';
-import { selectCatalogue } from '../../../redux/catalogue/selectors';
+import {
+  selectCatalogue,
+  selectIsCatalogueUnread,
+  selectPoint,
+} from '../../../redux/catalogue/selectors';
 import { useAppSelector } from '../../../redux/hooks';
 import {
   selectMyPermits,
   selectPermitPoints,
 } from '../../../redux/permits/selectors';
 import type { RootState } from '../../../redux/types';
+import type { EnergyPoint, TestPoint } from '../../../services/api';
 import { findPointEquipment } from '../findPointEquipment';
+
+type Point = EnergyPoint | TestPoint;
 
 interface CataloguePointPickerProps {
   onSelect: (pointId: string) => void;
   onClose: () => void;
 }
 
-function selectMyPointIds(state: RootState): string[] {
+/** None is archived, because a point in an open permit cannot be. */
+function selectMyPoints(state: RootState): Point[] {
   return selectMyPermits(state)
     .filter(permit => permit.isOpen)
     .flatMap(permit => selectPermitPoints(state, permit.id) ?? [])
-    .map(point => point.pointId);
+    .flatMap(row => selectPoint(state, row.pointId) ?? []);
 }
+
+const selectPointsInUse = createSelector([selectCatalogue], catalogue =>
+  [
+    ...Object.values(catalogue.energyPoints),
+    ...Object.values(catalogue.testPoints),
+  ].filter(point => !isPointArchived(catalogue, point)),
+);
 
 /** Lists every point in use, starting with those in the user's open permits. */
 export function CataloguePointPicker({
@@ -35,39 +51,43 @@ export function CataloguePointPicker({
 }: CataloguePointPickerProps): ReactElement {
   const { t } = useTranslation();
   const catalogue = useAppSelector(selectCatalogue);
-  const myPointIds = useAppSelector(selectMyPointIds, shallowEqual);
+  const isUnread = useAppSelector(selectIsCatalogueUnread);
+  const allPoints = useAppSelector(selectPointsInUse);
+  const myPoints = useAppSelector(selectMyPoints, shallowEqual);
 
-  const options = useMemo(() => {
-    const { energyPoints, testPoints } = catalogue;
-    const testName = t('catalogue.zeroEnergyTest');
-    const pointIds = new Set([
-      ...myPointIds,
-      ...Object.keys(energyPoints),
-      ...Object.keys(testPoints),
-    ]);
-    return Array.from(pointIds)
-      .flatMap(pointId => energyPoints[pointId] ?? testPoints[pointId] ?? [])
-      .filter(point => !isPointArchived(catalogue, point))
-      .map(point => {
-        const equipment = findPointEquipment(catalogue, point);
-        return {
-          value: point.id,
-          label: joinDetails(
-            point.code,
-            'device' in point ? formatPointName(point) : testName,
-          ),
-          description: joinDetails(equipment?.code, equipment?.name),
-          leading: <PointIcon point={point} />,
-        };
-      });
-  }, [catalogue, myPointIds, t]);
+  const points = useMemo(() => {
+    const firstPoints = new Set(myPoints);
+    return [...firstPoints].concat(
+      allPoints.filter(point => !firstPoints.has(point)),
+    );
+  }, [myPoints, allPoints]);
+
+  const testName = t('catalogue.zeroEnergyTest');
+  const getOption = useCallback(
+    (point: Point) => {
+      const equipment = findPointEquipment(catalogue, point);
+      return {
+        value: point.id,
+        label: joinDetails(
+          point.code,
+          'device' in point ? formatPointName(point) : testName,
+        ),
+        description: joinDetails(equipment?.code, equipment?.name),
+        leading: <PointIcon point={point} />,
+      };
+    },
+    [catalogue, testName],
+  );
 
   return (
-    <OptionSheet
+    <LazyOptionSheet
       isOpen
       title={t('scan.manual.title')}
-      options={options}
-      emptyMessage={t('scan.manual.noPoints')}
+      items={points}
+      getOption={getOption}
+      emptyMessage={t(
+        isUnread ? 'scan.manual.loading' : 'scan.manual.noPoints',
+      )}
       onSelect={onSelect}
       onClose={onClose}
     />
