@@ -114,6 +114,23 @@ test('start', async ({ page, plant }) => {
   await captureWithText(page, 'start-unknown', 'Outcome unknown');
 });
 
+test('omitted point', async ({ page, crew, plant }) => {
+  const pump = await plant.createMachine();
+  const permit = await plant.createPermit(pump, { state: 'ready' });
+  await crew.planner.post('/energy-points', {
+    equipmentId: permit.equipmentId,
+    code: 'Q-102',
+    energyType: 'electrical',
+    device: 'Heater isolator',
+    method: 'Turn the handle to off and lock it.',
+  });
+  await signIn(page, demoLogins.issuer);
+  await openPermit(page, permit.title);
+  await captureWithText(page, 'detail-omitted', 'Treat it as live');
+  await pressButton(page, 'Start work');
+  await captureWithText(page, 'start-omitted', 'safe without a lock');
+});
+
 test('work', async ({ page, crew, plant }) => {
   const pump = await plant.createMachine();
   const permit = await plant.createPermit(pump, { state: 'in_progress' });
