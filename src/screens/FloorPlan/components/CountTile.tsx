@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -22,19 +22,24 @@ interface CountTileProps extends ScopeProps {
   onPress: () => void;
 }
 
-export function CountTile({
-  scope,
+export function CountTile(props: CountTileProps): ReactElement {
+  const count = useAppSelector(
+    state => selectPointsByState(state, props.scope)[props.markerState].length,
+  );
+  // A live update changes two counts. Deferring them lets its marker render first.
+  return <TileContent {...props} count={useDeferredValue(count)} />;
+}
+
+const TileContent = memo(function TileContent({
+  count,
   isLive,
   markerState,
   onPress,
-}: CountTileProps): ReactElement {
+}: CountTileProps & { count: number }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
   const { fontScale } = useWindowDimensions();
-  const count = useAppSelector(
-    state => selectPointsByState(state, scope)[markerState].length,
-  );
   const { icon } = markerAppearances[markerState];
   const { tone } = isLive
     ? markerAppearances[markerState]
@@ -69,4 +74,4 @@ export function CountTile({
       </Text>
     </PressableScale>
   );
-}
+});
