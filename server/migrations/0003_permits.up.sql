@@ -56,7 +56,7 @@ CREATE INDEX permits_search_idx ON permits
 USING gin ((number || ' ' || title || ' ' || equipment_code || ' ' || equipment_name) gin_trgm_ops);
 
 -- One row, which counts the changes that can take a permit off a user's list of open and draft
--- permits. Locks and tests leave it alone, so they do not contend for it.
+-- permits. Locks and tests do not update it, so they do not contend for its row lock.
 CREATE TABLE permit_list_revision (revision bigint NOT NULL);
 
 INSERT INTO permit_list_revision (revision) VALUES (0);
@@ -159,6 +159,7 @@ CREATE TABLE permit_events (
     type text NOT NULL,
     payload jsonb NOT NULL,
     user_id uuid NOT NULL REFERENCES users,
+    api_key_name text,
     device_id text,
     action_id uuid,
     at timestamptz NOT NULL,
@@ -193,7 +194,7 @@ CREATE TABLE action_outcomes (
     PRIMARY KEY (permit_id, user_id, action_id)
 );
 
--- Tells the owner of a lock that an administrator removed it.
+-- Notifies the owner of a lock that an administrator removed it.
 CREATE TABLE override_notices (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
     user_id uuid NOT NULL REFERENCES users,

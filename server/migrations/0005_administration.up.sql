@@ -36,8 +36,6 @@ FROM api_keys
 JOIN users AS creators ON creators.id = api_keys.created_by
 LEFT JOIN users AS actors ON actors.id = api_keys.user_id;
 
-ALTER TABLE permit_events ADD COLUMN api_key_name text;
-
 CREATE INDEX audit_log_entity_type_idx ON audit_log (entity_type, id);
 CREATE INDEX audit_log_user_id_idx ON audit_log (user_id, id);
 CREATE INDEX audit_log_search_idx ON audit_log USING gin (label gin_trgm_ops);
@@ -53,7 +51,7 @@ CREATE TABLE outgoing_mail (
     -- A user gets at most one message with this key.
     deduplication_key text,
     created_at timestamptz NOT NULL,
-    -- When the message was last handed to Redis.
+    -- When the message was last enqueued in Redis.
     enqueued_at timestamptz,
     status text NOT NULL DEFAULT 'pending' CHECK (status IN ('pending', 'sent', 'skipped', 'failed')),
     UNIQUE (deduplication_key, user_id)

@@ -3,7 +3,6 @@ package apikey
 import (
 	"context"
 	"crypto/rand"
-	"crypto/sha256"
 	"errors"
 	"fmt"
 	"strings"
@@ -14,6 +13,7 @@ import (
 	"hasp/server/api"
 	"hasp/server/internal/apperror"
 	"hasp/server/internal/identity"
+	"hasp/server/internal/password"
 	"hasp/server/internal/store"
 )
 
@@ -21,7 +21,7 @@ const (
 	keyPrefix = "hasp_"
 	// visibleLength is the length of the start of a key that is stored and listed.
 	visibleLength = len(keyPrefix) + 4
-	// lastUseResolution spares a frequently used key a write on every request.
+	// lastUseResolution is the minimum interval between two writes of a key's last_used_at.
 	lastUseResolution = time.Minute
 )
 
@@ -38,7 +38,7 @@ func IsKey(bearerToken string) bool {
 // AuthenticateKey returns the caller that key identifies. It has the current permissions of the
 // key's user, or only view if the key has no user.
 func (s *Service) AuthenticateKey(ctx context.Context, key string) (identity.Caller, error) {
-	row, err := s.db.GetUnrevokedAPIKeyByHash(ctx, hashKey(key))
+	row, err := s.db.GetUnrevokedAPIKeyByHash(ctx, password.HashToken(key))
 	if errors.Is(err, pgx.ErrNoRows) {
 		return identity.Caller{}, errInvalidKey
 	}
@@ -75,10 +75,4 @@ func (s *Service) recordUse(ctx context.Context, row store.APIKey) error {
 // generateKey concatenates two 128-bit values, so that the part after visibleLength exceeds 128 bits.
 func generateKey() string {
 	return keyPrefix + rand.Text() + rand.Text()
-}
-
-// hashKey needs no salt or work factor, because a key is random.
-func hashKey(key string) []byte {
-	hash := sha256.Sum256([]byte(key))
-	return hash[:]
 }

@@ -16,10 +16,9 @@ import (
 	"hasp/server/internal/apperror"
 	"hasp/server/internal/audit"
 	"hasp/server/internal/identity"
+	"hasp/server/internal/password"
 	"hasp/server/internal/store"
 )
-
-const entityType = string(api.AuditEntityTypeAPIKey)
 
 // Service creates, revokes and authenticates API keys.
 type Service struct {
@@ -48,7 +47,7 @@ func (s *Service) CreateKey(ctx context.Context, input api.APIKeyInput) (api.Cre
 		}
 		id, err := queries.InsertAPIKey(ctx, store.InsertAPIKeyParams{
 			Name:      strings.TrimSpace(input.Name),
-			KeyHash:   hashKey(key),
+			KeyHash:   password.HashToken(key),
 			Prefix:    key[:visibleLength],
 			Scopes:    lo.Uniq(input.Scopes),
 			UserID:    input.UserID,
@@ -65,7 +64,7 @@ func (s *Service) CreateKey(ctx context.Context, input api.APIKeyInput) (api.Cre
 			return err
 		}
 		return audit.RecordChange(ctx, queries, audit.Change{
-			At: created.CreatedAt, EntityType: entityType, EntityID: id, Label: created.Name, NewValue: created,
+			At: created.CreatedAt, EntityType: api.AuditEntityTypeAPIKey, EntityID: id, Label: created.Name, NewValue: created,
 		})
 	})
 	return api.CreatedAPIKey{
@@ -96,7 +95,7 @@ func (s *Service) RevokeKey(ctx context.Context, id uuid.UUID) (api.APIKey, erro
 			return err
 		}
 		return audit.RecordChange(ctx, queries, audit.Change{
-			At: now, EntityType: entityType, EntityID: id, Label: revoked.Name, OldValue: previous, NewValue: revoked,
+			At: now, EntityType: api.AuditEntityTypeAPIKey, EntityID: id, Label: revoked.Name, OldValue: previous, NewValue: revoked,
 		})
 	})
 	return revoked, err

@@ -54,11 +54,3 @@ func (s *Server) FindAccessCode(body string) string {
 	require.NotNil(s.t, match, "body has no access code: %s", body)
 	return match[1]
 }
-
-// RunScheduledJobs runs every job as the scheduler would at the Clock's current time.
-func (s *Server) RunScheduledJobs() {
-	s.t.Helper()
-	for _, job := range s.application.Scheduler.Jobs {
-		require.NoError(s.t, s.application.Scheduler.RunJob(s.t.Context(), job), job.Name)
-	}
-}

@@ -70,6 +70,16 @@ func NewForbidden(code api.ErrorCode, reason string) *Error {
 	return &Error{Kind: KindForbidden, Code: code, Reason: reason}
 }
 
+// NewTooLarge reports a request body or a file that exceeds its size limit.
+func NewTooLarge(reason string) *Error {
+	return &Error{Kind: KindTooLarge, Code: api.ErrorCodePayloadTooLarge, Reason: reason}
+}
+
+// NewRateLimited reports a request that exceeds a rate limit.
+func NewRateLimited(reason string) *Error {
+	return &Error{Kind: KindRateLimited, Code: api.ErrorCodeTooManyRequests, Reason: reason}
+}
+
 // NewInvalidField reports an invalid value in the named request field.
 func NewInvalidField(field, reason string) *Error {
 	return NewRefusal(api.ErrorCodeInvalidRequest, reason).WithField(field)
@@ -84,6 +94,14 @@ func NewNotFound(entityName string) *Error {
 func MapNoRows(err error, entityName string) error {
 	if errors.Is(err, pgx.ErrNoRows) {
 		return NewNotFound(entityName)
+	}
+	return err
+}
+
+// MapNoRowsToField is MapNoRows for an id that came in the named field of the request body.
+func MapNoRowsToField(err error, field, reason string) error {
+	if errors.Is(err, pgx.ErrNoRows) {
+		return NewInvalidField(field, reason)
 	}
 	return err
 }

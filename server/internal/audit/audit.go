@@ -8,7 +8,9 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/samber/lo"
 
+	"hasp/server/api"
 	"hasp/server/internal/identity"
 	"hasp/server/internal/store"
 )
@@ -16,7 +18,7 @@ import (
 // Change describes one creation (OldValue is nil), update, or deletion (NewValue is nil).
 type Change struct {
 	At         time.Time
-	EntityType string
+	EntityType api.AuditEntityType
 	EntityID   uuid.UUID
 	// Label is the name or code by which users know the entity.
 	Label    string
@@ -38,18 +40,15 @@ func RecordChange(ctx context.Context, queries *store.Queries, change Change) er
 	if err != nil {
 		return fmt.Errorf("encode NewValue of %s %s: %w", change.EntityType, change.EntityID, err)
 	}
-	entry := store.InsertAuditEntryParams{
+	return queries.InsertAuditEntry(ctx, store.InsertAuditEntryParams{
+		UserID:     lo.EmptyableToPtr(identity.GetCaller(ctx).UserID),
 		At:         change.At,
-		EntityType: change.EntityType,
+		EntityType: string(change.EntityType),
 		EntityID:   change.EntityID,
 		Label:      change.Label,
 		OldValue:   oldValue,
 		NewValue:   newValue,
-	}
-	if caller := identity.GetCaller(ctx); caller.IsAuthenticated() {
-		entry.UserID = &caller.UserID
-	}
-	return queries.InsertAuditEntry(ctx, entry)
+	})
 }
 
 // encodeValue maps a nil value to SQL NULL rather than to JSON null.

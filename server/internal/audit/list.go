@@ -5,7 +5,6 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"math"
 	"slices"
 	"strconv"
 
@@ -18,13 +17,13 @@ import (
 
 // ListEntries returns a page of the audit log, newest first.
 func ListEntries(ctx context.Context, queries *store.Queries, params api.ListAuditEntriesParams) (api.AuditEntryList, error) {
-	beforeID, err := pagination.DecodeCursor[int64](params.Cursor)
+	beforeID, err := pagination.DecodeDescendingCursor(params.Cursor)
 	if err != nil {
 		return api.AuditEntryList{}, err
 	}
 	limit := pagination.GetLimit(params.Limit)
 	query := store.ListAuditEntriesParams{
-		BeforeID:      cmp.Or(beforeID, math.MaxInt64),
+		BeforeID:      beforeID,
 		EntityTypes:   lo.Map(lo.FromPtr(params.EntityTypes), func(entityType api.AuditEntityType, _ int) string { return string(entityType) }),
 		EntityID:      params.EntityID,
 		UserID:        params.UserID,

@@ -55,7 +55,7 @@ func (s *Service) CreateAccessCode(ctx context.Context, userID uuid.UUID) (api.A
 			return err
 		}
 		return audit.RecordChange(ctx, queries, audit.Change{
-			At: now, EntityType: string(api.AuditEntityTypeAccessCode), EntityID: userID, Label: account.Name, NewValue: audit.Redacted,
+			At: now, EntityType: api.AuditEntityTypeAccessCode, EntityID: userID, Label: account.Name, NewValue: audit.Redacted,
 		})
 	})
 	return created, err

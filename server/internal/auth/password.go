@@ -101,7 +101,7 @@ func replaceCallerPassword(ctx context.Context, queries *store.Queries, password
 			batch.DeleteOtherUserSessions(ctx, store.DeleteOtherUserSessionsParams{UserID: account.ID, RetainedSessionID: caller.SessionID}),
 			audit.RecordChange(ctx, batch, audit.Change{
 				At:         now,
-				EntityType: string(api.AuditEntityTypePassword),
+				EntityType: api.AuditEntityTypePassword,
 				EntityID:   account.ID,
 				Label:      account.Name,
 				OldValue:   audit.Redacted,

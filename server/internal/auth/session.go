@@ -3,7 +3,6 @@ package auth
 import (
 	"context"
 	"crypto/rand"
-	"crypto/sha256"
 	"errors"
 	"fmt"
 	"time"
@@ -12,6 +11,7 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"hasp/server/api"
+	"hasp/server/internal/password"
 	"hasp/server/internal/store"
 	"hasp/server/internal/user"
 )
@@ -43,7 +43,7 @@ func (s *Service) CreateSession(ctx context.Context, credentials api.Credentials
 // token that was issued for it is used, so a client can repeat a request whose response was lost.
 func (s *Service) RefreshSession(ctx context.Context, refreshToken string) (api.Session, error) {
 	now := s.now()
-	tokenHash := hashRefreshToken(refreshToken)
+	tokenHash := password.HashToken(refreshToken)
 
 	var tokens api.Session
 	err := s.db.RunTransaction(ctx, func(queries *store.Queries) error {
@@ -73,7 +73,7 @@ func (s *Service) RefreshSession(ctx context.Context, refreshToken string) (api.
 
 // DeleteSession ends the session of refreshToken. An unknown token is not an error.
 func (s *Service) DeleteSession(ctx context.Context, refreshToken string) error {
-	return s.db.DeleteSessionByRefreshToken(ctx, hashRefreshToken(refreshToken))
+	return s.db.DeleteSessionByRefreshToken(ctx, password.HashToken(refreshToken))
 }
 
 // DeleteExpiredTokens deletes expired sessions, with their refresh tokens, and expired access codes.
@@ -107,7 +107,7 @@ func (s *Service) issueTokens(ctx context.Context, queries *store.Queries, sessi
 	}
 	refreshToken := rand.Text()
 	err = queries.InsertRefreshToken(ctx, store.InsertRefreshTokenParams{
-		TokenHash: hashRefreshToken(refreshToken), SessionID: session.ID, Generation: generation,
+		TokenHash: password.HashToken(refreshToken), SessionID: session.ID, Generation: generation,
 	})
 	return api.Session{
 		AccessToken:  accessToken,
@@ -115,10 +115,4 @@ func (s *Service) issueTokens(ctx context.Context, queries *store.Queries, sessi
 		Permissions:  account.Permissions,
 		User:         user.ConvertUser(account),
 	}, err
-}
-
-// hashRefreshToken needs no salt or work factor, because a token has 128 random bits.
-func hashRefreshToken(refreshToken string) []byte {
-	hash := sha256.Sum256([]byte(refreshToken))
-	return hash[:]
 }

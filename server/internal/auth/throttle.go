@@ -5,7 +5,6 @@ import (
 	"fmt"
 	"time"
 
-	"hasp/server/api"
 	"hasp/server/internal/apperror"
 	"hasp/server/internal/store"
 )
@@ -18,11 +17,7 @@ const (
 	maxCodeRequestsPerEmail  = 5
 )
 
-var errTooManyAttempts = &apperror.Error{
-	Kind:   apperror.KindRateLimited,
-	Code:   api.ErrorCodeTooManyRequests,
-	Reason: fmt.Sprintf("Too many attempts. Try again in %.0f minutes.", throttleWindow.Minutes()),
-}
+var errTooManyAttempts = apperror.NewRateLimited(fmt.Sprintf("Too many attempts. Try again in %.0f minutes.", throttleWindow.Minutes()))
 
 // throttle limits the attempts at one operation within throttleWindow, across server processes.
 type throttle struct {

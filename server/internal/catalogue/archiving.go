@@ -37,21 +37,17 @@ func (s *Service) SetEquipmentArchived(ctx context.Context, id uuid.UUID, isArch
 			return err
 		}
 		equipment = ConvertEquipment(row)
-		return tx.recordChange(ctx, entityEquipment, id, row.Code, ConvertEquipment(old), equipment)
+		return tx.recordChange(ctx, api.AuditEntityTypeEquipment, id, row.Code, ConvertEquipment(old), equipment)
 	})
 	return equipment, err
 }
 
 // SetPointArchived archives or restores a point. The point keeps its tag, so that a scan still
 // identifies it.
-func (s *Service) SetPointArchived(ctx context.Context, id uuid.UUID, isArchived bool) (record api.PointRecord, err error) {
-	err = s.runWrite(ctx, func(tx transaction) error {
-		record, err = tx.changePoint(ctx, id, func(point store.Point) error {
-			return tx.setPointArchived(ctx, point, isArchived)
-		})
-		return err
+func (s *Service) SetPointArchived(ctx context.Context, id uuid.UUID, isArchived bool) (api.PointRecord, error) {
+	return s.writePoint(ctx, id, func(tx transaction, point store.Point) error {
+		return tx.setPointArchived(ctx, point, isArchived)
 	})
-	return record, err
 }
 
 func (tx transaction) setPointArchived(ctx context.Context, point store.Point, isArchived bool) error {

@@ -39,7 +39,7 @@ func (s *Service) DeleteEquipment(ctx context.Context, id uuid.UUID) error {
 		if err := tx.queries.DeleteEquipment(ctx, id); err != nil {
 			return err
 		}
-		return tx.recordChange(ctx, entityEquipment, id, equipment.Code, ConvertEquipment(equipment), nil)
+		return tx.recordChange(ctx, api.AuditEntityTypeEquipment, id, equipment.Code, ConvertEquipment(equipment), nil)
 	})
 }
 

@@ -11,6 +11,7 @@ import (
 	"hasp/server/internal/identity"
 	"hasp/server/internal/media"
 	"hasp/server/internal/store"
+	"hasp/server/internal/textinput"
 )
 
 // CreateEnergyPoint adds an energy point to equipment that is not archived.
@@ -19,7 +20,7 @@ func (s *Service) CreateEnergyPoint(ctx context.Context, input api.EnergyPointIn
 		if point, err = tx.saveEnergyPoint(ctx, uuid.New(), input); err != nil {
 			return err
 		}
-		return tx.recordChange(ctx, entityEnergyPoint, point.ID, point.Code, nil, point)
+		return tx.recordChange(ctx, api.AuditEntityTypeEnergyPoint, point.ID, point.Code, nil, point)
 	})
 	return point, err
 }
@@ -55,7 +56,7 @@ func (s *Service) UpdateEnergyPoint(ctx context.Context, id uuid.UUID, update ap
 		if err != nil {
 			return err
 		}
-		return tx.recordChange(ctx, entityEnergyPoint, id, point.Code, ConvertEnergyPoint(old), point)
+		return tx.recordChange(ctx, api.AuditEntityTypeEnergyPoint, id, point.Code, ConvertEnergyPoint(old), point)
 	})
 	return point, err
 }
@@ -71,7 +72,7 @@ func (tx transaction) saveEnergyPoint(ctx context.Context, id uuid.UUID, input a
 
 	equipment, err := tx.queries.GetEquipment(ctx, input.EquipmentID)
 	if err != nil {
-		return api.EnergyPoint{}, mapMissingReference(err, "equipmentId", "This equipment no longer exists.")
+		return api.EnergyPoint{}, apperror.MapNoRowsToField(err, "equipmentId", "This equipment no longer exists.")
 	}
 	if equipment.Archived {
 		return api.EnergyPoint{}, newArchivedError(equipment.Code)
@@ -105,13 +106,13 @@ func parseEnergyPoint(input api.EnergyPointInput) (store.UpsertEnergyPointParams
 	params := store.UpsertEnergyPointParams{
 		EquipmentID:     input.EquipmentID,
 		Code:            validator.requireCode(input.Code),
-		Name:            trimToNil(input.Name),
+		Name:            textinput.TrimToNil(input.Name),
 		EnergyType:      string(input.EnergyType),
-		EnergyMagnitude: trimToNil(input.EnergyMagnitude),
+		EnergyMagnitude: textinput.TrimToNil(input.EnergyMagnitude),
 		Device:          validator.requireText("device", input.Device),
 		Method:          validator.requireText("method", input.Method),
-		NormalState:     trimToNil(input.NormalState),
-		IsolatedState:   trimToNil(input.IsolatedState),
+		NormalState:     textinput.TrimToNil(input.NormalState),
+		IsolatedState:   textinput.TrimToNil(input.IsolatedState),
 		PhotoURL:        input.PhotoURL,
 		PlanID:          input.PlanID,
 		PlanX:           input.PlanX,

@@ -11,6 +11,7 @@ import (
 	"hasp/server/internal/identity"
 	"hasp/server/internal/pagination"
 	"hasp/server/internal/store"
+	"hasp/server/internal/textinput"
 )
 
 type equipmentSortKey struct {
@@ -54,7 +55,7 @@ func (s *Service) CreateEquipment(ctx context.Context, input api.EquipmentInput)
 		if equipment, err = tx.saveEquipment(ctx, uuid.New(), input); err != nil {
 			return err
 		}
-		return tx.recordChange(ctx, entityEquipment, equipment.ID, equipment.Code, nil, equipment)
+		return tx.recordChange(ctx, api.AuditEntityTypeEquipment, equipment.ID, equipment.Code, nil, equipment)
 	})
 	return equipment, err
 }
@@ -81,16 +82,16 @@ func (s *Service) UpdateEquipment(ctx context.Context, id uuid.UUID, update api.
 				return err
 			}
 		}
-		return tx.recordChange(ctx, entityEquipment, id, equipment.Code, ConvertEquipment(old), equipment)
+		return tx.recordChange(ctx, api.AuditEntityTypeEquipment, id, equipment.Code, ConvertEquipment(old), equipment)
 	})
 	return equipment, err
 }
 
 // saveEquipment validates input, then inserts or updates the equipment with this id.
 func (tx transaction) saveEquipment(ctx context.Context, id uuid.UUID, input api.EquipmentInput) (api.Equipment, error) {
-	location, err := tx.queries.GetLocation(ctx, input.LocationID)
+	location, err := tx.loadReferencedLocation(ctx, input.LocationID)
 	if err != nil {
-		return api.Equipment{}, mapMissingReference(err, "locationId", "This location no longer exists.")
+		return api.Equipment{}, err
 	}
 	var validator fieldValidator
 	params := store.UpsertEquipmentParams{
@@ -99,7 +100,7 @@ func (tx transaction) saveEquipment(ctx context.Context, id uuid.UUID, input api
 		SiteID:      location.SiteID,
 		Code:        validator.requireCode(input.Code),
 		Name:        validator.requireText("name", input.Name),
-		Description: trimToEmpty(input.Description),
+		Description: textinput.TrimToEmpty(input.Description),
 		CreatedBy:   identity.GetCaller(ctx).UserID,
 	}
 	if err := validator.getError(); err != nil {

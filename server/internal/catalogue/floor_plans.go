@@ -14,8 +14,8 @@ import (
 // CreateFloorPlan adds a floor plan to a location. Its size is that of the uploaded image.
 func (s *Service) CreateFloorPlan(ctx context.Context, input api.FloorPlanInput) (plan api.FloorPlan, err error) {
 	err = s.runWrite(ctx, func(tx transaction) error {
-		if _, err := tx.queries.GetLocation(ctx, input.LocationID); err != nil {
-			return mapMissingReference(err, "locationId", "This location no longer exists.")
+		if _, err := tx.loadReferencedLocation(ctx, input.LocationID); err != nil {
+			return err
 		}
 		name, image, err := tx.resolvePlanFields(ctx, input.Name, input.ImageURL)
 		if err != nil {
@@ -32,7 +32,7 @@ func (s *Service) CreateFloorPlan(ctx context.Context, input api.FloorPlanInput)
 			return err
 		}
 		plan = ConvertFloorPlan(row)
-		return tx.recordChange(ctx, entityFloorPlan, plan.ID, plan.Name, nil, plan)
+		return tx.recordChange(ctx, api.AuditEntityTypeFloorPlan, plan.ID, plan.Name, nil, plan)
 	})
 	return plan, err
 }
@@ -80,14 +80,15 @@ func (s *Service) DeleteFloorPlan(ctx context.Context, id uuid.UUID) error {
 			return err
 		}
 		for _, pointID := range pointIDs {
-			if _, err := tx.clearPlanPosition(ctx, pointID); err != nil {
+			_, err := tx.changePoint(ctx, pointID, func(store.Point) error { return tx.queries.ClearPlanPosition(ctx, pointID) })
+			if err != nil {
 				return err
 			}
 		}
 		if err := tx.queries.DeleteFloorPlan(ctx, id); err != nil {
 			return err
 		}
-		return tx.recordChange(ctx, entityFloorPlan, id, row.Name, ConvertFloorPlan(row), nil)
+		return tx.recordChange(ctx, api.AuditEntityTypeFloorPlan, id, row.Name, ConvertFloorPlan(row), nil)
 	})
 }
 
@@ -111,7 +112,7 @@ func (s *Service) changeFloorPlan(
 			return err
 		}
 		plan = ConvertFloorPlan(row)
-		return tx.recordChange(ctx, entityFloorPlan, id, plan.Name, ConvertFloorPlan(old), plan)
+		return tx.recordChange(ctx, api.AuditEntityTypeFloorPlan, id, plan.Name, ConvertFloorPlan(old), plan)
 	})
 	return plan, err
 }

@@ -9,6 +9,7 @@ import (
 	"github.com/shopspring/decimal"
 
 	"hasp/server/internal/apperror"
+	"hasp/server/internal/textinput"
 )
 
 const maxCodeLength = 40
@@ -59,27 +60,10 @@ func (v *fieldValidator) requireNumber(field string, value *float64, missingReas
 }
 
 func (v *fieldValidator) requireTimeZone(text *string) string {
-	name := trimToEmpty(text)
+	name := textinput.TrimToEmpty(text)
 	// LoadLocation also accepts "" and "Local", which are not IANA names.
 	if _, err := time.LoadLocation(name); err != nil || name == "" || name == "Local" {
 		v.addError("timeZone", "A site needs a time zone, written like Europe/London.")
 	}
 	return name
-}
-
-// trimToEmpty trims optional text for a NOT NULL column.
-func trimToEmpty(text *string) string {
-	if text == nil {
-		return ""
-	}
-	return strings.TrimSpace(*text)
-}
-
-// trimToNil trims optional text for a nullable column.
-func trimToNil(text *string) *string {
-	trimmed := trimToEmpty(text)
-	if trimmed == "" {
-		return nil
-	}
-	return &trimmed
 }

@@ -32,7 +32,7 @@ func (s *Service) CreateLocation(ctx context.Context, input api.LocationInput) (
 			return err
 		}
 		location = ConvertLocation(row)
-		return tx.recordChange(ctx, entityLocation, row.ID, row.Name, nil, location)
+		return tx.recordChange(ctx, api.AuditEntityTypeLocation, row.ID, row.Name, nil, location)
 	})
 	return location, err
 }
@@ -69,7 +69,7 @@ func (s *Service) UpdateLocation(ctx context.Context, id uuid.UUID, update api.L
 			}
 		}
 		location = ConvertLocation(row)
-		return tx.recordChange(ctx, entityLocation, id, row.Name, ConvertLocation(old), location)
+		return tx.recordChange(ctx, api.AuditEntityTypeLocation, id, row.Name, ConvertLocation(old), location)
 	})
 	return location, err
 }
@@ -92,7 +92,7 @@ func (s *Service) DeleteLocation(ctx context.Context, id uuid.UUID) error {
 		if err := tx.queries.DeleteLocation(ctx, id); err != nil {
 			return err
 		}
-		return tx.recordChange(ctx, entityLocation, id, row.Name, ConvertLocation(row), nil)
+		return tx.recordChange(ctx, api.AuditEntityTypeLocation, id, row.Name, ConvertLocation(row), nil)
 	})
 }
 
@@ -114,7 +114,7 @@ func (tx transaction) resolveLocation(ctx context.Context, id uuid.UUID, input a
 	}
 	parent, err := tx.queries.GetLocation(ctx, *input.ParentID)
 	if err != nil {
-		return params, mapMissingReference(err, "parentId", "The parent location no longer exists.")
+		return params, apperror.MapNoRowsToField(err, "parentId", "The parent location no longer exists.")
 	}
 	params.SiteID = parent.SiteID
 	params.Path = parent.Path + pathSeparator + params.Name
@@ -141,4 +141,10 @@ func describeContents(counts store.CountLocationContentsRow) []string {
 		}
 	}
 	return contents
+}
+
+// loadReferencedLocation resolves the locationId field of a request.
+func (tx transaction) loadReferencedLocation(ctx context.Context, id uuid.UUID) (store.Location, error) {
+	location, err := tx.queries.GetLocation(ctx, id)
+	return location, apperror.MapNoRowsToField(err, "locationId", "This location no longer exists.")
 }

@@ -11,8 +11,6 @@ import (
 	"hasp/server/internal/store"
 )
 
-const entityPanorama = "panorama"
-
 // CreatePanorama adds a 360° view to a location.
 func (s *Service) CreatePanorama(ctx context.Context, input api.PanoramaInput) (panorama api.Panorama, err error) {
 	name, err := parsePanoramaName(input.Name)
@@ -20,8 +18,8 @@ func (s *Service) CreatePanorama(ctx context.Context, input api.PanoramaInput) (
 		return panorama, err
 	}
 	err = s.runWrite(ctx, func(tx transaction) error {
-		if _, err := tx.queries.GetLocation(ctx, input.LocationID); err != nil {
-			return mapMissingReference(err, "locationId", "This location no longer exists.")
+		if _, err := tx.loadReferencedLocation(ctx, input.LocationID); err != nil {
+			return err
 		}
 		if _, err := media.ResolveReference(ctx, tx.queries, "imageUrl", input.ImageURL, api.MediaKindPanorama); err != nil {
 			return err
@@ -32,7 +30,7 @@ func (s *Service) CreatePanorama(ctx context.Context, input api.PanoramaInput) (
 			return err
 		}
 		panorama = ConvertPanorama(row)
-		return tx.recordChange(ctx, entityPanorama, row.ID, row.Name, nil, panorama)
+		return tx.recordChange(ctx, api.AuditEntityTypePanorama, row.ID, row.Name, nil, panorama)
 	})
 	return panorama, err
 }
@@ -56,7 +54,7 @@ func (s *Service) RenamePanorama(ctx context.Context, id uuid.UUID, update api.P
 			return err
 		}
 		panorama = ConvertPanorama(row)
-		return tx.recordChange(ctx, entityPanorama, id, name, ConvertPanorama(old), panorama)
+		return tx.recordChange(ctx, api.AuditEntityTypePanorama, id, name, ConvertPanorama(old), panorama)
 	})
 	return panorama, err
 }
@@ -73,14 +71,15 @@ func (s *Service) DeletePanorama(ctx context.Context, id uuid.UUID) error {
 			return err
 		}
 		for _, pointID := range pointIDs {
-			if _, err := tx.clearHotspot(ctx, pointID); err != nil {
+			_, err := tx.changePoint(ctx, pointID, func(store.Point) error { return tx.queries.ClearPanoramaPosition(ctx, pointID) })
+			if err != nil {
 				return err
 			}
 		}
 		if err := tx.queries.DeletePanorama(ctx, id); err != nil {
 			return err
 		}
-		return tx.recordChange(ctx, entityPanorama, id, row.Name, ConvertPanorama(row), nil)
+		return tx.recordChange(ctx, api.AuditEntityTypePanorama, id, row.Name, ConvertPanorama(row), nil)
 	})
 }
 

@@ -80,3 +80,12 @@ func TestClearPlanPositionRemovesPointFromPlan(t *testing.T) {
 
 	assert.Nil(t, point.PlanID)
 }
+
+func TestClearPlanPositionLeavesUnplacedPointUnchanged(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+
+	actual := apitest.Decode[api.EnergyPoint](f.Admin.ClearPlanPosition(f.breaker.ID))
+
+	assert.Equal(t, f.breaker, actual)
+}

@@ -5,6 +5,7 @@ import (
 	"reflect"
 
 	"github.com/google/uuid"
+	"github.com/samber/lo"
 
 	"hasp/server/api"
 	"hasp/server/internal/apperror"
@@ -36,6 +37,29 @@ func (s *Service) ListEquipmentPoints(ctx context.Context, equipmentID uuid.UUID
 		return err
 	})
 	return points, err
+}
+
+// pointChange checks and updates point within tx.
+type pointChange func(tx transaction, point store.Point) error
+
+// writePoint runs changePoint in a transaction of its own.
+func (s *Service) writePoint(ctx context.Context, id uuid.UUID, change pointChange) (record api.PointRecord, err error) {
+	err = s.runWrite(ctx, func(tx transaction) error {
+		record, err = tx.changePoint(ctx, id, func(point store.Point) error { return change(tx, point) })
+		return err
+	})
+	return record, err
+}
+
+// writeEnergyPoint is writePoint for routes on which a test point does not exist.
+func (s *Service) writeEnergyPoint(ctx context.Context, id uuid.UUID, change pointChange) (api.EnergyPoint, error) {
+	record, err := s.writePoint(ctx, id, func(tx transaction, point store.Point) error {
+		if !point.IsEnergyPoint {
+			return apperror.NewNotFound("energy point")
+		}
+		return change(tx, point)
+	})
+	return lo.FromPtr(record.EnergyPoint), err
 }
 
 // changePoint calls change on a point of either type, and returns the resulting record.
@@ -73,11 +97,11 @@ func loadPointRecord(ctx context.Context, queries *store.Queries, point store.Po
 	return api.PointRecord{TestPoint: new(ConvertTestPoint(row))}, apperror.MapNoRows(err, "point")
 }
 
-func getEntityType(point store.Point) string {
+func getEntityType(point store.Point) api.AuditEntityType {
 	if point.IsEnergyPoint {
-		return entityEnergyPoint
+		return api.AuditEntityTypeEnergyPoint
 	}
-	return entityTestPoint
+	return api.AuditEntityTypeTestPoint
 }
 
 func unwrapRecord(record api.PointRecord) any {

@@ -2,12 +2,10 @@ package catalogue
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"strings"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 
 	"hasp/server/api"
 	"hasp/server/internal/apperror"
@@ -31,14 +29,6 @@ func checkDeletePermission(ctx context.Context, code string, creatorID uuid.UUID
 	}
 	reason := fmt.Sprintf("Only the person who added %s, or an administrator, can delete it.", code)
 	return apperror.NewForbidden(api.ErrorCodePermissionDenied, reason)
-}
-
-// mapMissingReference is apperror.MapNoRows for an ID that came in a field of the request body.
-func mapMissingReference(err error, field, reason string) error {
-	if errors.Is(err, pgx.ErrNoRows) {
-		return apperror.NewInvalidField(field, reason)
-	}
-	return err
 }
 
 func newArchivedError(label string) error {

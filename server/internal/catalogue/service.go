@@ -7,18 +7,9 @@ import (
 
 	"github.com/google/uuid"
 
+	"hasp/server/api"
 	"hasp/server/internal/audit"
 	"hasp/server/internal/store"
-)
-
-// Values of audit.Change.EntityType.
-const (
-	entityLocation    = "location"
-	entityFloorPlan   = "floor_plan"
-	entityEquipment   = "equipment"
-	entityEnergyPoint = "energy_point"
-	entityTestPoint   = "test_point"
-	entityTree        = "tree"
 )
 
 // Service implements the Catalogue and Tree operations of the API.
@@ -46,7 +37,7 @@ func (s *Service) runWrite(ctx context.Context, write func(tx transaction) error
 }
 
 // recordChange writes an audit row. oldValue is nil for a creation, and newValue for a deletion.
-func (tx transaction) recordChange(ctx context.Context, entityType string, id uuid.UUID, label string, oldValue, newValue any) error {
+func (tx transaction) recordChange(ctx context.Context, entityType api.AuditEntityType, id uuid.UUID, label string, oldValue, newValue any) error {
 	return audit.RecordChange(ctx, tx.queries, audit.Change{
 		At:         tx.now,
 		EntityType: entityType,

@@ -21,32 +21,24 @@ const minTagUIDBytes = 4
 
 // BindTag binds a tag to a point, replacing the point's previous tag. Repeating a binding changes
 // nothing, so a client can retry after a lost response.
-func (s *Service) BindTag(ctx context.Context, pointID uuid.UUID, input api.TagInput) (record api.PointRecord, err error) {
+func (s *Service) BindTag(ctx context.Context, pointID uuid.UUID, input api.TagInput) (api.PointRecord, error) {
 	tagUID := isolation.NormalizeTagUID(input.TagUID)
 	if decoded, err := hex.DecodeString(tagUID); err != nil || len(decoded) < minTagUIDBytes {
-		return record, apperror.NewInvalidField("tagUid", "The tag's serial number is incomplete. Scan the tag again.")
+		return api.PointRecord{}, apperror.NewInvalidField("tagUid", "The tag's serial number is incomplete. Scan the tag again.")
 	}
-	err = s.runWrite(ctx, func(tx transaction) error {
-		record, err = tx.changePoint(ctx, pointID, func(point store.Point) error {
-			return tx.bindTag(ctx, point, tagUID)
-		})
-		return err
+	return s.writePoint(ctx, pointID, func(tx transaction, point store.Point) error {
+		return tx.bindTag(ctx, point, tagUID)
 	})
-	return record, err
 }
 
 // UnbindTag retires the point's tag, if it has one.
-func (s *Service) UnbindTag(ctx context.Context, pointID uuid.UUID) (record api.PointRecord, err error) {
-	err = s.runWrite(ctx, func(tx transaction) error {
-		record, err = tx.changePoint(ctx, pointID, func(point store.Point) error {
-			if point.TagUID == nil {
-				return nil
-			}
-			return tx.setTag(ctx, point, nil, nil)
-		})
-		return err
+func (s *Service) UnbindTag(ctx context.Context, pointID uuid.UUID) (api.PointRecord, error) {
+	return s.writePoint(ctx, pointID, func(tx transaction, point store.Point) error {
+		if point.TagUID == nil {
+			return nil
+		}
+		return tx.setTag(ctx, point, nil, nil)
 	})
-	return record, err
 }
 
 func (tx transaction) bindTag(ctx context.Context, point store.Point, tagUID string) error {

@@ -10,6 +10,7 @@ import (
 	"hasp/server/internal/apperror"
 	"hasp/server/internal/identity"
 	"hasp/server/internal/store"
+	"hasp/server/internal/textinput"
 )
 
 // CreateTestPoint adds a test point to an energy point that is not archived.
@@ -18,7 +19,7 @@ func (s *Service) CreateTestPoint(ctx context.Context, input api.TestPointInput)
 		if point, err = tx.saveTestPoint(ctx, uuid.New(), input); err != nil {
 			return err
 		}
-		return tx.recordChange(ctx, entityTestPoint, point.ID, point.Code, nil, point)
+		return tx.recordChange(ctx, api.AuditEntityTypeTestPoint, point.ID, point.Code, nil, point)
 	})
 	return point, err
 }
@@ -46,7 +47,7 @@ func (s *Service) UpdateTestPoint(ctx context.Context, id uuid.UUID, update api.
 		if err != nil {
 			return err
 		}
-		return tx.recordChange(ctx, entityTestPoint, id, point.Code, ConvertTestPoint(old), point)
+		return tx.recordChange(ctx, api.AuditEntityTypeTestPoint, id, point.Code, ConvertTestPoint(old), point)
 	})
 	return point, err
 }
@@ -59,7 +60,7 @@ func (tx transaction) saveTestPoint(ctx context.Context, id uuid.UUID, input api
 	}
 	energyPoint, err := tx.queries.GetPoint(ctx, input.EnergyPointID)
 	if err != nil {
-		return api.TestPoint{}, mapMissingReference(err, "energyPointId", "This energy point no longer exists.")
+		return api.TestPoint{}, apperror.MapNoRowsToField(err, "energyPointId", "This energy point no longer exists.")
 	}
 	if !energyPoint.IsEnergyPoint {
 		return api.TestPoint{}, apperror.NewInvalidField("energyPointId", "Choose an energy point, not a test point.")
@@ -85,7 +86,7 @@ func parseTestPoint(input api.TestPointInput) (store.UpsertTestPointParams, erro
 		EnergyPointID: input.EnergyPointID,
 		Code:          validator.requireCode(input.Code),
 		Method:        validator.requireText("method", input.Method),
-		Instrument:    trimToEmpty(input.Instrument),
+		Instrument:    textinput.TrimToEmpty(input.Instrument),
 	}
 	if input.Kind != nil && *input.Kind == api.TestKindPassFail {
 		// The limits stay 0 whatever input holds: with a tolerance of 1, "failed" would pass.
@@ -94,7 +95,7 @@ func parseTestPoint(input api.TestPointInput) (store.UpsertTestPointParams, erro
 	}
 	params.Kind = string(api.TestKindMeasurement)
 	params.ExpectedValue = validator.requireNumber("expectedValue", input.ExpectedValue, "Enter the expected value.")
-	params.Unit = validator.requireText("unit", trimToEmpty(input.Unit))
+	params.Unit = validator.requireText("unit", textinput.TrimToEmpty(input.Unit))
 	params.Tolerance = validator.requireNumber("tolerance", input.Tolerance, "Enter the tolerance.")
 	return params, validator.getError()
 }

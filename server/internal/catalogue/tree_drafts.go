@@ -11,6 +11,7 @@ import (
 	"hasp/server/internal/apperror"
 	"hasp/server/internal/identity"
 	"hasp/server/internal/store"
+	"hasp/server/internal/textinput"
 )
 
 // SaveTreeDraft stores input as the equipment's draft, even if it has validation errors.
@@ -26,8 +27,8 @@ func (s *Service) SaveTreeDraft(ctx context.Context, equipmentID uuid.UUID, inpu
 		}
 		row, err := tx.queries.UpsertTreeDraft(ctx, store.UpsertTreeDraftParams{
 			EquipmentID:          equipment.ID,
-			ShutdownInstructions: trimToEmpty(input.ShutdownInstructions),
-			RestoreInstructions:  trimToEmpty(input.RestoreInstructions),
+			ShutdownInstructions: textinput.TrimToEmpty(input.ShutdownInstructions),
+			RestoreInstructions:  textinput.TrimToEmpty(input.RestoreInstructions),
 		})
 		if err != nil {
 			return err
@@ -94,7 +95,7 @@ func (tx transaction) deleteTreeDraft(ctx context.Context, equipment store.Equip
 	if _, err := tx.queries.UpdateTreeSummary(ctx, equipment.ID); err != nil {
 		return err
 	}
-	return tx.recordChange(ctx, entityTree, draft.ID, equipment.Code, draft, nil)
+	return tx.recordChange(ctx, api.AuditEntityTypeTree, draft.ID, equipment.Code, draft, nil)
 }
 
 // loadDraftForEdit returns the equipment and its draft, which is nil if it has none. It refuses
@@ -137,7 +138,7 @@ func (tx transaction) finishTreeChange(ctx context.Context, oldTree *api.LotoTre
 	if oldTree != nil {
 		oldValue = oldTree
 	}
-	return tree, tx.recordChange(ctx, entityTree, row.ID, equipment.Code, oldValue, tree)
+	return tree, tx.recordChange(ctx, api.AuditEntityTypeTree, row.ID, equipment.Code, oldValue, tree)
 }
 
 func describeFirstError(tree api.LotoTree) string {

@@ -10,6 +10,7 @@ import (
 	"hasp/server/internal/apperror"
 	"hasp/server/internal/isolation"
 	"hasp/server/internal/store"
+	"hasp/server/internal/textinput"
 )
 
 // parseSteps returns the steps in execution order, or refuses steps that do not form a tree.
@@ -82,7 +83,7 @@ func convertStepInput(input api.TreeStep) isolation.TreeStep {
 		Order:       input.Order,
 		IsLock:      input.Kind == api.StepKindLock,
 		PointID:     input.PointID,
-		Instruction: trimToNil(input.Instruction),
+		Instruction: textinput.TrimToNil(input.Instruction),
 	}
 }
 

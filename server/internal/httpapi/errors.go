@@ -24,10 +24,8 @@ var statusByKind = map[apperror.Kind]int{
 
 var (
 	errUnknownRoute    = apperror.NewNotFound("address")
-	errTooManyRequests = &apperror.Error{
-		Kind: apperror.KindRateLimited, Code: api.ErrorCodeTooManyRequests, Reason: "Too many requests. Try again in a minute.",
-	}
-	errUnavailable = &apperror.Error{
+	errTooManyRequests = apperror.NewRateLimited("Too many requests. Try again in a minute.")
+	errUnavailable     = &apperror.Error{
 		Kind: apperror.KindUnavailable, Code: api.ErrorCodeUnavailable, Reason: "The server is not available. Try again shortly.",
 	}
 	errInternal = &apperror.Error{

@@ -75,11 +75,7 @@ func writeValidationError(w http.ResponseWriter, r *http.Request, err error) {
 
 func convertValidationError(err error) *apperror.Error {
 	if sizeError, ok := errors.AsType[*http.MaxBytesError](err); ok {
-		return &apperror.Error{
-			Kind:   apperror.KindTooLarge,
-			Code:   api.ErrorCodePayloadTooLarge,
-			Reason: fmt.Sprintf("This is too large to send. The limit is %d MB.", sizeError.Limit>>20),
-		}
+		return apperror.NewTooLarge(fmt.Sprintf("This is too large to send. The limit is %d MB.", sizeError.Limit>>20))
 	}
 	fieldErrors := map[string]string{}
 	collectFieldErrors(err, fieldErrors)

@@ -49,11 +49,7 @@ func checkByteCount(kind api.MediaKind, byteCount int64) error {
 }
 
 func newTooLargeError(maxBytes int64) error {
-	return &apperror.Error{
-		Kind:   apperror.KindTooLarge,
-		Code:   api.ErrorCodePayloadTooLarge,
-		Reason: fmt.Sprintf("This image is too large. The limit is %d MB.", maxBytes>>20),
-	}
+	return apperror.NewTooLarge(fmt.Sprintf("This image is too large. The limit is %d MB.", maxBytes>>20))
 }
 
 func checkPixelCount(widthPx, heightPx int) error {

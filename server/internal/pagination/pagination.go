@@ -2,9 +2,11 @@
 package pagination
 
 import (
+	"cmp"
 	"encoding/base64"
 	"encoding/json"
 	"fmt"
+	"math"
 	"strings"
 
 	"hasp/server/internal/apperror"
@@ -42,6 +44,13 @@ func DecodeCursor[Key any](cursor *string) (Key, error) {
 		return key, errInvalidCursor
 	}
 	return key, nil
+}
+
+// DecodeDescendingCursor returns the exclusive upper bound of a page in descending order of a
+// sequence number.
+func DecodeDescendingCursor(cursor *string) (int64, error) {
+	sequenceNumber, err := DecodeCursor[int64](cursor)
+	return cmp.Or(sequenceNumber, math.MaxInt64), err
 }
 
 // containsNUL reports whether jsonText encodes U+0000, which PostgreSQL rejects in a parameter.

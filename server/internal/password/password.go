@@ -1,7 +1,8 @@
-// Package password hashes and verifies passwords with bcrypt.
+// Package password hashes the secrets that the server stores: passwords and random tokens.
 package password
 
 import (
+	"crypto/sha256"
 	"fmt"
 
 	"golang.org/x/crypto/bcrypt"
@@ -43,4 +44,11 @@ func (h Hasher) VerifyPassword(hash *string, password string) bool {
 		return false
 	}
 	return bcrypt.CompareHashAndPassword([]byte(*hash), []byte(password)) == nil
+}
+
+// HashToken returns the hash to store for a refresh token or an API key. It needs no salt or work
+// factor, because token has at least 128 random bits.
+func HashToken(token string) []byte {
+	hash := sha256.Sum256([]byte(token))
+	return hash[:]
 }

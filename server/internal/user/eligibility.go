@@ -2,7 +2,6 @@ package user
 
 import (
 	"context"
-	"fmt"
 	"slices"
 	"time"
 
@@ -26,11 +25,7 @@ func (s *Service) ListEligibility(ctx context.Context, siteID uuid.UUID) ([]api.
 	if siteIndex == -1 {
 		return nil, apperror.NewNotFound("site")
 	}
-	accounts, err := s.db.ListActiveUserAccounts(ctx)
-	if err != nil {
-		return nil, fmt.Errorf("list active users: %w", err)
-	}
-	users, err := loadQualifiedUsers(ctx, s.db.Queries, accounts)
+	users, err := loadActiveUsers(ctx, s.db.Queries)
 	if err != nil {
 		return nil, err
 	}

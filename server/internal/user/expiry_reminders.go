@@ -24,11 +24,7 @@ func (s *Service) QueueExpiryReminders(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
-	accounts, err := s.db.ListActiveUserAccounts(ctx)
-	if err != nil {
-		return fmt.Errorf("list active users: %w", err)
-	}
-	users, err := loadQualifiedUsers(ctx, s.db.Queries, accounts)
+	users, err := loadActiveUsers(ctx, s.db.Queries)
 	if err != nil {
 		return err
 	}

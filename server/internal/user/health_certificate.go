@@ -34,7 +34,7 @@ func (s *Service) CreateHealthCertificate(ctx context.Context, userID uuid.UUID,
 		}
 		created = convertHealthCertificate(row)
 		return audit.RecordChange(ctx, queries, audit.Change{
-			At: s.now(), EntityType: entityHealthCertificate, EntityID: row.ID, Label: owner.Name, NewValue: created,
+			At: s.now(), EntityType: api.AuditEntityTypeHealthCertificate, EntityID: row.ID, Label: owner.Name, NewValue: created,
 		})
 	})
 	return created, err
@@ -52,7 +52,7 @@ func (s *Service) DeleteHealthCertificate(ctx context.Context, id uuid.UUID) err
 			return err
 		}
 		return audit.RecordChange(ctx, queries, audit.Change{
-			At: s.now(), EntityType: entityHealthCertificate, EntityID: id, Label: owner.Name, OldValue: convertHealthCertificate(row),
+			At: s.now(), EntityType: api.AuditEntityTypeHealthCertificate, EntityID: id, Label: owner.Name, OldValue: convertHealthCertificate(row),
 		})
 	})
 }

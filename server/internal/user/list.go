@@ -5,7 +5,6 @@ import (
 	"fmt"
 	"maps"
 	"slices"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -37,7 +36,7 @@ func (s *Service) ListUsers(ctx context.Context, params api.ListUsersParams) (ap
 	search := store.SearchUserAccountsParams{
 		AfterName:      after.Name,
 		AfterID:        after.ID,
-		Search:         strings.TrimSpace(lo.FromPtr(params.Search)),
+		SearchPattern:  store.BuildSearchPattern(params.Search),
 		IsDisabledOnly: filter == api.UserFilterDisabled,
 	}
 	// The two date filters depend on the isolation rules, so they apply after the query.

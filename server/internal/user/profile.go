@@ -37,7 +37,7 @@ func (s *Service) CreateProfile(ctx context.Context, input api.ProfileInput) (ap
 			return err
 		}
 		return audit.RecordChange(ctx, queries, audit.Change{
-			At: s.now(), EntityType: entityProfile, EntityID: id, Label: created.Name, NewValue: created,
+			At: s.now(), EntityType: api.AuditEntityTypeProfile, EntityID: id, Label: created.Name, NewValue: created,
 		})
 	})
 	return created, err
@@ -62,7 +62,7 @@ func (s *Service) UpdateProfile(ctx context.Context, id uuid.UUID, input api.Pro
 			return err
 		}
 		return audit.RecordChange(ctx, queries, audit.Change{
-			At: s.now(), EntityType: entityProfile, EntityID: id, Label: updated.Name, OldValue: previous, NewValue: updated,
+			At: s.now(), EntityType: api.AuditEntityTypeProfile, EntityID: id, Label: updated.Name, OldValue: previous, NewValue: updated,
 		})
 	})
 	return updated, err
@@ -82,7 +82,7 @@ func (s *Service) DeleteProfile(ctx context.Context, id uuid.UUID) error {
 			return err
 		}
 		return audit.RecordChange(ctx, queries, audit.Change{
-			At: s.now(), EntityType: entityProfile, EntityID: id, Label: previous.Name, OldValue: previous,
+			At: s.now(), EntityType: api.AuditEntityTypeProfile, EntityID: id, Label: previous.Name, OldValue: previous,
 		})
 	})
 }

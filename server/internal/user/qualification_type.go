@@ -42,7 +42,7 @@ func (s *Service) CreateQualificationType(ctx context.Context, input api.Qualifi
 		}
 		created = convertQualificationType(row)
 		return audit.RecordChange(ctx, queries, audit.Change{
-			At: s.now(), EntityType: entityQualificationType, EntityID: row.ID, Label: row.Name, NewValue: created,
+			At: s.now(), EntityType: api.AuditEntityTypeQualificationType, EntityID: row.ID, Label: row.Name, NewValue: created,
 		})
 	})
 	return created, err
@@ -71,7 +71,7 @@ func (s *Service) UpdateQualificationType(ctx context.Context, id uuid.UUID, inp
 		}
 		updated = convertQualificationType(row)
 		return audit.RecordChange(ctx, queries, audit.Change{
-			At: s.now(), EntityType: entityQualificationType, EntityID: id, Label: row.Name,
+			At: s.now(), EntityType: api.AuditEntityTypeQualificationType, EntityID: id, Label: row.Name,
 			OldValue: convertQualificationType(previous), NewValue: updated,
 		})
 	})
@@ -86,7 +86,7 @@ func (s *Service) DeleteQualificationType(ctx context.Context, id uuid.UUID) err
 			return apperror.MapNoRows(mapConstraintError(err), "qualification")
 		}
 		return audit.RecordChange(ctx, queries, audit.Change{
-			At: s.now(), EntityType: entityQualificationType, EntityID: id, Label: row.Name, OldValue: convertQualificationType(row),
+			At: s.now(), EntityType: api.AuditEntityTypeQualificationType, EntityID: id, Label: row.Name, OldValue: convertQualificationType(row),
 		})
 	})
 }

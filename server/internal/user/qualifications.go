@@ -39,6 +39,14 @@ func loadQualifiedUser(ctx context.Context, queries *store.Queries, userID uuid.
 	return users[0], nil
 }
 
+func loadActiveUsers(ctx context.Context, queries *store.Queries) ([]qualifiedUser, error) {
+	accounts, err := queries.ListActiveUserAccounts(ctx)
+	if err != nil {
+		return nil, fmt.Errorf("list active users: %w", err)
+	}
+	return loadQualifiedUsers(ctx, queries, accounts)
+}
+
 // loadQualifiedUsers returns one qualifiedUser per account, in the same order.
 func loadQualifiedUsers(ctx context.Context, queries *store.Queries, accounts []store.UserAccount) ([]qualifiedUser, error) {
 	users := make([]qualifiedUser, len(accounts))

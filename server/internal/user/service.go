@@ -11,15 +11,6 @@ import (
 	"hasp/server/internal/store"
 )
 
-// Entity types in the audit log.
-const (
-	entityUser              = "user"
-	entityProfile           = "profile"
-	entityQualificationType = "qualification_type"
-	entityTraining          = "training"
-	entityHealthCertificate = "health_certificate"
-)
-
 // Service runs each write in one transaction with its audit entry.
 type Service struct {
 	db     *store.DB

@@ -2,11 +2,9 @@ package user
 
 import (
 	"context"
-	"errors"
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 	"github.com/oapi-codegen/runtime/types"
 
 	"hasp/server/api"
@@ -28,11 +26,8 @@ func (s *Service) CreateTraining(ctx context.Context, userID uuid.UUID, input ap
 			return err
 		}
 		qualificationType, err := queries.GetQualificationType(ctx, input.QualificationTypeID)
-		if errors.Is(err, pgx.ErrNoRows) {
-			return apperror.NewInvalidField("qualificationTypeId", "This qualification no longer exists. Choose another.")
-		}
 		if err != nil {
-			return err
+			return apperror.MapNoRowsToField(err, "qualificationTypeId", "This qualification no longer exists. Choose another.")
 		}
 		expiresAt := input.IssuedAt.AddDate(0, 0, int(qualificationType.ValidityDays))
 		if input.ExpiresAt != nil {
@@ -56,7 +51,7 @@ func (s *Service) CreateTraining(ctx context.Context, userID uuid.UUID, input ap
 		}
 		created = convertTraining(row, qualificationType)
 		return audit.RecordChange(ctx, queries, audit.Change{
-			At: s.now(), EntityType: entityTraining, EntityID: row.ID, Label: owner.Name, NewValue: created,
+			At: s.now(), EntityType: api.AuditEntityTypeTraining, EntityID: row.ID, Label: owner.Name, NewValue: created,
 		})
 	})
 	return created, err
@@ -78,7 +73,7 @@ func (s *Service) DeleteTraining(ctx context.Context, id uuid.UUID) error {
 			return err
 		}
 		return audit.RecordChange(ctx, queries, audit.Change{
-			At: s.now(), EntityType: entityTraining, EntityID: id, Label: owner.Name, OldValue: convertTraining(row, qualificationType),
+			At: s.now(), EntityType: api.AuditEntityTypeTraining, EntityID: id, Label: owner.Name, OldValue: convertTraining(row, qualificationType),
 		})
 	})
 }

@@ -14,6 +14,7 @@ import (
 	"hasp/server/internal/identity"
 	"hasp/server/internal/mail"
 	"hasp/server/internal/store"
+	"hasp/server/internal/textinput"
 )
 
 // CreateUser creates an active user, and mails an invitation if input.Password is nil.
@@ -21,7 +22,7 @@ func (s *Service) CreateUser(ctx context.Context, input api.UserInput) (api.User
 	params := store.InsertUserParams{
 		Name:      strings.TrimSpace(input.Name),
 		Email:     NormalizeEmail(input.Email),
-		Phone:     normalizePhone(input.Phone),
+		Phone:     textinput.TrimToNil(input.Phone),
 		ProfileID: input.ProfileID,
 		CreatedAt: s.now(),
 	}
@@ -48,7 +49,7 @@ func (s *Service) CreateUser(ctx context.Context, input api.UserInput) (api.User
 			}
 		}
 		return audit.RecordChange(ctx, queries, audit.Change{
-			At: params.CreatedAt, EntityType: entityUser, EntityID: id, Label: created.Name, NewValue: created,
+			At: params.CreatedAt, EntityType: api.AuditEntityTypeUser, EntityID: id, Label: created.Name, NewValue: created,
 		})
 	})
 	return created, err
@@ -91,7 +92,7 @@ func (s *Service) changeUser(ctx context.Context, id uuid.UUID, buildUpdate func
 			ID:        id,
 			Name:      strings.TrimSpace(input.Name),
 			Email:     NormalizeEmail(input.Email),
-			Phone:     normalizePhone(input.Phone),
+			Phone:     textinput.TrimToNil(input.Phone),
 			ProfileID: input.ProfileID,
 			Active:    input.Active,
 		})
@@ -112,7 +113,7 @@ func (s *Service) changeUser(ctx context.Context, id uuid.UUID, buildUpdate func
 			return err
 		}
 		return audit.RecordChange(ctx, queries, audit.Change{
-			At: s.now(), EntityType: entityUser, EntityID: id, Label: updated.Name, OldValue: previous, NewValue: updated,
+			At: s.now(), EntityType: api.AuditEntityTypeUser, EntityID: id, Label: updated.Name, OldValue: previous, NewValue: updated,
 		})
 	})
 	return updated, err
@@ -121,13 +122,6 @@ func (s *Service) changeUser(ctx context.Context, id uuid.UUID, buildUpdate func
 // NormalizeEmail returns email in the form that is stored and compared.
 func NormalizeEmail(email string) string {
 	return strings.ToLower(strings.TrimSpace(email))
-}
-
-func normalizePhone(phone *string) *string {
-	if phone == nil || strings.TrimSpace(*phone) == "" {
-		return nil
-	}
-	return new(strings.TrimSpace(*phone))
 }
 
 func loadUser(ctx context.Context, queries *store.Queries, id uuid.UUID) (api.User, error) {

@@ -5,6 +5,3 @@ SELECT concat(extract(epoch FROM pg_postmaster_start_time()), ':', 'catalogue_ch
 
 -- name: ListCatalogueChanges :many
 SELECT * FROM catalogue_changes WHERE revision > @after_revision ORDER BY revision LIMIT @row_limit;
-
--- name: ListPeopleByID :many
-SELECT id, name, phone, active FROM users WHERE id = ANY(@ids::uuid[]);

@@ -47,12 +47,30 @@ WHERE plan_location.site_id <> equipment.site_id OR panorama_location.site_id <>
 -- name: ClearPlanPosition :exec
 UPDATE energy_points
 SET plan_id = NULL, plan_x = NULL, plan_y = NULL, version = version + 1
-WHERE id = $1;
+WHERE id = $1 AND plan_id IS NOT NULL;
 
 -- name: ClearPanoramaPosition :exec
 UPDATE energy_points
 SET panorama_id = NULL, pano360_url = NULL, pano_yaw = NULL, pano_pitch = NULL, version = version + 1
-WHERE id = $1;
+WHERE id = $1 AND panorama_id IS NOT NULL;
 
 -- name: DeleteEnergyPoint :exec
 DELETE FROM energy_points WHERE id = $1;
+
+-- name: ListPointPlans :many
+SELECT id AS energy_point_id, plan_id::uuid AS plan_id FROM energy_points
+WHERE id = ANY (@energy_point_ids::uuid[]) AND plan_id IS NOT NULL;
+
+-- name: ListPlanPointIDs :many
+SELECT id FROM energy_points WHERE plan_id = @plan_id::uuid;
+
+-- name: SetPlanPosition :exec
+UPDATE energy_points SET plan_id = $2, plan_x = $3, plan_y = $4, version = version + 1 WHERE id = $1;
+
+-- name: ListPanoramaPointIDs :many
+SELECT id FROM energy_points WHERE panorama_id = @panorama_id::uuid;
+
+-- name: SetPanoramaPosition :exec
+UPDATE energy_points
+SET panorama_id = $2, pano360_url = $3, pano_yaw = $4, pano_pitch = $5, version = version + 1
+WHERE id = $1;

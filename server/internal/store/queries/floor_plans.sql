@@ -25,9 +25,3 @@ UPDATE floor_plans SET is_review_required = false, version = version + 1 WHERE i
 
 -- name: DeleteFloorPlan :exec
 DELETE FROM floor_plans WHERE id = $1;
-
--- name: ListPlanPointIDs :many
-SELECT id FROM energy_points WHERE plan_id = @plan_id::uuid;
-
--- name: SetPlanPosition :exec
-UPDATE energy_points SET plan_id = $2, plan_x = $3, plan_y = $4, version = version + 1 WHERE id = $1;

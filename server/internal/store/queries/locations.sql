@@ -52,3 +52,6 @@ SELECT
     (SELECT count(*) FROM equipment WHERE location_id = @id::uuid AND archived) AS archived_equipment_count,
     (SELECT count(*) FROM floor_plans WHERE location_id = @id::uuid) AS floor_plan_count,
     (SELECT count(*) FROM panoramas WHERE location_id = @id::uuid) AS panorama_count;
+
+-- name: ListSiteTimeZones :many
+SELECT id, time_zone::text AS time_zone FROM locations WHERE parent_id IS NULL ORDER BY id;

@@ -16,11 +16,3 @@ UPDATE panoramas SET name = $2, version = version + 1 WHERE id = $1 RETURNING *;
 
 -- name: DeletePanorama :exec
 DELETE FROM panoramas WHERE id = $1;
-
--- name: ListPanoramaPointIDs :many
-SELECT id FROM energy_points WHERE panorama_id = @panorama_id::uuid;
-
--- name: SetPanoramaPosition :exec
-UPDATE energy_points
-SET panorama_id = $2, pano360_url = $3, pano_yaw = $4, pano_pitch = $5, version = version + 1
-WHERE id = $1;

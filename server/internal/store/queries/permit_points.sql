@@ -2,8 +2,7 @@
 SELECT points.code
 FROM tree_steps
 JOIN points ON points.id = tree_steps.point_id
-JOIN equipment ON equipment.id = points.equipment_id
-WHERE tree_steps.tree_id = $1 AND (points.archived OR equipment.archived)
+WHERE tree_steps.tree_id = $1 AND (points.archived OR points.is_parent_archived)
 ORDER BY tree_steps.step_index;
 
 -- name: CountStepsOfTree :one
@@ -118,3 +117,9 @@ FROM permit_points
 LEFT JOIN users ON users.id = permit_points.actor_id
 WHERE permit_points.permit_id = @permit_id AND permit_points.version > @after_version
 ORDER BY permit_points.step_index;
+
+-- name: ListPermitPlanIDs :many
+SELECT DISTINCT energy_points.plan_id::uuid AS plan_id
+FROM permit_points
+JOIN energy_points ON energy_points.id = permit_points.energy_point_id
+WHERE permit_points.permit_id = $1 AND energy_points.plan_id IS NOT NULL;

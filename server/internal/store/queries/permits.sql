@@ -131,8 +131,13 @@ JOIN locations AS sites ON sites.id = equipment.site_id
 LEFT JOIN loto_trees ON loto_trees.equipment_id = equipment.id AND loto_trees.status = 'published'
 WHERE equipment.id = $1;
 
--- name: ListPermitAssignees :many
-SELECT id, name, active FROM users WHERE id = ANY(@ids::uuid[]) ORDER BY lower(name);
-
 -- name: NotifyPermitChange :exec
 SELECT pg_notify(@channel::text, @payload::text);
+
+-- name: ListOverduePermits :many
+-- Permits past their planned end that still have a lock.
+SELECT sqlc.embed(permits), coalesce(sites.time_zone, 'UTC')::text AS time_zone
+FROM permits
+LEFT JOIN locations AS sites ON sites.id = permits.site_id
+WHERE permits.is_open AND permits.lock_count > 0 AND permits.planned_end < @now
+ORDER BY permits.sequence_number;

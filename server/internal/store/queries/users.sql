@@ -8,7 +8,7 @@ SELECT id, password_hash FROM users WHERE email = $1;
 -- A NULL row_limit returns every match.
 SELECT * FROM user_accounts
 WHERE (lower(name), id) > (lower(@after_name::text), @after_id::uuid)
-    AND (strpos(lower(name), lower(@search::text)) > 0 OR strpos(email, lower(@search::text)) > 0)
+    AND (name ILIKE @search_pattern::text OR email ILIKE @search_pattern::text)
     AND NOT (active AND @is_disabled_only::boolean)
 ORDER BY lower(name), id
 LIMIT sqlc.narg(row_limit)::integer;
@@ -38,3 +38,9 @@ UPDATE users SET password_hash = @password_hash::text WHERE id = @id;
 -- name: LockPasswordHash :one
 -- Blocks a concurrent UpdatePasswordHash until the transaction ends.
 SELECT password_hash FROM users WHERE id = $1 FOR SHARE;
+
+-- name: ListPeopleByID :many
+SELECT id, name, phone, active FROM users WHERE id = ANY(@ids::uuid[]);
+
+-- name: ListPermitAssignees :many
+SELECT id, name, active FROM users WHERE id = ANY(@ids::uuid[]) ORDER BY lower(name);

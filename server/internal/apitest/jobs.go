@@ -26,3 +26,11 @@ func (s *Server) StartReplica(redisURL string, mailer mail.Mailer) {
 	s.t.Cleanup(replica.Close)
 	runUntilCleanup(s.t, replica.RunJobs)
 }
+
+// RunScheduledJobs runs every job as the scheduler would at the Clock's current time.
+func (s *Server) RunScheduledJobs() {
+	s.t.Helper()
+	for _, job := range s.application.Scheduler.Jobs {
+		require.NoError(s.t, s.application.Scheduler.RunJob(s.t.Context(), job), job.Name)
+	}
+}
