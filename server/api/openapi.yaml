@@ -19,7 +19,7 @@ info:
 
     | Subscription | `point:state` (PointStateEvent) | `permit:state` (Permit) |
     |---|---|---|
-    | Automatic: permits that the user issued, is assigned to or has a lock in | Every change | Every change |
+    | Automatic: permits that the user issued, last started or resumed, is assigned to or has a lock in | Every change | Every change |
     | `permit:join {permitId}` | Every change | Every change |
     | `plan:join {planId}`, needs `view` | Points placed on the plan | When `state` or `isOpen` changes, for permits with a point on the plan |
     | `permit-list:join {}`, needs `view` | None | Every change of every permit |
@@ -1069,7 +1069,7 @@ paths:
     post:
       operationId: createPanorama
       tags: [Catalogue]
-      summary: Add 360° view to a location
+      summary: Add a 360° view to a location
       description: '`imageUrl` is an upload of kind `panorama`.'
       x-permission: [manage_catalogue]
       requestBody:
@@ -1554,7 +1554,7 @@ paths:
       description: >-
         Accepts JPEG, PNG and WebP of at most 80 megapixels: 10 MB for a photo or a document, 30 MB
         for a plan or a panorama. A panorama's width must be 1.9 to 2.1 times its height. A document
-        needs `manage_users`. An upload that no record refers to is removed after 24 hours.
+        needs `manage_users`. An upload that is not saved in a record within 24 hours is removed.
       x-permission: [manage_catalogue, manage_users]
       requestBody:
         required: true
@@ -1681,15 +1681,19 @@ components:
 
   schemas:
     Id: { type: string, format: uuid }
-    Name: { type: string, maxLength: 120, pattern: '^[^\x00]*[^\x00\s][^\x00]*$' }
+    # A required text needs a character that trimming keeps. In Go, \s matches only ASCII spaces.
+    Name: { type: string, maxLength: 120, pattern: '^[^\x00]*[^\x00\s\v\x85\p{Z}][^\x00]*$' }
     Code:
       type: string
       description: 1 to 40 characters after trimming. Compared without letter case.
       maxLength: 120
-      pattern: '^[^\x00]*[^\x00\s][^\x00]*$'
+      pattern: '^[^\x00]*[^\x00\s\v\x85\p{Z}][^\x00]*$'
     ShortText: { type: string, maxLength: 120, pattern: '^[^\x00]*$' }
     LongText: { type: string, maxLength: 2000, pattern: '^[^\x00]*$' }
-    RequiredLongText: { type: string, maxLength: 2000, pattern: '^[^\x00]*[^\x00\s][^\x00]*$' }
+    RequiredLongText:
+      type: string
+      maxLength: 2000
+      pattern: '^[^\x00]*[^\x00\s\v\x85\p{Z}][^\x00]*$'
     EmailAddress:
       type: string
       description: Trimmed and stored in lower case.

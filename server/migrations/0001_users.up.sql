@@ -140,7 +140,11 @@ CREATE TABLE audit_log (
     -- The entity's name or code at the time, so that the row stays readable after a deletion.
     label text NOT NULL,
     old_value jsonb,
-    new_value jsonb
+    new_value jsonb,
+    -- The upload that new_value refers to. No audited record has more than one.
+    image_url text GENERATED ALWAYS AS (
+        coalesce(new_value ->> 'photoUrl', new_value ->> 'imageUrl', new_value ->> 'documentUrl')
+    ) STORED
 );
 
 CREATE INDEX audit_log_entity_id_idx ON audit_log (entity_id, id);

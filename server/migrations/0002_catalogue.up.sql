@@ -117,6 +117,8 @@ END $$;
 
 CREATE TRIGGER notify_plan_change AFTER UPDATE OF plan_id ON energy_points
 FOR EACH ROW WHEN (OLD.plan_id IS DISTINCT FROM NEW.plan_id) EXECUTE FUNCTION notify_plan_change();
+CREATE TRIGGER notify_plan_insert_or_delete AFTER INSERT OR DELETE ON energy_points
+FOR EACH ROW EXECUTE FUNCTION notify_plan_change();
 
 CREATE TABLE test_points (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -103,9 +103,6 @@ func (s *Service) RevokeKey(ctx context.Context, id uuid.UUID) (api.APIKey, erro
 
 func validateInput(ctx context.Context, queries *store.Queries, input api.APIKeyInput) error {
 	switch {
-	// The schema accepts a name of non-ASCII spaces, and identity.Caller.IsAPIKey needs a name.
-	case strings.TrimSpace(input.Name) == "":
-		return apperror.NewInvalidField("name", "Enter a name.")
 	case len(input.Scopes) == 0:
 		return apperror.NewInvalidField("scopes", "Choose what this key may do.")
 	case input.UserID == nil && slices.Contains(input.Scopes, api.APIKeyScopePermitsWrite):

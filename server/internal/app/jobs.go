@@ -19,10 +19,7 @@ func (a *App) configureJobs(services *httpapi.Handler, config Config, dependenci
 		{Name: "expiry_reminders", Schedule: "0 * * * *", Run: services.Users.QueueExpiryReminders},
 		{Name: "expired_tokens", Schedule: "10 * * * *", Run: services.Auth.DeleteExpiredTokens},
 		{Name: "old_mail", Schedule: "20 * * * *", Run: a.Mail.DeleteOldMessages},
-		{Name: "unreferenced_uploads", Schedule: "30 * * * *", Run: func(ctx context.Context) error {
-			_, err := services.Media.RemoveUnreferenced(ctx)
-			return err
-		}},
+		{Name: "unreferenced_uploads", Schedule: "30 * * * *", Run: services.Media.RemoveUnreferenced},
 	})
 	if dependencies.Mailer != nil {
 		a.mailQueue, err = jobs.NewMailQueue(a.DB, dependencies.Now, a.Mail, config.RedisURL)

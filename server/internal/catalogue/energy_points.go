@@ -3,6 +3,7 @@ package catalogue
 import (
 	"context"
 	"fmt"
+	"strings"
 
 	"github.com/google/uuid"
 
@@ -109,8 +110,8 @@ func parseEnergyPoint(input api.EnergyPointInput) (store.UpsertEnergyPointParams
 		Name:            textinput.TrimToNil(input.Name),
 		EnergyType:      string(input.EnergyType),
 		EnergyMagnitude: textinput.TrimToNil(input.EnergyMagnitude),
-		Device:          validator.requireText("device", input.Device),
-		Method:          validator.requireText("method", input.Method),
+		Device:          strings.TrimSpace(input.Device),
+		Method:          strings.TrimSpace(input.Method),
 		NormalState:     textinput.TrimToNil(input.NormalState),
 		IsolatedState:   textinput.TrimToNil(input.IsolatedState),
 		PhotoURL:        input.PhotoURL,

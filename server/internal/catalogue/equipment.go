@@ -3,6 +3,7 @@ package catalogue
 import (
 	"context"
 	"fmt"
+	"strings"
 
 	"github.com/google/uuid"
 
@@ -99,7 +100,7 @@ func (tx transaction) saveEquipment(ctx context.Context, id uuid.UUID, input api
 		LocationID:  location.ID,
 		SiteID:      location.SiteID,
 		Code:        validator.requireCode(input.Code),
-		Name:        validator.requireText("name", input.Name),
+		Name:        strings.TrimSpace(input.Name),
 		Description: textinput.TrimToEmpty(input.Description),
 		CreatedBy:   identity.GetCaller(ctx).UserID,
 	}

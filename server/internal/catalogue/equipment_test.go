@@ -58,15 +58,6 @@ func TestCodeOver40CharactersIsRefused(t *testing.T) {
 	assert.Equal(t, map[string]string{"code": "A code can have at most 40 characters."}, response.RequireFieldErrors())
 }
 
-func TestCodeOfNonBreakingSpacesIsRefused(t *testing.T) {
-	t.Parallel()
-	f := newFixture(t)
-
-	response := f.postEquipment(f.area, "\u00a0")
-
-	assert.Equal(t, map[string]string{"code": "Enter a code."}, response.RequireFieldErrors())
-}
-
 func TestCreateEquipmentRefusesUnknownLocation(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)

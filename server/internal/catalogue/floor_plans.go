@@ -2,6 +2,7 @@ package catalogue
 
 import (
 	"context"
+	"strings"
 
 	"github.com/google/uuid"
 
@@ -17,13 +18,13 @@ func (s *Service) CreateFloorPlan(ctx context.Context, input api.FloorPlanInput)
 		if _, err := tx.loadReferencedLocation(ctx, input.LocationID); err != nil {
 			return err
 		}
-		name, image, err := tx.resolvePlanFields(ctx, input.Name, input.ImageURL)
+		image, err := media.ResolveReference(ctx, tx.queries, "imageUrl", input.ImageURL, api.MediaKindPlan)
 		if err != nil {
 			return err
 		}
 		row, err := tx.queries.InsertFloorPlan(ctx, store.InsertFloorPlanParams{
 			LocationID: input.LocationID,
-			Name:       name,
+			Name:       strings.TrimSpace(input.Name),
 			ImageURL:   image.URL,
 			WidthPx:    int32(image.WidthPx),
 			HeightPx:   int32(image.HeightPx),
@@ -41,7 +42,7 @@ func (s *Service) CreateFloorPlan(ctx context.Context, input api.FloorPlanInput)
 // may not match a new image, so a replacement under points requires a review.
 func (s *Service) UpdateFloorPlan(ctx context.Context, id uuid.UUID, update api.FloorPlanUpdate) (api.FloorPlan, error) {
 	return s.changeFloorPlan(ctx, id, update.Version, func(tx transaction, old store.FloorPlan) (store.FloorPlan, error) {
-		name, image, err := tx.resolvePlanFields(ctx, update.Name, update.ImageURL)
+		image, err := media.ResolveReference(ctx, tx.queries, "imageUrl", update.ImageURL, api.MediaKindPlan)
 		if err != nil {
 			return store.FloorPlan{}, err
 		}
@@ -52,7 +53,7 @@ func (s *Service) UpdateFloorPlan(ctx context.Context, id uuid.UUID, update api.
 		isImageReplaced := image.URL != old.ImageURL
 		return tx.queries.UpdateFloorPlan(ctx, store.UpdateFloorPlanParams{
 			ID:               id,
-			Name:             name,
+			Name:             strings.TrimSpace(update.Name),
 			ImageURL:         image.URL,
 			WidthPx:          int32(image.WidthPx),
 			HeightPx:         int32(image.HeightPx),
@@ -115,15 +116,4 @@ func (s *Service) changeFloorPlan(
 		return tx.recordChange(ctx, api.AuditEntityTypeFloorPlan, id, plan.Name, ConvertFloorPlan(old), plan)
 	})
 	return plan, err
-}
-
-// resolvePlanFields returns the trimmed name and the upload that imageURL refers to.
-func (tx transaction) resolvePlanFields(ctx context.Context, name, imageURL string) (string, api.Media, error) {
-	var validator fieldValidator
-	trimmedName := validator.requireText("name", name)
-	if err := validator.getError(); err != nil {
-		return "", api.Media{}, err
-	}
-	image, err := media.ResolveReference(ctx, tx.queries, "imageUrl", imageURL, api.MediaKindPlan)
-	return trimmedName, image, err
 }

@@ -34,17 +34,8 @@ func (v *fieldValidator) getError() error {
 	return v.refusal
 }
 
-// requireText trims text. The schema's pattern lets through text that has only non-ASCII spaces.
-func (v *fieldValidator) requireText(field, text string) string {
-	trimmed := strings.TrimSpace(text)
-	if trimmed == "" {
-		v.addError(field, fmt.Sprintf("Enter a %s.", field))
-	}
-	return trimmed
-}
-
 func (v *fieldValidator) requireCode(text string) string {
-	code := v.requireText("code", text)
+	code := strings.TrimSpace(text)
 	if utf8.RuneCountInString(code) > maxCodeLength {
 		v.addError("code", fmt.Sprintf("A code can have at most %d characters.", maxCodeLength))
 	}

@@ -103,8 +103,8 @@ func (tx transaction) resolveLocation(ctx context.Context, id uuid.UUID, input a
 	params := store.InsertLocationParams{
 		ID:       id,
 		ParentID: input.ParentID,
-		Name:     validator.requireText("name", input.Name),
-		Kind:     strings.ToLower(validator.requireText("kind", input.Kind)),
+		Name:     strings.TrimSpace(input.Name),
+		Kind:     strings.ToLower(strings.TrimSpace(input.Kind)),
 	}
 	if input.ParentID == nil {
 		params.SiteID = id

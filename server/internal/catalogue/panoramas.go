@@ -2,6 +2,7 @@ package catalogue
 
 import (
 	"context"
+	"strings"
 
 	"github.com/google/uuid"
 
@@ -13,10 +14,7 @@ import (
 
 // CreatePanorama adds a 360° view to a location.
 func (s *Service) CreatePanorama(ctx context.Context, input api.PanoramaInput) (panorama api.Panorama, err error) {
-	name, err := parsePanoramaName(input.Name)
-	if err != nil {
-		return panorama, err
-	}
+	name := strings.TrimSpace(input.Name)
 	err = s.runWrite(ctx, func(tx transaction) error {
 		if _, err := tx.loadReferencedLocation(ctx, input.LocationID); err != nil {
 			return err
@@ -37,10 +35,7 @@ func (s *Service) CreatePanorama(ctx context.Context, input api.PanoramaInput) (
 
 // RenamePanorama changes the name of a 360° view.
 func (s *Service) RenamePanorama(ctx context.Context, id uuid.UUID, update api.PanoramaUpdate) (panorama api.Panorama, err error) {
-	name, err := parsePanoramaName(update.Name)
-	if err != nil {
-		return panorama, err
-	}
+	name := strings.TrimSpace(update.Name)
 	err = s.runWrite(ctx, func(tx transaction) error {
 		old, err := tx.queries.GetPanorama(ctx, id)
 		if err != nil {
@@ -81,10 +76,4 @@ func (s *Service) DeletePanorama(ctx context.Context, id uuid.UUID) error {
 		}
 		return tx.recordChange(ctx, api.AuditEntityTypePanorama, id, row.Name, ConvertPanorama(row), nil)
 	})
-}
-
-func parsePanoramaName(text string) (string, error) {
-	var validator fieldValidator
-	name := validator.requireText("name", text)
-	return name, validator.getError()
 }

@@ -3,6 +3,7 @@ package catalogue
 import (
 	"context"
 	"fmt"
+	"strings"
 
 	"github.com/google/uuid"
 
@@ -85,7 +86,7 @@ func parseTestPoint(input api.TestPointInput) (store.UpsertTestPointParams, erro
 	params := store.UpsertTestPointParams{
 		EnergyPointID: input.EnergyPointID,
 		Code:          validator.requireCode(input.Code),
-		Method:        validator.requireText("method", input.Method),
+		Method:        strings.TrimSpace(input.Method),
 		Instrument:    textinput.TrimToEmpty(input.Instrument),
 	}
 	if input.Kind != nil && *input.Kind == api.TestKindPassFail {
@@ -95,7 +96,10 @@ func parseTestPoint(input api.TestPointInput) (store.UpsertTestPointParams, erro
 	}
 	params.Kind = string(api.TestKindMeasurement)
 	params.ExpectedValue = validator.requireNumber("expectedValue", input.ExpectedValue, "Enter the expected value.")
-	params.Unit = validator.requireText("unit", textinput.TrimToEmpty(input.Unit))
 	params.Tolerance = validator.requireNumber("tolerance", input.Tolerance, "Enter the tolerance.")
+	params.Unit = textinput.TrimToEmpty(input.Unit)
+	if params.Unit == "" {
+		validator.addError("unit", "Enter a unit.")
+	}
 	return params, validator.getError()
 }

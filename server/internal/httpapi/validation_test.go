@@ -75,6 +75,18 @@ func TestEveryInvalidFieldIsReportedInUsersWords(t *testing.T) {
 	}
 }
 
+func TestRequiredTextOfUnicodeSpacesIsRefused(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	fieldsByPath := map[string]string{"/users": "name", "/permits": "title", "/equipment": "code", "/test-points": "method"}
+
+	for path, field := range fieldsByPath {
+		actual := server.Admin.Post(path, apitest.Object{field: " \v\u0085\u00a0\u2028\u3000"}).RequireFieldErrors()
+
+		require.Equal(t, "This is required.", actual[field], path)
+	}
+}
+
 func TestUnreadableBodyIsRefusedWithoutEchoingIt(t *testing.T) {
 	t.Parallel()
 	client := apitest.NewServer(t).Anonymous

@@ -31,11 +31,6 @@ func (c Caller) IsAPIKey() bool {
 	return c.APIKeyName != ""
 }
 
-// IsAuthenticated reports whether c is a user rather than the zero Caller.
-func (c Caller) IsAuthenticated() bool {
-	return c.UserID != uuid.Nil
-}
-
 // HasPermission reports whether the caller's profile grants permission.
 func (c Caller) HasPermission(permission api.Permission) bool {
 	return slices.Contains(c.Permissions, permission)

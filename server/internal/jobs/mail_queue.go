@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"log/slog"
 	"math"
+	"net/url"
 	"time"
 
 	"github.com/google/uuid"
@@ -41,6 +42,10 @@ type MailQueue struct {
 // NewMailQueue returns a MailQueue on the Redis server at redisURL. It does not connect.
 func NewMailQueue(db *store.DB, now func() time.Time, mailService *mail.Service, redisURL string) (*MailQueue, error) {
 	redisOptions, err := redis.ParseURL(redisURL)
+	if _, isSyntaxError := errors.AsType[*url.Error](err); isSyntaxError {
+		// The text of a url.Error contains the URL with its password.
+		return nil, errors.New("REDIS_URL is not a valid URL; percent-encode special characters in its password")
+	}
 	if err != nil {
 		return nil, fmt.Errorf("REDIS_URL, which mail requires: %w", err)
 	}

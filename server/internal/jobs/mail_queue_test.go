@@ -13,6 +13,7 @@ import (
 
 	"hasp/server/api"
 	"hasp/server/internal/apitest"
+	"hasp/server/internal/jobs"
 	"hasp/server/internal/mail"
 )
 
@@ -56,6 +57,14 @@ func startUnavailableRelay(t *testing.T) *apitest.SMTPServer {
 func waitForRejection(t *testing.T, relay *apitest.SMTPServer) {
 	t.Helper()
 	waitUntil(t, func() bool { return relay.RejectionCount.Load() > 0 })
+}
+
+func TestMalformedRedisURLIsReportedWithoutItsPassword(t *testing.T) {
+	t.Parallel()
+
+	_, err := jobs.NewMailQueue(nil, time.Now, nil, "redis://:hunter2%@localhost")
+
+	require.EqualError(t, err, "REDIS_URL is not a valid URL; percent-encode special characters in its password")
 }
 
 func TestInvitationGoesThroughRedisToSMTP(t *testing.T) {

@@ -18,16 +18,16 @@ const unreferencedRetention = 24 * time.Hour
 
 // RemoveUnreferenced removes the uploads older than unreferencedRetention that no record refers to,
 // and the staged files of a process that crashed. Several processes may call it at once.
-func (s *Service) RemoveUnreferenced(ctx context.Context) (removedCount int, err error) {
+func (s *Service) RemoveUnreferenced(ctx context.Context) error {
 	createdBefore := s.now().Add(-unreferencedRetention)
 	deletedIDs, err := s.deleteUnreferencedRows(ctx, createdBefore)
 	if err != nil {
-		return 0, err
+		return err
 	}
 	for _, id := range deletedIDs {
 		err = errors.Join(err, os.RemoveAll(s.getUploadDirectory(id)))
 	}
-	return len(deletedIDs), errors.Join(err, s.removeStagedUploads(createdBefore))
+	return errors.Join(err, s.removeStagedUploads(createdBefore))
 }
 
 func (s *Service) deleteUnreferencedRows(ctx context.Context, createdBefore time.Time) (deletedIDs []uuid.UUID, err error) {

@@ -12,18 +12,11 @@ import (
 
 	"hasp/server/api"
 	"hasp/server/internal/apitest"
-	"hasp/server/internal/media"
 )
 
-// runCleanupAfter returns the number of uploads removed once delay has passed.
-func runCleanupAfter(t *testing.T, server *apitest.Server, delay time.Duration) int {
-	t.Helper()
+func runCleanupAfter(server *apitest.Server, delay time.Duration) {
 	server.Clock.Advance(delay)
-	service, err := media.NewService(server.DB, server.Clock.Now, server.MediaDirectory)
-	require.NoError(t, err)
-	removedCount, err := service.RemoveUnreferenced(t.Context())
-	require.NoError(t, err)
-	return removedCount
+	server.RunScheduledJobs()
 }
 
 func TestCleanupRemovesUnreferencedUpload(t *testing.T) {
@@ -31,7 +24,9 @@ func TestCleanupRemovesUnreferencedUpload(t *testing.T) {
 	server := apitest.NewServer(t)
 	server.UploadImage("photo", 4, 3)
 
-	assert.Equal(t, 1, runCleanupAfter(t, server, 25*time.Hour))
+	runCleanupAfter(server, 25*time.Hour)
+
+	assert.Zero(t, server.CountRows("uploads"))
 	assert.Empty(t, listStoredPaths(t, server))
 }
 
@@ -40,7 +35,7 @@ func TestCleanupKeepsRecentUpload(t *testing.T) {
 	server := apitest.NewServer(t)
 	photo := server.UploadImage("photo", 4, 3)
 
-	runCleanupAfter(t, server, 23*time.Hour)
+	runCleanupAfter(server, 23*time.Hour)
 
 	server.Admin.Get(photo.URL).RequireStatus(http.StatusOK)
 }
@@ -56,7 +51,9 @@ func TestCleanupKeepsReferencedUploads(t *testing.T) {
 		server.Admin.Post(path, body).RequireStatus(http.StatusCreated)
 	}
 
-	assert.Zero(t, runCleanupAfter(t, server, 25*time.Hour))
+	runCleanupAfter(server, 25*time.Hour)
+
+	assert.Equal(t, 4, server.CountRows("uploads"))
 }
 
 func TestCleanupKeepsPhotoCopiedIntoPermit(t *testing.T) {
@@ -65,18 +62,25 @@ func TestCleanupKeepsPhotoCopiedIntoPermit(t *testing.T) {
 	pump, photo := createPump(server), server.UploadImage("photo", 4, 3)
 	breaker := apitest.Decode[api.EnergyPoint](postPointWithPhoto(server, pump, photo.URL))
 	server.PublishTree(pump, server.CreateTestPoint(breaker, "T-101"))
-	permit := apitest.Decode[api.Permit](server.Admin.Post("/permits", apitest.Object{
-		"title": "Replace seal", "equipmentId": pump.ID, "assignedUserIds": []any{server.CreateQualifiedWorker().User.ID},
-		"plannedStart": apitest.StartTime, "plannedEnd": apitest.StartTime.Add(time.Hour),
-	}))
-	server.Admin.Post("/permits/"+permit.ID.String()+"/release", nil).RequireStatus(http.StatusOK)
+	server.Admin.CreateReleasedPermit(pump, server.Admin)
 	server.Admin.Put("/energy-points/"+breaker.ID.String(), apitest.Object{
 		"code": "Q-101", "energyType": "electrical", "device": "Breaker", "method": "Rack out", "version": breaker.Version,
 	}).RequireStatus(http.StatusOK)
 
-	runCleanupAfter(t, server, 25*time.Hour)
+	runCleanupAfter(server, 25*time.Hour)
 
 	server.Admin.Get(photo.URL).RequireStatus(http.StatusOK)
+}
+
+func TestCleanupKeepsImageThatOnlyAuditLogShows(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	plan := server.CreateFloorPlan(server.CreateSite("Riverside Mill"))
+	server.Admin.Delete("/floor-plans/" + plan.ID.String()).RequireStatus(http.StatusNoContent)
+
+	runCleanupAfter(server, 25*time.Hour)
+
+	server.Admin.Get(plan.ImageURL).RequireStatus(http.StatusOK)
 }
 
 func TestCleanupRemovesOnlyOldStagedUploads(t *testing.T) {
@@ -88,7 +92,7 @@ func TestCleanupRemovesOnlyOldStagedUploads(t *testing.T) {
 		require.NoError(t, os.Chtimes(path, time.Time{}, apitest.StartTime.Add(-age)))
 	}
 
-	runCleanupAfter(t, server, 0)
+	runCleanupAfter(server, 0)
 
 	assert.Equal(t, []string{"staging/in-progress"}, listStoredPaths(t, server))
 }
