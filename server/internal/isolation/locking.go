@@ -60,7 +60,16 @@ func (op *operation) recordRejectedLock(action Action, point *EnergyPoint, refus
 	lock.IsRejected = true
 	point.Locks = append(point.Locks, lock)
 	op.markChanged(&point.Point)
-	op.addEvent(Event{Type: EventLockRejected, PointID: point.ID, Lock: lock, Reason: refusal.Reason})
+	op.addEvent(Event{Type: EventLockRejected, PointID: point.ID, Lock: lock, Reason: getHistoryReason(refusal)})
+}
+
+// getHistoryReason omits the owner's health status, because every reader of a permit sees its history.
+func getHistoryReason(refusal *Refusal) string {
+	healthCodes := []RefusalCode{CodeHealthCertificateMissing, CodeHealthCertificateExpired, CodeHealthCertificateUnfit}
+	if slices.Contains(healthCodes, refusal.Code) {
+		return "Not qualified to lock this point."
+	}
+	return refusal.Reason
 }
 
 func (op *operation) newLock(action Action) *Lock {

@@ -109,3 +109,13 @@ func TestPadlockRecordedTwiceOfflineIsListedOnce(t *testing.T) {
 
 	assert.Len(t, permit.ListLocks(), 1)
 }
+
+func TestRejectedLockKeepsHealthStatusOutOfHistory(t *testing.T) {
+	unfitWorker := changeActor(bob, func(actor *Actor) {
+		actor.Qualifications.HealthCertificates = []HealthCertificate{buildCertificate(false, "2027-01-01", "2027-12-31")}
+	})
+
+	actual := applyCurrent(buildPermitInState(StateIsolating), unfitWorker, buildLock("Q1").withOfflineFlag())
+
+	assert.Equal(t, "Not qualified to lock this point.", actual.Events[0].Reason)
+}
