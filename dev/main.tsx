@@ -18,6 +18,7 @@ import { BrowserImagePicker } from './standIns/BrowserImagePicker';
 import { browserTokenStorage } from './standIns/browserTokenStorage';
 import { createBrowserImageStore } from './standIns/createBrowserImageStore';
 import { IframeWebView } from './standIns/IframeWebView';
+import { installSimulatedFontScale } from './standIns/installSimulatedFontScale';
 import { installSimulatedNetwork } from './standIns/installSimulatedNetwork';
 import { SimulatedMotionSensor } from './standIns/SimulatedMotionSensor';
 import { SimulatedNotifications } from './standIns/SimulatedNotifications';
@@ -29,6 +30,7 @@ declare global {
     motionSimulator: SimulatedMotionSensor;
     notificationSimulator: SimulatedNotifications;
     tagSimulator: SimulatedTagIO;
+    setFontScale: (fontScale: number) => void;
   }
 }
 
@@ -69,6 +71,7 @@ window.deviceSimulator = { networkStatus, fileStore, imagePicker };
 window.motionSimulator = motionSensor;
 window.notificationSimulator = notifications;
 window.tagSimulator = tagIO;
+window.setFontScale = installSimulatedFontScale();
 
 createRoot(document.getElementById('root')!).render(
   <>
