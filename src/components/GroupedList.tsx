@@ -24,7 +24,10 @@ type Entry<Item> =
 
 interface GroupedListProps<Item> extends Pick<
   ListProps<Item>,
-  'onRefresh' | 'ListHeaderComponent' | 'ListEmptyComponent'
+  | 'onRefresh'
+  | 'ListHeaderComponent'
+  | 'ListEmptyComponent'
+  | 'ListFooterComponent'
 > {
   /** Sections with neither `items` nor `emptyRow` are omitted. */
   sections: readonly Section<Item>[];

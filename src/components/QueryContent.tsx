@@ -5,13 +5,15 @@ import { getErrorMessage } from '../services/errorMessages';
 import { AsyncContent } from './AsyncContent';
 import { Notice } from './Notice';
 
+export interface QueryResult<Data> {
+  currentData?: Data;
+  error?: unknown;
+  isFetching: boolean;
+  refetch: () => unknown;
+}
+
 interface QueryContentProps<Data> {
-  query: {
-    currentData?: Data;
-    error?: unknown;
-    isFetching: boolean;
-    refetch: () => unknown;
-  };
+  query: QueryResult<Data>;
   skeleton?: ReactNode;
   children: (data: Data) => ReactNode;
 }

@@ -3,6 +3,7 @@ export const components = {
   loading: 'Loading',
   loadFailed: 'This could not be loaded',
   clearText: 'Clear text',
+  searchByName: 'Search by name',
   selected: 'selected',
   noOptions: 'There is nothing to choose from yet.',
   moreOptions: 'These are the first {{maxCount}}. Search to find the others.',

@@ -79,6 +79,8 @@ export const qualifications = {
   types: {
     title: 'Qualification types',
     add: 'Add qualification type',
+    introduction:
+      'People may lock and test only the energy that their training covers.',
     emptyTitle: 'No qualification types yet',
     emptyMessage:
       'A type, such as “Electrical isolation”, says which energy its training covers and for how long.',

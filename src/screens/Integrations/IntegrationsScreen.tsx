@@ -2,14 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../components/EmptyState';
-import { Header } from '../../components/Header';
-import { HeaderButton } from '../../components/HeaderButton';
-import { QueryContent } from '../../components/QueryContent';
-import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
+import { GroupedList } from '../../components/GroupedList';
+import { QueryListScreen } from '../../components/QueryListScreen';
 import type { AppScreenProps } from '../../navigation/types';
 import { useListApiKeysQuery, type ApiKey } from '../../services/api';
-import { ApiKeySection } from './components/ApiKeySection';
+import { ApiKeyRow } from './components/ApiKeyRow';
 import { ApiKeySheet } from './components/ApiKeySheet';
 
 export function IntegrationsScreen({
@@ -24,52 +21,45 @@ export function IntegrationsScreen({
   }
 
   return (
-    <Screen
-      onRefresh={query.refetch}
-      header={
-        <Header
-          title={t('title')}
-          onBack={navigation.goBack}
-          actions={
-            <HeaderButton
-              icon="add"
-              label={t('form.title')}
-              onPress={openForm}
-            />
-          }
-        >
-          <Text color="onHeaderSecondary">{t('introduction')}</Text>
-        </Header>
-      }
-    >
-      <QueryContent query={query}>
-        {({ items }) =>
-          items.length === 0 ? (
-            <EmptyState
-              icon="key-outline"
-              title={t('emptyTitle')}
-              message={t('emptyMessage')}
-              action={{ icon: 'add', label: t('create'), onPress: openForm }}
-            />
-          ) : (
-            <>
-              <ApiKeySection
-                title={t('inUse')}
-                apiKeys={items.filter(apiKey => !apiKey.revoked)}
-                onSelect={setOpenKey}
-              />
-              <ApiKeySection
-                title={t('revoked')}
-                apiKeys={items.filter(apiKey => apiKey.revoked)}
-                onSelect={setOpenKey}
-              />
-            </>
-          )
+    <>
+      <QueryListScreen
+        title={t('title')}
+        introduction={t('introduction')}
+        addButton={{ label: t('form.title'), onPress: openForm }}
+        query={query}
+        empty={
+          <EmptyState
+            icon="key-outline"
+            title={t('emptyTitle')}
+            message={t('emptyMessage')}
+            action={{ icon: 'add', label: t('create'), onPress: openForm }}
+          />
         }
-      </QueryContent>
+      >
+        {(apiKeys, listProps) => (
+          <GroupedList
+            {...listProps}
+            sections={[
+              {
+                id: 'inUse',
+                title: t('inUse'),
+                items: apiKeys.filter(apiKey => !apiKey.revoked),
+              },
+              {
+                id: 'revoked',
+                title: t('revoked'),
+                items: apiKeys.filter(apiKey => apiKey.revoked),
+              },
+            ]}
+            renderRow={apiKey => (
+              <ApiKeyRow apiKey={apiKey} onPress={() => setOpenKey(apiKey)} />
+            )}
+          />
+        )}
+      </QueryListScreen>
       {openKey && (
         <ApiKeySheet apiKey={openKey} onClose={() => setOpenKey(undefined)} />
       )}
-    </Screen>
+    </>
   );
 }

@@ -1,13 +1,13 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildPage, buildProfile } from '../../../test/builders/administration';
 import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/renderScreen';
 import { ProfilesScreen } from './ProfilesScreen';
 
-function renderProfiles() {
+function renderProfiles(profiles = [buildProfile()]) {
   return renderScreen(ProfilesScreen, {
     arrange: ({ apiClient }) =>
-      apiClient.respondWith('listProfiles', buildPage([buildProfile()])),
+      apiClient.respondWith('listProfiles', buildPage(profiles)),
   });
 }
 
@@ -38,4 +38,24 @@ it('shows a skeleton while loading', async () => {
   });
 
   expect(screen.getByRole('progressbar')).toBeOnTheScreen();
+});
+
+it('lists only the profiles whose name matches the search', async () => {
+  await renderProfiles([
+    buildProfile(),
+    buildProfile({ id: 'observer', name: 'Observer' }),
+  ]);
+
+  fireEvent.changeText(screen.getByRole('searchbox'), ' OBS');
+
+  expect(screen.getByText('Observer')).toBeOnTheScreen();
+  expect(screen.queryByText('Authorised locker')).not.toBeOnTheScreen();
+});
+
+it('says when no profile matches the search', async () => {
+  await renderProfiles();
+
+  fireEvent.changeText(screen.getByRole('searchbox'), 'visitor');
+
+  expect(screen.getByText('No results')).toBeOnTheScreen();
 });

@@ -1,12 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Header } from '../../components/Header';
-import { HeaderButton } from '../../components/HeaderButton';
-import { QueryContent } from '../../components/QueryContent';
-import { Screen } from '../../components/Screen';
+import { List } from '../../components/List';
+import { QueryListScreen } from '../../components/QueryListScreen';
 import { CardsSkeleton } from '../../components/Skeleton';
-import { Text } from '../../components/Text';
 import type { AppScreenProps } from '../../navigation/types';
 import { useListProfilesQuery } from '../../services/api';
 import { ProfileCard } from './components/ProfileCard';
@@ -18,31 +15,25 @@ export function ProfilesScreen({
   const query = useListProfilesQuery();
 
   return (
-    <Screen
-      onRefresh={query.refetch}
-      header={
-        <Header
-          title={t('profiles.title')}
-          onBack={navigation.goBack}
-          actions={
-            <HeaderButton
-              icon="add"
-              label={t('profiles.add')}
-              onPress={() => navigation.navigate('ProfileForm')}
-            />
-          }
-        >
-          <Text color="onHeaderSecondary">{t('profiles.introduction')}</Text>
-        </Header>
-      }
+    <QueryListScreen
+      title={t('profiles.title')}
+      introduction={t('profiles.introduction')}
+      addButton={{
+        label: t('profiles.add'),
+        onPress: () => navigation.navigate('ProfileForm'),
+      }}
+      query={query}
+      skeleton={<CardsSkeleton />}
     >
-      <QueryContent query={query} skeleton={<CardsSkeleton />}>
-        {({ items }) =>
-          items.map(profile => (
-            <ProfileCard key={profile.id} profile={profile} />
-          ))
-        }
-      </QueryContent>
-    </Screen>
+      {(profiles, listProps) => (
+        <List
+          {...listProps}
+          hasGaps
+          data={profiles}
+          keyExtractor={profile => profile.id}
+          renderItem={({ item }) => <ProfileCard profile={item} />}
+        />
+      )}
+    </QueryListScreen>
   );
 }

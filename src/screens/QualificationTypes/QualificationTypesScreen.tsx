@@ -2,13 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EnergyTypeBadges } from '../../components/EnergyTypeBadges';
-import { Header } from '../../components/Header';
-import { HeaderButton } from '../../components/HeaderButton';
+import { GroupedRow } from '../../components/GroupedRow';
 import { IconCircle } from '../../components/IconCircle';
+import { List } from '../../components/List';
 import { ListRow } from '../../components/ListRow';
-import { QueryContent } from '../../components/QueryContent';
-import { RowGroup } from '../../components/RowGroup';
-import { Screen } from '../../components/Screen';
+import { QueryListScreen } from '../../components/QueryListScreen';
 import { joinDetails } from '../../i18n/format';
 import { formatEnergyTypes, formatValidityDays } from '../../i18n/peopleText';
 import type { AppScreenProps } from '../../navigation/types';
@@ -27,13 +25,12 @@ export function QualificationTypesScreen({
   const query = useListQualificationTypesQuery();
 
   function renderType(qualificationType: QualificationType): ReactElement {
-    const { id, name, energyTypes, validityDays } = qualificationType;
+    const { name, energyTypes, validityDays } = qualificationType;
     const subtitle = t('validFor', {
       duration: formatValidityDays(validityDays),
     });
     return (
       <ListRow
-        key={id}
         title={name}
         subtitle={subtitle}
         label={joinDetails(name, subtitle, formatEnergyTypes(energyTypes))}
@@ -48,31 +45,31 @@ export function QualificationTypesScreen({
   }
 
   return (
-    <Screen
-      onRefresh={query.refetch}
-      header={
-        <Header
-          title={t('title')}
-          onBack={navigation.goBack}
-          actions={
-            <HeaderButton
-              icon="add"
-              label={t('createTitle')}
-              onPress={() => navigation.navigate('QualificationTypeForm')}
-            />
-          }
-        />
-      }
+    <QueryListScreen
+      title={t('title')}
+      introduction={t('introduction')}
+      addButton={{
+        label: t('createTitle'),
+        onPress: () => navigation.navigate('QualificationTypeForm'),
+      }}
+      query={query}
+      empty={<NoQualificationTypes />}
     >
-      <QueryContent query={query}>
-        {({ items }) =>
-          items.length > 0 ? (
-            <RowGroup>{items.map(renderType)}</RowGroup>
-          ) : (
-            <NoQualificationTypes />
-          )
-        }
-      </QueryContent>
-    </Screen>
+      {(types, listProps) => (
+        <List
+          {...listProps}
+          data={types}
+          keyExtractor={type => type.id}
+          renderItem={({ item, index }) => (
+            <GroupedRow
+              isFirst={index === 0}
+              isLast={index === types.length - 1}
+            >
+              {renderType(item)}
+            </GroupedRow>
+          )}
+        />
+      )}
+    </QueryListScreen>
   );
 }
