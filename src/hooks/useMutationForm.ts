@@ -18,6 +18,8 @@ interface MutationFormOptions<Values extends FieldValues, Output, Result> {
   sendValues: (values: Output) => Promise<Result>;
   /** Not called if the user has left the screen during the request. */
   onSaved: (result: Result) => void;
+  /** An image that is not uploaded yet is unsaved input, although no field holds it. */
+  isUploadPending?: boolean;
 }
 
 interface MutationForm<Values extends FieldValues, Output> {
@@ -33,13 +35,16 @@ export function useMutationForm<Values extends FieldValues, Output, Result>({
   defaultValues,
   sendValues,
   onSaved,
+  isUploadPending = false,
 }: MutationFormOptions<Values, Output, Result>): MutationForm<Values, Output> {
   const navigation = useNavigation();
   const form = useForm<Values, unknown, Output>({
     resolver: zodResolver(schema),
     defaultValues,
   });
-  const allowLeaving = useUnsavedChangesGuard(form.formState.isDirty);
+  const allowLeaving = useUnsavedChangesGuard(
+    form.formState.isDirty || isUploadPending,
+  );
 
   async function saveValues(values: Output): Promise<void> {
     try {

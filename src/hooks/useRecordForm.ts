@@ -32,6 +32,8 @@ interface RecordFormOptions<Saved, Values, Output> {
   opaqueFieldNames: (keyof NoInfer<Values>)[];
   /** By default, saving an unchanged form sends no request. */
   shouldSendUnchanged?: boolean;
+  /** An image that is not uploaded yet is unsaved input, although no field holds it. */
+  isUploadPending?: boolean;
 }
 
 export interface RecordForm<Saved, Values extends FieldValues, Output> {
@@ -74,6 +76,7 @@ export function useRecordForm<
   labels,
   opaqueFieldNames,
   shouldSendUnchanged = false,
+  isUploadPending = false,
 }: RecordFormOptions<Saved, Values, Output>): RecordForm<
   Saved,
   Values,
@@ -90,7 +93,7 @@ export function useRecordForm<
     defaultValues: toValues(record) as DefaultValues<Values>,
   });
   const { isDirty } = form.formState;
-  const allowLeaving = useUnsavedChangesGuard(isDirty);
+  const allowLeaving = useUnsavedChangesGuard(isDirty || isUploadPending);
 
   function describeOverlap(name: Path<Values>, text: unknown): string {
     return text && typeof text === 'string' && !opaqueFieldNames.includes(name)

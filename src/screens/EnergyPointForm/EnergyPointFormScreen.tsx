@@ -24,10 +24,13 @@ export function EnergyPointFormScreen({
   const equipment = useAppSelector(state =>
     selectEquipment(state, params.equipmentId),
   );
-  const { form, record, saveRecord } = useEnergyPointForm(params);
+  const [isPhotoPending, setIsPhotoPending] = useState(false);
+  const { form, record, saveRecord } = useEnergyPointForm(
+    params,
+    isPhotoPending,
+  );
   const { control, formState } = form;
   const actions = usePointFormActions(params.equipmentId, saveRecord);
-  const [isPhotoPending, setIsPhotoPending] = useState(false);
 
   return (
     <RecordFormScreen

@@ -39,10 +39,10 @@ function toValues(point?: EnergyPoint): EnergyPointValues {
   };
 }
 
-export function useEnergyPointForm({
-  equipmentId,
-  pointId,
-}: AppStackParams['EnergyPointForm']): EnergyPointForm {
+export function useEnergyPointForm(
+  { equipmentId, pointId }: AppStackParams['EnergyPointForm'],
+  isUploadPending: boolean,
+): EnergyPointForm {
   const { t } = useTranslation();
   const [createPoint] = useCreateEnergyPointMutation();
   const [updatePoint] = useUpdateEnergyPointMutation();
@@ -53,6 +53,7 @@ export function useEnergyPointForm({
     opaqueFieldNames: ['photoUrl'],
     selectRecord: state => selectEnergyPoint(state, pointId),
     toValues,
+    isUploadPending,
     sendRecord: (fields, point) =>
       point
         ? updatePoint({

@@ -56,3 +56,13 @@ it('renames a plan without changing its drawing', async () => {
     version: 1,
   });
 });
+
+it('requests confirmation before leaving during an upload', async () => {
+  const { apiClient } = await renderForm({ locationId: ids.site });
+  apiClient.leavePending('uploadMedia');
+  await pressButton('Choose from gallery');
+
+  await pressButton('Back');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});

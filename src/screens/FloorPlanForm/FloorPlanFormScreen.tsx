@@ -30,6 +30,7 @@ export function FloorPlanFormScreen({
   const { form, record, saveRecord } = useRecordForm({
     schema: floorPlanSchema,
     labels,
+    isUploadPending,
     opaqueFieldNames: ['locationId', 'imageUrl'],
     selectRecord: state => selectFloorPlan(state, params.planId),
     toValues: plan => ({

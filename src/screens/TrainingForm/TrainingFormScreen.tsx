@@ -35,6 +35,7 @@ export function TrainingFormScreen({
   const [createTraining] = useCreateTrainingMutation();
   const { form, submitForm } = useMutationForm({
     schema: trainingSchema,
+    isUploadPending,
     defaultValues: {
       qualificationTypeId,
       issuedAt: toCalendarDate(Date.now()),
