@@ -14,6 +14,7 @@ import type { Permission } from '../../../services/api';
 import { useStyles } from '../styles';
 
 const MIN_SHORTCUT_WIDTH = 78;
+const MAX_SHORTCUT_COUNT = 4;
 
 interface Shortcut {
   name: keyof typeof home.shortcuts;
@@ -56,16 +57,23 @@ const shortcuts: Shortcut[] = [
   },
 ];
 
+function listShortcuts(grantedPermissions: readonly Permission[]): Shortcut[] {
+  const allowedShortcuts = shortcuts.filter(({ permissions }) =>
+    permissions.some(permission => grantedPermissions.includes(permission)),
+  );
+  // The More tab also leads to My locks.
+  return allowedShortcuts.length > MAX_SHORTCUT_COUNT
+    ? allowedShortcuts.filter(({ name }) => name !== 'myLocks')
+    : allowedShortcuts;
+}
+
 export function Shortcuts(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { fontScale, width } = useWindowDimensions();
   const navigation = useNavigation<AppNavigation>();
-  const grantedPermissions = useAppSelector(selectPermissions);
-  const allowedShortcuts = shortcuts.filter(({ permissions }) =>
-    permissions.some(permission => grantedPermissions.includes(permission)),
-  );
-  // Rows are balanced: five shortcuts wrap as three and two, not four and one.
+  const allowedShortcuts = listShortcuts(useAppSelector(selectPermissions));
+  // Rows are balanced: four shortcuts wrap as two and two, not three and one.
   const maxColumnCount = Math.max(
     1,
     Math.floor(width / (MIN_SHORTCUT_WIDTH * fontScale)),
