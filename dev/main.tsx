@@ -1,4 +1,5 @@
 import { createRoot } from 'react-dom/client';
+import { AccessibilityInfo } from 'react-native';
 import { App } from '../App';
 import type { Dependencies } from '../src/device/Dependencies';
 import { createHttpApiClient } from '../src/services/httpApiClient';
@@ -66,6 +67,9 @@ const dependencies: Dependencies = {
   DateTimePicker: BrowserDateTimePicker,
   WebView: IframeWebView,
 };
+
+// react-native-web lacks this method.
+AccessibilityInfo.announceForAccessibilityWithOptions = (): void => undefined;
 
 window.deviceSimulator = { networkStatus, fileStore, imagePicker };
 window.motionSimulator = motionSensor;

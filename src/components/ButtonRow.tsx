@@ -5,18 +5,15 @@ import { spacing } from '../theme/tokens';
 
 const MIN_BUTTON_WIDTH = 132;
 
-/** Lays buttons out in equal columns, and stacks them when large text leaves no room. */
+/** Lays buttons out in equal columns. With large text they take their labels' widths, and stack if those do not fit. */
 export function ButtonRow({ children }: PropsWithChildren): ReactElement {
   const { fontScale } = useWindowDimensions();
+  const flexBasis = fontScale > 1 ? 'auto' : MIN_BUTTON_WIDTH;
   return (
     <View style={styles.row}>
       {Children.map(children, child =>
         child ? (
-          <View
-            style={[styles.column, { flexBasis: MIN_BUTTON_WIDTH * fontScale }]}
-          >
-            {child}
-          </View>
+          <View style={[styles.column, { flexBasis }]}>{child}</View>
         ) : null,
       )}
     </View>

@@ -4,6 +4,10 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '../theme/createThemedStyles';
+import {
+  MaxFontScaleContext,
+  maxFontScales,
+} from '../theme/MaxFontScaleContext';
 import { radius, sizes, spacing } from '../theme/tokens';
 import { HeaderButton } from './HeaderButton';
 import { Text } from './Text';
@@ -44,37 +48,39 @@ export function Header({
         { paddingTop: insets.top + spacing.xs },
       ]}
     >
-      <View style={styles.bar}>
-        {onBack && (
-          <HeaderButton
-            icon="chevron-back"
-            label={t('common.back')}
-            onPress={onBack}
-          />
-        )}
-        <View style={styles.titles}>
-          {eyebrow ? <Text color="onHeaderSecondary">{eyebrow}</Text> : null}
-          <Text
-            role="heading"
-            variant={isLarge ? 'title' : 'heading'}
-            color="onHeader"
-          >
-            {title}
-          </Text>
+      <MaxFontScaleContext value={maxFontScales.header}>
+        <View style={styles.bar}>
+          {onBack && (
+            <HeaderButton
+              icon="chevron-back"
+              label={t('common.back')}
+              onPress={onBack}
+            />
+          )}
+          <View style={styles.titles}>
+            {eyebrow ? <Text color="onHeaderSecondary">{eyebrow}</Text> : null}
+            <Text
+              role="heading"
+              variant={isLarge ? 'title' : 'heading'}
+              color="onHeader"
+            >
+              {title}
+            </Text>
+          </View>
+          {actions}
         </View>
-        {actions}
-      </View>
-      {children ? (
-        <ScrollView
-          alwaysBounceVertical={false}
-          scrollsToTop={false}
-          keyboardShouldPersistTaps="handled"
-          style={{ maxHeight }}
-          contentContainerStyle={styles.panelContent}
-        >
-          {children}
-        </ScrollView>
-      ) : null}
+        {children ? (
+          <ScrollView
+            alwaysBounceVertical={false}
+            scrollsToTop={false}
+            keyboardShouldPersistTaps="handled"
+            style={{ maxHeight }}
+            contentContainerStyle={styles.panelContent}
+          >
+            {children}
+          </ScrollView>
+        ) : null}
+      </MaxFontScaleContext>
     </View>
   );
 }

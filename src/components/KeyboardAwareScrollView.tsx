@@ -12,6 +12,7 @@ import {
   type ScrollViewProps,
   type View,
 } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 /** The height below an input that is revealed with it, for its hint or error. */
 const MESSAGE_HEIGHT = 48;
@@ -26,6 +27,7 @@ export function KeyboardAwareScrollView(
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null) as RefObject<View>;
   const viewportRef = useRef({ offset: 0, height: 0 });
+  const isMotionReduced = useReducedMotion();
 
   const revealFocusedInput = useCallback(() => {
     if (!Keyboard.isVisible()) {
@@ -41,11 +43,14 @@ export function KeyboardAwareScrollView(
           inputTop + inputHeight + MESSAGE_HEIGHT - viewport.height,
         );
         if (offset > viewport.offset) {
-          scrollViewRef.current?.scrollTo({ y: offset });
+          scrollViewRef.current?.scrollTo({
+            y: offset,
+            animated: !isMotionReduced,
+          });
         }
       },
     );
-  }, []);
+  }, [isMotionReduced]);
 
   // The layout changes before this event on iOS, and after it on Android.
   useEffect(() => {

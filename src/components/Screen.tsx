@@ -3,6 +3,10 @@ import { KeyboardAvoidingView, View } from 'react-native';
 
 import { useBottomInset } from '../hooks/useBottomInset';
 import { createThemedStyles } from '../theme/createThemedStyles';
+import {
+  MaxFontScaleContext,
+  maxFontScales,
+} from '../theme/MaxFontScaleContext';
 import { spacing } from '../theme/tokens';
 import { ConnectionBanner } from './ConnectionBanner';
 import { KeyboardAwareScrollView } from './KeyboardAwareScrollView';
@@ -55,7 +59,9 @@ export function Screen({
         <View
           style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}
         >
-          {footer}
+          <MaxFontScaleContext value={maxFontScales.footer}>
+            {footer}
+          </MaxFontScaleContext>
         </View>
       ) : null}
     </KeyboardAvoidingView>

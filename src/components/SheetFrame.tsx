@@ -18,6 +18,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { createThemedStyles } from '../theme/createThemedStyles';
+import {
+  MaxFontScaleContext,
+  maxFontScales,
+} from '../theme/MaxFontScaleContext';
 import { radius, spacing } from '../theme/tokens';
 import { KeyboardAwareScrollView } from './KeyboardAwareScrollView';
 import { Text } from './Text';
@@ -109,7 +113,11 @@ export function SheetFrame({
             <View collapsable={false} style={styles.dragArea}>
               <View style={styles.handle} />
               {title ? (
-                <Text role="heading" variant="heading">
+                <Text
+                  role="heading"
+                  variant="heading"
+                  maxFontSizeMultiplier={maxFontScales.footer}
+                >
                   {title}
                 </Text>
               ) : null}
@@ -125,7 +133,13 @@ export function SheetFrame({
           ) : (
             <View style={styles.fill}>{children}</View>
           )}
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          {footer ? (
+            <View style={styles.footer}>
+              <MaxFontScaleContext value={maxFontScales.footer}>
+                {footer}
+              </MaxFontScaleContext>
+            </View>
+          ) : null}
         </Animated.View>
       </Animated.View>
     </KeyboardAvoidingView>

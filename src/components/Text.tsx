@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import {
   Text as NativeText,
   StyleSheet,
@@ -6,6 +6,7 @@ import {
 } from 'react-native';
 
 import type { ColorName } from '../theme/colors';
+import { MaxFontScaleContext } from '../theme/MaxFontScaleContext';
 import { typography, type TextVariant } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
 
@@ -26,9 +27,13 @@ export function Text({
   ...textProps
 }: TextProps): ReactElement {
   const colors = useColors();
+  const maxFontScale = Math.min(
+    useContext(MaxFontScaleContext),
+    MAX_FONT_SIZE / typography[variant].fontSize,
+  );
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SIZE / typography[variant].fontSize}
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         typography[variant],
         { color: colors[color] },

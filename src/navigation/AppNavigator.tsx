@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useConnectionAnnouncement } from '../hooks/useConnectionAnnouncement';
 import { useHasPermission } from '../hooks/useHasPermission';
 import { accountRoutes } from './routes/accountRoutes';
 import { administrationRoutes } from './routes/administrationRoutes';
@@ -16,12 +17,15 @@ import { treeRoutes } from './routes/treeRoutes';
 import { renderScreenLayout } from './ScreenStoreProvider';
 import { AppStack } from './stacks';
 import { TabNavigator } from './TabNavigator';
+import { useStackScreenOptions } from './useStackScreenOptions';
 
 export function AppNavigator(): ReactElement {
+  const screenOptions = useStackScreenOptions();
   const isAdministrator = useHasPermission('manage_users');
+  useConnectionAnnouncement();
 
   return (
-    <AppStack.Navigator screenOptions={{ headerShown: false }}>
+    <AppStack.Navigator screenOptions={screenOptions}>
       <AppStack.Screen name="Tabs" component={TabNavigator} />
       <AppStack.Group screenLayout={renderScreenLayout}>
         {accountRoutes}

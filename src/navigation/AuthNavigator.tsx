@@ -2,10 +2,12 @@ import type { ReactElement } from 'react';
 
 import { authRoutes } from './routes/authRoutes';
 import { AuthStack } from './stacks';
+import { useStackScreenOptions } from './useStackScreenOptions';
 
 export function AuthNavigator(): ReactElement {
+  const screenOptions = useStackScreenOptions();
   return (
-    <AuthStack.Navigator screenOptions={{ headerShown: false }}>
+    <AuthStack.Navigator screenOptions={screenOptions}>
       {authRoutes}
     </AuthStack.Navigator>
   );

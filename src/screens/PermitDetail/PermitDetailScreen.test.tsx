@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { AccessibilityInfo, Linking } from 'react-native';
 
 import {
   buildEnergyPoint,
@@ -54,6 +54,20 @@ describe('summary', () => {
     expect(
       screen.getByText('1 point to lock and 1 test to record.'),
     ).toBeOnTheScreen();
+  });
+
+  it('announces a live change of state', async () => {
+    const { realtimeClient } = await renderPermit(buildSnapshot());
+    const { permit, points } = buildReadySnapshot({ version: 2 });
+
+    await act(async () => {
+      realtimeClient.emitPoints(points.map(row => ({ ...row, version: 2 })));
+      realtimeClient.emitPermit(permit);
+    });
+
+    expect(
+      AccessibilityInfo.announceForAccessibilityWithOptions,
+    ).toHaveBeenLastCalledWith('Ready · 1 of 1 isolated', { queue: true });
   });
 
   it('stops showing ready when the live connection drops', async () => {

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { memo, useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -5,6 +6,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { PressableScale } from '../../../components/PressableScale';
 import { Text } from '../../../components/Text';
+import { useChangeAnnouncement } from '../../../hooks/useChangeAnnouncement';
 import { formatMarkerState } from '../../../i18n/formatMarkerState';
 import { selectPointsByState } from '../../../redux/floorPlans/markerSelectors';
 import { useAppSelector } from '../../../redux/hooks';
@@ -46,10 +48,13 @@ const TileContent = memo(function TileContent({
     : getStaleColors(markerState);
   const color = count > 0 ? tone : 'neutral';
   const fill = colors[`${color}Container`];
+  const label = `${formatMarkerState(markerState, isLive)}: ${count}`;
+  const isFocused = useIsFocused();
+  useChangeAnnouncement(isFocused && isLive ? label : undefined);
 
   return (
     <PressableScale
-      label={`${formatMarkerState(markerState, isLive)}: ${count}`}
+      label={label}
       onPress={onPress}
       style={[
         styles.tile,

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
@@ -11,13 +11,11 @@ import { getPermitBadgeProps } from '../../../components/PermitBadge';
 import { ShowOnPlanButton } from '../../../components/plan/ShowOnPlanButton';
 import { Text } from '../../../components/Text';
 import type { PermitView } from '../../../domain/permitView';
+import { useChangeAnnouncement } from '../../../hooks/useChangeAnnouncement';
 import { formatWindow, joinDetails } from '../../../i18n/format';
 import { describeProgress } from '../../../i18n/permitText';
 import { useColors } from '../../../theme/useColors';
 import { styles } from '../styles';
-
-// The header does not scroll, so at a larger scale it would leave no room for the list.
-const MAX_TEXT_SCALE = 1.25;
 
 interface PermitHeaderProps {
   permit: PermitView;
@@ -35,6 +33,12 @@ export function PermitHeader({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const colors = useColors();
+  const isFocused = useIsFocused();
+  const badgeProps = getPermitBadgeProps(permit, isLive);
+  const progress = describeProgress(permit);
+  useChangeAnnouncement(
+    isFocused && isLive ? joinDetails(badgeProps.label, progress) : undefined,
+  );
 
   // A second button would make the permit's number wrap, so a menu lists the plan itself.
   const button = onOpenMenu ? (
@@ -59,19 +63,13 @@ export function PermitHeader({
   return (
     <Header title={permit.number} onBack={navigation.goBack} actions={actions}>
       <View>
-        <Text
-          variant="title"
-          color="onHeader"
-          numberOfLines={2}
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
-        >
+        <Text variant="title" color="onHeader" numberOfLines={2}>
           {permit.title}
         </Text>
         <View style={styles.summary}>
           <Text
             variant="detail"
             color="onHeaderSecondary"
-            maxFontSizeMultiplier={MAX_TEXT_SCALE}
             style={styles.shrinking}
           >
             {joinDetails(
@@ -79,7 +77,7 @@ export function PermitHeader({
               formatWindow(permit.plannedStart, permit.plannedEnd),
             )}
           </Text>
-          <Badge {...getPermitBadgeProps(permit, isLive)} />
+          <Badge {...badgeProps} />
         </View>
       </View>
       {permit.isOpen && (
@@ -87,7 +85,7 @@ export function PermitHeader({
           isOnHeader
           counts={permit.markerCounts}
           isLive={isLive}
-          label={describeProgress(permit)}
+          label={progress}
         />
       )}
     </Header>

@@ -1,7 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { MarkerBadge } from '../../../components/MarkerBadge';
+import { useChangeAnnouncement } from '../../../hooks/useChangeAnnouncement';
 import { usePointsWatch } from '../../../hooks/useLiveWatch';
+import { formatMarkerState } from '../../../i18n/formatMarkerState';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectMarkerState } from '../../../redux/permits/lockSelectors';
 
@@ -12,8 +15,12 @@ export function PointStateBadge({
   energyPointId: string;
 }): ReactElement {
   const { isLive } = usePointsWatch([energyPointId]);
-  const markerState = useAppSelector(state =>
-    selectMarkerState(state, energyPointId),
+  const markerState = useAppSelector(
+    state => selectMarkerState(state, energyPointId) ?? 'unlocked',
   );
-  return <MarkerBadge state={markerState ?? 'unlocked'} isLive={isLive} />;
+  const isFocused = useIsFocused();
+  useChangeAnnouncement(
+    isFocused && isLive ? formatMarkerState(markerState, isLive) : undefined,
+  );
+  return <MarkerBadge state={markerState} isLive={isLive} />;
 }

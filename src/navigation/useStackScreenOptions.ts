@@ -1,0 +1,9 @@
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import { useReducedMotion } from 'react-native-reanimated';
+
+export function useStackScreenOptions(): NativeStackNavigationOptions {
+  return {
+    headerShown: false,
+    animation: useReducedMotion() ? 'fade' : 'default',
+  };
+}
