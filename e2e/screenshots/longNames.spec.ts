@@ -72,7 +72,7 @@ test('locking', async ({ page, crew, plant }) => {
   await signIn(page, demoLogins.locker);
   await captureState(page, 'home', 'Your next steps');
   await pressButton(page, /^Lock Q101/);
-  await captureState(page, 'permit-scan', 'Scan the tag on');
+  await captureState(page, 'permit-scan', 'Hold the phone');
   await pressButton(page, 'Back');
   await openPermit(page, permit.title);
   await captureScreen(page, 'permit');

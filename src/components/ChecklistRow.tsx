@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '../theme/colors';
 import { spacing, type TextVariant } from '../theme/tokens';
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
+import { LineIcon } from './LineIcon';
 import { Text } from './Text';
 
 export type ChecklistStatus =
@@ -39,7 +40,7 @@ export function ChecklistRow({
       aria-label={t(`components.checklist.${status}`, { label })}
       style={styles.row}
     >
-      <Icon name={icon} color={tone} />
+      <LineIcon name={icon} color={tone} />
       <Text
         variant={variant}
         color={status === 'pending' ? 'textSecondary' : 'text'}

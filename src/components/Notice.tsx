@@ -5,7 +5,8 @@ import { useAnnouncement } from '../hooks/useAnnouncement';
 import type { Tone } from '../theme/colors';
 import { radius, spacing } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
+import { LineIcon } from './LineIcon';
 import { Text } from './Text';
 import { TextLink, type LinkAction } from './TextLink';
 
@@ -41,7 +42,7 @@ export function Notice({
     <View
       style={[styles.notice, { backgroundColor: colors[`${tone}Container`] }]}
     >
-      <Icon name={icon} color={tone} />
+      <LineIcon name={icon} color={tone} />
       <View style={styles.body}>
         <View
           accessible

@@ -41,7 +41,7 @@ export function Screen({
       style={styles.screen}
     >
       {header}
-      <ConnectionBanner />
+      <MaxFontScaleContext value={maxFontScales.header}><ConnectionBanner /></MaxFontScaleContext>
       {isScrollable ? (
         <KeyboardAwareScrollView
           refreshControl={refreshControl}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
 import { createThemedStyles } from '../theme/createThemedStyles';
+import { maxFontScales } from '../theme/MaxFontScaleContext';
 import { radius, sizes, spacing, typography } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
 import { Icon } from './Icon';
@@ -42,6 +43,7 @@ export function SearchField({
         cursorColor={textColor}
         autoCapitalize="none"
         autoCorrect={false}
+        maxFontSizeMultiplier={maxFontScales.header}
         enterKeyHint="search"
         style={[styles.input, { color: textColor }]}
       />

@@ -3,14 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { spacing } from '../../theme/tokens';
-import { Icon } from '../Icon';
+import { LineIcon } from '../LineIcon';
 import { Text } from '../Text';
 
 export function FieldError({ message }: { message: string }): ReactElement {
   useAnnouncement([message]);
   return (
     <View accessible role="alert" style={styles.error}>
-      <Icon name="alert-circle" color="danger" />
+      <LineIcon name="alert-circle" color="danger" />
       <Text variant="detail" color="danger" style={styles.message}>
         {message}
       </Text>
