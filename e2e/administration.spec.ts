@@ -89,7 +89,7 @@ test('an API key works until it is revoked', async ({ page, server }) => {
   await pressButton(page, /^Historian/);
   await pressButton(page, 'Revoke key');
   await pressButton(page, 'Revoke');
-  await page.getByText('Key revoked.').waitFor();
+  await page.getByText('Key revoked').waitFor();
 
   expect((await listPermits()).status).toBe(401);
 });

@@ -22,7 +22,7 @@ export function DetailRow({
       <Text variant="detail" color="textSecondary" style={styles.text}>
         {label}
       </Text>
-      <Text style={styles.text}>{value}</Text>
+      <Text style={value.includes('\n') ? styles.block : styles.text}>{value}</Text>
     </View>
   );
 }
@@ -37,4 +37,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   text: { maxWidth: '100%' },
+  block: { width: '100%' },
 });

@@ -60,7 +60,7 @@ export function Notice({
             </Text>
           ) : null}
         </View>
-        {action && <TextLink {...action} tone={tone} isUnderlined />}
+        {action && <TextLink {...action} tone={tone} alignment="flex-start" isUnderlined />}
       </View>
     </View>
   );

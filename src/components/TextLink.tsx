@@ -17,7 +17,7 @@ interface TextLinkProps extends LinkAction {
   tone?: Tone;
   isUnderlined?: boolean;
   /** The position of a short label in its touch target. */
-  alignment?: 'center' | 'flex-end';
+  alignment?: 'flex-start' | 'center' | 'flex-end';
 }
 
 /** An inline action. Its negative margin keeps a full touch target in a compact line. */

@@ -6,5 +6,5 @@ export const account = {
   phone: 'Phone',
   phoneMissing: 'Add a number',
   phoneTitle: 'Your phone number',
-  phoneSaved: 'Phone number saved.',
+  phoneSaved: 'Phone number saved',
 } as const;

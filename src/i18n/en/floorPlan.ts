@@ -116,11 +116,11 @@ export const floorPlan = {
   deletion: {
     action: 'Delete plan',
     title: 'Delete {{name}}?',
-    message_zero: 'This cannot be undone.',
+    message_zero: 'This can’t be undone.',
     message_one:
-      'Its point stays in the catalogue but loses its position. This cannot be undone.',
+      'Its point stays in the catalogue but loses its position. This can’t be undone.',
     message_other:
-      'Its {{count}} points stay in the catalogue but lose their positions. This cannot be undone.',
+      'Its {{count}} points stay in the catalogue but lose their positions. This can’t be undone.',
     done: '{{name}} deleted',
   },
   form: {

@@ -5,5 +5,5 @@ export const forms = {
   emailRequired: 'Enter an e-mail address.',
   emailMalformed: 'Enter an address like name@example.com.',
   outdated: 'This may be out of date',
-  copied: 'Copied.',
+  copied: 'Copied',
 } as const;

@@ -31,9 +31,9 @@ export const integrations = {
     action: 'Revoke key',
     title: 'Revoke “{{name}}”?',
     message:
-      'The system that uses this key loses access at once. This cannot be undone.',
+      'The system that uses this key loses access at once. This can’t be undone.',
     confirm: 'Revoke',
-    done: 'Key revoked.',
+    done: 'Key revoked',
   },
   form: {
     title: 'New API key',

@@ -8,7 +8,7 @@ export const passwords = {
     currentRequired: 'Enter your current password.',
     effect:
       'You stay signed in on this phone, and are signed out on any other.',
-    done: 'Password changed.',
+    done: 'Password changed',
   },
   forgot: {
     link: 'Forgot password?',
@@ -39,7 +39,7 @@ export const passwords = {
     mailTitle: 'E-mail a code to {{name}}?',
     mailMessage: 'It goes to {{email}} and lets them choose a password.',
     send: 'Send',
-    mailed: 'Code on its way to {{email}}.',
+    mailed: 'Code on its way to {{email}}',
     issue: 'Give a code',
     issueDescription: 'To set a password without e-mail',
     title: 'Code for {{name}}',

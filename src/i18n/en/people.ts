@@ -64,13 +64,13 @@ export const people = {
     locksTitle_other: '{{count}} locks stay on equipment',
     locksMessage:
       'Removing a disabled account’s lock takes an administrator’s override.',
-    done: '{{name}} can no longer sign in.',
+    done: '{{name}} can no longer sign in',
   },
   enable: {
     action: 'Enable account',
     title: 'Enable {{name}}’s account?',
     message: 'They can sign in again, with the {{profileName}} profile.',
-    done: '{{name}} can sign in again.',
+    done: '{{name}} can sign in again',
   },
   form: {
     createTitle: 'Add person',
@@ -85,7 +85,7 @@ export const people = {
     profile: 'Profile',
     profileRequired: 'Choose a profile.',
     invite: 'Send invitation',
-    invited: 'Invitation on its way to {{email}}.',
-    saved: 'Changes saved.',
+    invited: 'Invitation on its way to {{email}}',
+    saved: 'Changes saved',
   },
 } as const;

@@ -5,7 +5,7 @@ export const permitLifecycle = {
     action: 'Delete draft',
     title: 'Delete {{number}}?',
     message:
-      'The draft “{{title}}” is deleted for everyone. This cannot be undone.',
+      'The draft “{{title}}” is deleted for everyone. This can’t be undone.',
     dismiss: 'Keep draft',
     done: '{{number}} deleted',
   },

@@ -50,12 +50,12 @@ export const profiles = {
     'A change applies straight away to the {{count}} people with this profile.',
   ownAccessWarning:
     'You will no longer be an administrator. Only another administrator can undo this.',
-  saved: 'Profile saved.',
+  saved: 'Profile saved',
   deletion: {
     action: 'Delete profile',
     inUse: 'Give its people another profile first.',
     title: 'Delete “{{name}}”?',
-    message: 'Nobody has this profile. Deleting it cannot be undone.',
-    done: 'Profile deleted.',
+    message: 'Nobody has this profile. Deleting it can’t be undone.',
+    done: 'Profile deleted',
   },
 } as const;

@@ -36,7 +36,7 @@ export const qualifications = {
     title: 'Delete “{{title}}”?',
     message:
       'Delete a record only if it was entered by mistake. This can change what {{name}} may lock, straight away.',
-    done: 'Record deleted.',
+    done: 'Record deleted',
   },
   training: {
     title: 'Training',
@@ -55,7 +55,7 @@ export const qualifications = {
     document: 'Certificate (optional)',
     documentHint: 'A photo of the training certificate.',
     documentLabel: '{{title}} certificate',
-    saved: 'Training added.',
+    saved: 'Training added',
   },
   health: {
     title: 'Health certificate',
@@ -74,7 +74,7 @@ export const qualifications = {
     validToHint: 'Check this against the certificate.',
     privacy:
       'Only this person and administrators see health records. Issuers see only what someone may lock.',
-    saved: 'Health certificate added.',
+    saved: 'Health certificate added',
   },
   types: {
     title: 'Qualification types',
@@ -100,12 +100,12 @@ export const qualifications = {
     energyTypesRequired: 'Choose at least one energy type.',
     energyTypesWarning:
       'Changing the energy types changes what everyone with this training may lock and test.',
-    saved: 'Qualification type saved.',
+    saved: 'Qualification type saved',
     deletion: {
       action: 'Delete qualification type',
       title: 'Delete “{{name}}”?',
       message: 'A type can be deleted only while no training record uses it.',
-      done: 'Qualification type deleted.',
+      done: 'Qualification type deleted',
     },
   },
 } as const;

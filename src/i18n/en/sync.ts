@@ -1,7 +1,7 @@
 export const sync = {
   title: 'Sync',
   syncNow: 'Sync now',
-  upToDate: 'Everything is up to date.',
+  upToDate: 'Everything is up to date',
   savedOnPhone: 'Saved on this phone',
   seeInstructions: 'See what to do',
   unsentFailure: 'The failed test at {{pointCode}} is not sent',

@@ -14,8 +14,8 @@ export function BrandPanel(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { keyboardShown } = useKeyboard();
-  const { height } = useWindowDimensions();
-  const isCompact = keyboardShown || height < MIN_FULL_PANEL_WINDOW_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = keyboardShown || height < MIN_FULL_PANEL_WINDOW_HEIGHT * fontScale;
 
   return (
     <View style={[styles.brand, isCompact && styles.compactBrand]}>
