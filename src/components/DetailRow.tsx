@@ -22,7 +22,9 @@ export function DetailRow({
       <Text variant="detail" color="textSecondary" style={styles.text}>
         {label}
       </Text>
-      <Text style={value.includes('\n') ? styles.block : styles.text}>{value}</Text>
+      <Text style={value.includes('\n') ? styles.block : styles.text}>
+        {value}
+      </Text>
     </View>
   );
 }

@@ -14,6 +14,7 @@ import { Text } from './Text';
 
 // With long names or large text, the panel scrolls instead of displacing the screen's content.
 const MAX_PANEL_HEIGHT_RATIO = 0.25;
+const MAX_SHORT_TITLE_LENGTH = 28;
 
 interface HeaderProps {
   title: string;
@@ -39,6 +40,7 @@ export function Header({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const maxHeight = useWindowDimensions().height * MAX_PANEL_HEIGHT_RATIO;
+  const shortTitleVariant = isLarge ? 'title' : 'heading';
 
   return (
     <View
@@ -61,7 +63,11 @@ export function Header({
             {eyebrow ? <Text color="onHeaderSecondary">{eyebrow}</Text> : null}
             <Text
               role="heading"
-              variant={isLarge ? 'title' : 'heading'}
+              variant={
+                title.length > MAX_SHORT_TITLE_LENGTH
+                  ? 'bodyStrong'
+                  : shortTitleVariant
+              }
               color="onHeader"
             >
               {title}

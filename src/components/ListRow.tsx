@@ -7,8 +7,11 @@ import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
 
-// `trailing` wraps below the text when it would leave the text less than this width.
+// `trailing` wraps below the text when it would leave the text less than one of these widths.
 const MIN_TEXT_WIDTH = 120;
+const MIN_WIDE_TEXT_WIDTH = '75%';
+const MAX_SHORT_TITLE_LENGTH = 32;
+const MAX_NORMAL_FONT_SCALE = 1.2;
 
 interface ListRowProps {
   title: string;
@@ -35,11 +38,14 @@ export function ListRow({
   label,
 }: ListRowProps): ReactElement {
   const { fontScale } = useWindowDimensions();
+  const isTextWide =
+    fontScale > MAX_NORMAL_FONT_SCALE || title.length > MAX_SHORT_TITLE_LENGTH;
+  const flexBasis = isTextWide ? MIN_WIDE_TEXT_WIDTH : MIN_TEXT_WIDTH;
   const content = (
     <>
       {leading}
       <View style={styles.body}>
-        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+        <View style={[styles.text, { flexBasis }]}>
           <Text variant="bodyStrong" color={titleColor}>
             {title}
           </Text>

@@ -60,7 +60,14 @@ export function Notice({
             </Text>
           ) : null}
         </View>
-        {action && <TextLink {...action} tone={tone} alignment="flex-start" isUnderlined />}
+        {action && (
+          <TextLink
+            {...action}
+            tone={tone}
+            alignment="flex-start"
+            isUnderlined
+          />
+        )}
       </View>
     </View>
   );

@@ -1,11 +1,17 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button } from './Button';
-import { OptionList, type Option, type OptionListProps } from './OptionList';
+import { Notice } from './Notice';
+import { OptionList, type OptionListProps } from './OptionList';
+import { OptionRow, type Option } from './OptionRow';
 import { Sheet } from './Sheet';
 
 export type { Option };
+
+/** A shorter list has no search field, and its sheet is only as high as its rows. */
+const MIN_SEARCHABLE_OPTION_COUNT = 7;
 
 interface LazyOptionSheetProps<
   Item,
@@ -16,6 +22,8 @@ interface LazyOptionSheetProps<
   title: string;
   /** Defaults to a Cancel button. */
   footer?: ReactNode;
+  /** Displayed when there is nothing to choose from. */
+  emptyMessage?: string;
 }
 
 interface OptionSheetProps<Value extends string> extends Omit<
@@ -31,16 +39,21 @@ export function LazyOptionSheet<Item, Value extends string>({
   onClose,
   title,
   footer,
-  ...listProps
+  emptyMessage,
+  items,
+  getOption,
+  ...selectionProps
 }: LazyOptionSheetProps<Item, Value>): ReactElement {
   const { t } = useTranslation();
+  const isSearchable = items.length >= MIN_SEARCHABLE_OPTION_COUNT;
+
   return (
     <Sheet
       isOpen={isOpen}
       onClose={onClose}
       label={title}
       title={title}
-      isScrollable={false}
+      isScrollable={!isSearchable}
       footer={
         footer ?? (
           <Button
@@ -51,7 +64,21 @@ export function LazyOptionSheet<Item, Value extends string>({
         )
       }
     >
-      <OptionList {...listProps} />
+      {isSearchable ? (
+        <OptionList items={items} getOption={getOption} {...selectionProps} />
+      ) : (
+        <View>
+          {items.map(getOption).map(option => (
+            <OptionRow key={option.value} option={option} {...selectionProps} />
+          ))}
+          {items.length === 0 && (
+            <Notice
+              tone="neutral"
+              message={emptyMessage ?? t('components.noOptions')}
+            />
+          )}
+        </View>
+      )}
     </Sheet>
   );
 }

@@ -41,7 +41,9 @@ export function Screen({
       style={styles.screen}
     >
       {header}
-      <MaxFontScaleContext value={maxFontScales.header}><ConnectionBanner /></MaxFontScaleContext>
+      <MaxFontScaleContext value={maxFontScales.header}>
+        <ConnectionBanner />
+      </MaxFontScaleContext>
       {isScrollable ? (
         <KeyboardAwareScrollView
           refreshControl={refreshControl}

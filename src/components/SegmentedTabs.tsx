@@ -7,7 +7,6 @@ import type { SingleChoiceProps } from './choices';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
 
-const MIN_TAB_WIDTH = 68;
 const TAB_INSET = 3;
 
 export function SegmentedTabs<Value extends string>({
@@ -18,6 +17,8 @@ export function SegmentedTabs<Value extends string>({
 }: SingleChoiceProps<Value>): ReactElement {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
+  // Equal widths would break the longest label at a large text size.
+  const flexBasis = fontScale > 1 ? 'auto' : 0;
   return (
     <View role="tablist" aria-label={label} style={styles.track}>
       {options.map(option => {
@@ -29,10 +30,7 @@ export function SegmentedTabs<Value extends string>({
             label={option.label}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={[
-              styles.touchTarget,
-              { flexBasis: MIN_TAB_WIDTH * fontScale },
-            ]}
+            style={[styles.touchTarget, { flexBasis }]}
           >
             <View style={[styles.tab, isSelected && styles.selectedTab]}>
               <Text
@@ -61,7 +59,7 @@ const useStyles = createThemedStyles(colors => ({
   tab: {
     justifyContent: 'center',
     minHeight: sizes.touchTarget - 2 * TAB_INSET,
-    padding: spacing.xs,
+    paddingVertical: spacing.xs,
     borderRadius: radius.field - TAB_INSET,
   },
   selectedTab: { backgroundColor: colors.surface, boxShadow: shadows.card },

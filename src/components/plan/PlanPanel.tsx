@@ -3,6 +3,10 @@ import { ScrollView, View } from 'react-native';
 
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { createThemedStyles } from '../../theme/createThemedStyles';
+import {
+  MaxFontScaleContext,
+  maxFontScales,
+} from '../../theme/MaxFontScaleContext';
 import { radius, spacing } from '../../theme/tokens';
 
 /** The panel below a PlanCanvas. With large text it scrolls instead of displacing the plan. */
@@ -16,7 +20,9 @@ export function PlanPanel({ children }: PropsWithChildren): ReactElement {
         alwaysBounceVertical={false}
         contentContainerStyle={[styles.content, { paddingBottom }]}
       >
-        {children}
+        <MaxFontScaleContext value={maxFontScales.imageControls}>
+          {children}
+        </MaxFontScaleContext>
       </ScrollView>
     </View>
   );

@@ -1,5 +1,4 @@
 import { act, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 import {
   buildAccount,
   buildId,
@@ -16,9 +15,6 @@ import { renderScreen } from '../../../test/renderScreen';
 import { HomeScreen } from './HomeScreen';
 
 const pointParams = { permitId: ids.permit, pointId: ids.energyPoint };
-
-// Jest's default fontScale is 2, at which Home omits the counts.
-Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
 
 it('counts the permits, tasks and locks of a locker', async () => {
   await renderScreen(HomeScreen, { permits: [buildReadySnapshot()] });

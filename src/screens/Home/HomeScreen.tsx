@@ -24,7 +24,10 @@ const HomeContent = memo(function HomeContent({
   data: HomeData;
 }): ReactElement {
   const firstSync = useFirstSync();
-  const hasCounts = !firstSync.isLoading && !firstSync.errorMessage;
+  // Deferred with `data`, which would otherwise appear empty when the first download ends.
+  const isLoading = useDeferredValue(firstSync.isLoading);
+  const errorMessage = useDeferredValue(firstSync.errorMessage);
+  const hasCounts = !isLoading && !errorMessage;
 
   return (
     <Screen
@@ -36,7 +39,9 @@ const HomeContent = memo(function HomeContent({
       <AttentionSection />
       <Shortcuts />
       <AsyncContent
-        {...firstSync}
+        isLoading={isLoading}
+        errorMessage={errorMessage}
+        onRetry={firstSync.onRetry}
         hasData={data.permits.length > 0}
         skeleton={<CardsSkeleton />}
         empty={

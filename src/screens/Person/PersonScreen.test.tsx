@@ -197,7 +197,7 @@ describe('access', () => {
     await pressButton('Send');
 
     expect(
-      screen.getByText('Code on its way to ana.souza@example.com.'),
+      screen.getByText('Code on its way to ana.souza@example.com'),
     ).toBeOnTheScreen();
   });
 

@@ -4,5 +4,13 @@ import { spacing } from '../../theme/tokens';
 
 export const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  name: { flex: 1 },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  name: { maxWidth: '100%' },
 });

@@ -269,7 +269,10 @@ describe('manual selection', () => {
   });
 
   it('filters the points by the search text', async () => {
-    await renderScan();
+    const breakers = Array.from({ length: 6 }, (_, index) =>
+      buildEnergyPoint({ id: buildId(910 + index), code: `Q-${index}` }),
+    );
+    await renderScan({ energyPoints: [valve, ...breakers] });
     pressButton('Choose the point from a list');
 
     fireEvent.changeText(screen.getByRole('searchbox'), 'suction');

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { memo, useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon } from '../../../components/Icon';
 import { PressableScale } from '../../../components/PressableScale';
@@ -13,6 +13,7 @@ import { useAppSelector } from '../../../redux/hooks';
 import type { MarkerState } from '../../../services/api';
 import { getStaleColors, markerAppearances } from '../../../theme/markers';
 import { useColors } from '../../../theme/useColors';
+import { useFontScale } from '../../../theme/useFontScale';
 import { useStyles } from '../styles';
 import type { ScopeProps } from '../types';
 
@@ -41,7 +42,7 @@ const TileContent = memo(function TileContent({
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { icon } = markerAppearances[markerState];
   const { tone } = isLive
     ? markerAppearances[markerState]

@@ -9,6 +9,10 @@ import { usePlanViewport } from '../../../components/plan/usePlanViewport';
 import { usePlanWatch } from '../../../hooks/useLiveWatch';
 import { formatTimestamp } from '../../../i18n/format';
 import type { FloorPlan } from '../../../services/api';
+import {
+  MaxFontScaleContext,
+  maxFontScales,
+} from '../../../theme/MaxFontScaleContext';
 import { useStyles } from '../styles';
 import { usePlanScope } from '../usePlanScope';
 import { LiveMarkers } from './LiveMarkers';
@@ -39,7 +43,7 @@ export function PlanViewer({
     : t('floorPlan.notLive');
 
   return (
-    <>
+    <MaxFontScaleContext value={maxFontScales.imageControls}>
       <View style={styles.toolbar}>
         <PermitFilter scope={scope} onChange={onFilterChange} />
         {isLive ? (
@@ -66,6 +70,6 @@ export function PlanViewer({
         />
       </PlanCanvas>
       <SummaryPanel scope={scope} isLive={isLive} />
-    </>
+    </MaxFontScaleContext>
   );
 }

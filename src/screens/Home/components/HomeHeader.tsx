@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { Header } from '../../../components/Header';
 import { HeaderButton } from '../../../components/HeaderButton';
 import { useNow } from '../../../hooks/useNow';
@@ -10,9 +9,6 @@ import { useAppSelector } from '../../../redux/hooks';
 import { selectCurrentUser } from '../../../redux/session/selectors';
 import type { HomeData } from '../hooks/useHomeData';
 import { Counts } from './Counts';
-
-/** With larger text, the counts would make the fixed header fill the screen. */
-const MAX_COUNTS_FONT_SCALE = 1.35;
 
 interface HomeHeaderProps {
   data: HomeData;
@@ -30,7 +26,6 @@ function getDayPeriod(now: number): 'morning' | 'afternoon' | 'evening' {
 export function HomeHeader({ data, hasCounts }: HomeHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { fontScale } = useWindowDimensions();
   const now = useNow();
   const user = useAppSelector(selectCurrentUser);
   const syncSummary = useSyncSummary();
@@ -48,9 +43,7 @@ export function HomeHeader({ data, hasCounts }: HomeHeaderProps): ReactElement {
         />
       }
     >
-      {fontScale <= MAX_COUNTS_FONT_SCALE && (
-        <Counts data={data} hasValues={hasCounts} />
-      )}
+      <Counts data={data} hasValues={hasCounts} />
     </Header>
   );
 }

@@ -94,7 +94,7 @@ export function Shortcuts(): ReactElement {
           ]}
         >
           <IconCircle icon={icon} size={60} />
-          <Text variant="detail" isCentered>
+          <Text variant="caption" isCentered>
             {t(`home.shortcuts.${name}`)}
           </Text>
         </PressableScale>

@@ -40,12 +40,14 @@ export function ProfileCard({ profile }: { profile: Profile }): ReactElement {
     >
       <Card>
         <View style={styles.heading}>
-          <Text variant="section" style={styles.name}>
-            {profile.name}
-          </Text>
-          <Text variant="detail" color="textSecondary">
-            {userCountText}
-          </Text>
+          <View style={styles.summary}>
+            <Text variant="section" style={styles.name}>
+              {profile.name}
+            </Text>
+            <Text variant="detail" color="textSecondary">
+              {userCountText}
+            </Text>
+          </View>
           <Icon name="chevron-forward" color="textSecondary" />
         </View>
         <BadgeGroup>

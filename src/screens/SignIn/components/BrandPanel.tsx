@@ -15,7 +15,8 @@ export function BrandPanel(): ReactElement {
   const styles = useStyles();
   const { keyboardShown } = useKeyboard();
   const { height, fontScale } = useWindowDimensions();
-  const isCompact = keyboardShown || height < MIN_FULL_PANEL_WINDOW_HEIGHT * fontScale;
+  const isCompact =
+    keyboardShown || height < MIN_FULL_PANEL_WINDOW_HEIGHT * fontScale;
 
   return (
     <View style={[styles.brand, isCompact && styles.compactBrand]}>
