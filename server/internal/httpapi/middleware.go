@@ -1,6 +1,7 @@
 package httpapi
 
 import (
+	"compress/gzip"
 	"context"
 	"log/slog"
 	"net/http"
@@ -9,11 +10,16 @@ import (
 
 	"github.com/go-chi/chi/v5/middleware"
 	"github.com/go-chi/httprate"
+	"github.com/klauspost/compress/gzhttp"
 )
 
 // maxSignInsPerMinute bounds the bcrypt work that one client IP can cause. It is high because a
 // whole shift can sign in at once from behind one NAT; package auth throttles failures per account.
 const maxSignInsPerMinute = 600
+
+// minCompressedBytes exempts small responses, such as an action's, for which compression takes
+// longer than sending the saved bytes.
+const minCompressedBytes = 4 << 10
 
 var signInPaths = []string{"/auth/login", "/auth/forgot-password", "/auth/set-password"}
 
@@ -35,6 +41,16 @@ func limitSignInRate() func(http.Handler) http.Handler {
 		httprate.WithLimitHandler(newErrorHandler(errTooManyRequests)),
 	)
 	return middleware.Maybe(limiter, func(r *http.Request) bool { return slices.Contains(signInPaths, r.URL.Path) })
+}
+
+func newCompressor() (func(http.Handler) http.Handler, error) {
+	wrap, err := gzhttp.NewWrapper(
+		gzhttp.ContentTypes([]string{"application/json"}),
+		gzhttp.MinSize(minCompressedBytes),
+		gzhttp.CompressionLevel(gzip.BestSpeed),
+		gzhttp.EnableZstd(false),
+	)
+	return func(next http.Handler) http.Handler { return wrap(next) }, err
 }
 
 func logRequests(next http.Handler) http.Handler {

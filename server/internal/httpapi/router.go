@@ -1,7 +1,6 @@
 package httpapi
 
 import (
-	"compress/gzip"
 	"net/http"
 
 	"github.com/getkin/kin-openapi/openapi3"
@@ -18,6 +17,10 @@ func NewRouter(handler *Handler, trustedProxies []string) (chi.Router, error) {
 	if err != nil {
 		return nil, err
 	}
+	compressResponses, err := newCompressor()
+	if err != nil {
+		return nil, err
+	}
 
 	router := chi.NewRouter()
 	router.NotFound(newErrorHandler(errUnknownRoute))
@@ -30,7 +33,7 @@ func NewRouter(handler *Handler, trustedProxies []string) (chi.Router, error) {
 		middleware.Recoverer,
 		middleware.SetHeader("Cache-Control", "no-store"),
 		middleware.SetHeader("X-Content-Type-Options", "nosniff"),
-		middleware.Compress(gzip.BestSpeed, "application/json"),
+		compressResponses,
 		limitSignInRate(),
 		handler.authorizeRequests(spec),
 		validateQueryEncoding,

@@ -1,6 +1,7 @@
 package httpapi_test
 
 import (
+	"fmt"
 	"net/http"
 	"testing"
 
@@ -42,9 +43,19 @@ func TestUnknownRouteReturnsCodedError(t *testing.T) {
 	server.Anonymous.Get("/unknown").RequireError(http.StatusNotFound, "not_found")
 }
 
-func TestResponsesAreCompressed(t *testing.T) {
+func TestLargeResponseIsCompressed(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	for index := range 30 {
+		server.CreateSite(fmt.Sprintf("Site %d", index))
+	}
+
+	require.True(t, server.Admin.Get("/locations").IsCompressed)
+}
+
+func TestSmallResponseIsNotCompressed(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 
-	require.True(t, server.Admin.Get("/profiles").IsCompressed)
+	require.False(t, server.Admin.Get("/profiles").IsCompressed)
 }

@@ -7,14 +7,10 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"time"
 
-	pgxdecimal "github.com/jackc/pgx-shopspring-decimal"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
-	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/pgxpool"
-	pgxuuid "github.com/vgarvardt/pgx-google-uuid/v5"
 )
 
 // DB is a connection pool. Its embedded query methods run outside any transaction.
@@ -30,14 +26,7 @@ func Open(ctx context.Context, databaseURL string) (*DB, error) {
 		return nil, fmt.Errorf("parse database URL: %w", err)
 	}
 	config.AfterConnect = func(ctx context.Context, conn *pgx.Conn) error {
-		// Without these codecs, every uuid and numeric value is converted to text and parsed again.
-		pgxuuid.Register(conn.TypeMap())
-		pgxdecimal.Register(conn.TypeMap())
-		conn.TypeMap().RegisterType(&pgtype.Type{
-			Name:  "timestamptz",
-			OID:   pgtype.TimestamptzOID,
-			Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
-		})
+		registerCodecs(conn.TypeMap())
 		// A process that freezes or loses its network would otherwise keep its locks for hours.
 		_, err := conn.Exec(ctx, "SET idle_in_transaction_session_timeout = '30s'")
 		return err
