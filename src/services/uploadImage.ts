@@ -20,7 +20,8 @@ export function uploadImage(
 ): Promise<ApiResult<Media>> {
   const body = new FormData();
   body.append('kind', kind);
-  body.append('file', image.formValue);
+  // dev/ compiles this file with the DOM's FormData type, which has no `{ uri }` parts.
+  body.append('file', image.formValue as Blob);
   const transferTimeoutMs = (image.byteCount / MIN_BYTES_PER_SECOND) * 1000;
 
   return apiClient.sendRequest({
