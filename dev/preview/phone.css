@@ -23,6 +23,11 @@ body {
   overflow: clip;
 }
 
+/* Yoga lets text shrink below its longest word; CSS flex items do not by default. */
+[dir='auto'] {
+  overflow-wrap: anywhere !important;
+}
+
 /* A phone draws no focus ring around a text input. */
 input,
 textarea {

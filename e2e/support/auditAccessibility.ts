@@ -29,7 +29,7 @@ export interface Violation {
 /** Runs in the page. */
 function findSmallTargets(minSize: number): Violation[] {
   const controls = document.querySelectorAll<HTMLElement>(
-    '#root :is(button, a, input, textarea, [role=button], [role=link], [role=tab], [role=radio], [role=checkbox], [role=switch])',
+    'button, a, input, textarea, [role=button], [role=link], [role=tab], [role=radio], [role=checkbox], [role=switch]',
   );
   return [...controls]
     .filter(control => control.checkVisibility())

@@ -21,7 +21,7 @@ export function scaleText(fontScale: number): void {
     return;
   }
   document
-    .querySelectorAll<HTMLElement>('#root [dir=auto]')
+    .querySelectorAll<HTMLElement>('[dir=auto]')
     .forEach((element, index) => {
       const scale = Math.min(fontScale, getMaxScale(element));
       const { fontSize, lineHeight } = getComputedStyle(element);

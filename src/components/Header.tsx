@@ -4,6 +4,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '../theme/createThemedStyles';
+import { getTitleVariant } from '../theme/getTitleVariant';
 import {
   MaxFontScaleContext,
   maxFontScales,
@@ -14,7 +15,6 @@ import { Text } from './Text';
 
 // With long names or large text, the panel scrolls instead of displacing the screen's content.
 const MAX_PANEL_HEIGHT_RATIO = 0.25;
-const MAX_SHORT_TITLE_LENGTH = 28;
 
 interface HeaderProps {
   title: string;
@@ -40,7 +40,6 @@ export function Header({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const maxHeight = useWindowDimensions().height * MAX_PANEL_HEIGHT_RATIO;
-  const shortTitleVariant = isLarge ? 'title' : 'heading';
 
   return (
     <View
@@ -63,11 +62,7 @@ export function Header({
             {eyebrow ? <Text color="onHeaderSecondary">{eyebrow}</Text> : null}
             <Text
               role="heading"
-              variant={
-                title.length > MAX_SHORT_TITLE_LENGTH
-                  ? 'bodyStrong'
-                  : shortTitleVariant
-              }
+              variant={getTitleVariant(title, isLarge ? 'title' : 'heading')}
               color="onHeader"
             >
               {title}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { User } from '../services/api';
+import { getTitleVariant } from '../theme/getTitleVariant';
 import { spacing } from '../theme/tokens';
 import { Avatar } from './Avatar';
 import { Text } from './Text';
@@ -12,7 +13,7 @@ export function HeaderUser({ user }: { user: User }): ReactElement {
     <View accessible style={styles.row}>
       <Avatar name={user.name} size={60} isOnHeader />
       <View style={styles.details}>
-        <Text variant="title" color="onHeader">
+        <Text variant={getTitleVariant(user.name, 'title')} color="onHeader">
           {user.name}
         </Text>
         <Text variant="detail" color="onHeaderSecondary">

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { MarkerState } from '../services/api';
-import { markerAppearances } from '../theme/markers';
+import { getStaleColors, markerAppearances } from '../theme/markers';
 import { radius } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
 
@@ -50,8 +50,10 @@ export function MarkerProgressBar({
       style={styles.bar}
     >
       {segments.map(({ state, pointCount }, index) => {
-        const color =
-          state === 'unlocked' ? trackColor : markerAppearances[state].fill;
+        const stateColor = isLive
+          ? markerAppearances[state].fill
+          : getStaleColors(state).outline;
+        const color = state === 'unlocked' ? trackColor : stateColor;
         return (
           <View
             key={index}

@@ -52,6 +52,7 @@ const styles = StyleSheet.create({
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     marginVertical: -spacing.md,
+    paddingVertical: spacing.md,
   },
   underlined: { textDecorationLine: 'underline' },
 });

@@ -40,5 +40,5 @@ export function renderInactiveMarker({
 }
 
 const styles = StyleSheet.create({
-  inactive: { opacity: 0.5, pointerEvents: 'none' },
+  inactive: { opacity: 0.65, pointerEvents: 'none' },
 });

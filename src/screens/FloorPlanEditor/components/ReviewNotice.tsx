@@ -9,6 +9,10 @@ import {
   type FloorPlan,
 } from '../../../services/api';
 import { getErrorMessage } from '../../../services/errorMessages';
+import {
+  MaxFontScaleContext,
+  maxFontScales,
+} from '../../../theme/MaxFontScaleContext';
 import { useStyles } from '../styles';
 
 export function ReviewNotice({ plan }: { plan: FloorPlan }): ReactElement {
@@ -31,16 +35,18 @@ export function ReviewNotice({ plan }: { plan: FloorPlan }): ReactElement {
 
   return (
     <View style={styles.notice}>
-      <Notice
-        tone="warning"
-        title={t('review.title')}
-        message={t(isLoading ? 'editor.saving' : 'review.editorMessage')}
-        action={
-          isLoading
-            ? undefined
-            : { label: t('review.confirm'), onPress: confirmPositions }
-        }
-      />
+      <MaxFontScaleContext value={maxFontScales.imageControls}>
+        <Notice
+          tone="warning"
+          title={t('review.title')}
+          message={t(isLoading ? 'editor.saving' : 'review.editorMessage')}
+          action={
+            isLoading
+              ? undefined
+              : { label: t('review.confirm'), onPress: confirmPositions }
+          }
+        />
+      </MaxFontScaleContext>
     </View>
   );
 }
