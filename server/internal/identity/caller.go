@@ -36,6 +36,13 @@ func (c Caller) HasPermission(permission api.Permission) bool {
 	return slices.Contains(c.Permissions, permission)
 }
 
+// CanReadAllPermits reports whether the caller may read and watch permits that do not involve them.
+func (c Caller) CanReadAllPermits() bool {
+	return c.HasPermission(api.PermissionView) ||
+		c.HasPermission(api.PermissionIssuePermit) ||
+		c.HasPermission(api.PermissionManageUsers)
+}
+
 type callerKey struct{}
 
 // WithCaller returns a copy of ctx that carries caller.

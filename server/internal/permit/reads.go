@@ -33,7 +33,7 @@ func (s *Service) ListPermits(ctx context.Context, params api.ListPermitsParams)
 	limit := pagination.GetLimit(params.Limit)
 	rows, err := s.db.ListReadablePermits(ctx, store.ListReadablePermitsParams{
 		BeforeSequenceNumber: beforeSequenceNumber,
-		CanReadAll:           canReadAllPermits(caller),
+		CanReadAll:           caller.CanReadAllPermits(),
 		UserID:               caller.UserID,
 		State:                (*string)(params.State),
 		IsOpen:               params.IsOpen,
@@ -107,19 +107,13 @@ func listReadablePermits(ctx context.Context, queries *store.Queries, permitIDs 
 	caller := identity.GetCaller(ctx)
 	rows, err := queries.ListReadablePermitsByID(ctx, store.ListReadablePermitsByIDParams{
 		Ids:        permitIDs,
-		CanReadAll: canReadAllPermits(caller),
+		CanReadAll: caller.CanReadAllPermits(),
 		UserID:     caller.UserID,
 	})
 	if err != nil {
 		return nil, fmt.Errorf("load permits %v: %w", permitIDs, err)
 	}
 	return rows, nil
-}
-
-func canReadAllPermits(caller identity.Caller) bool {
-	return caller.HasPermission(api.PermissionView) ||
-		caller.HasPermission(api.PermissionIssuePermit) ||
-		caller.HasPermission(api.PermissionManageUsers)
 }
 
 func trimOptional(text *string) string {

@@ -16,7 +16,7 @@ import (
 func ListVisibleVersions(ctx context.Context, queries *store.Queries) ([]api.PermitVersion, error) {
 	caller := identity.GetCaller(ctx)
 	rows, err := queries.ListSyncedPermitVersions(ctx, store.ListSyncedPermitVersionsParams{
-		CanReadAll: canReadAllPermits(caller),
+		CanReadAll: caller.CanReadAllPermits(),
 		UserID:     caller.UserID,
 	})
 	if err != nil {

@@ -42,7 +42,7 @@ func (h *Hub) listSubscriptions() []subscription {
 		{
 			name:        "permit-list",
 			getRoom:     func(uuid.UUID) socket.Room { return permitListRoom },
-			checkAccess: func(ctx context.Context, _ uuid.UUID) error { return checkViewPermission(ctx) },
+			checkAccess: func(ctx context.Context, _ uuid.UUID) error { return checkAllPermitsAccess(ctx) },
 		},
 	}
 }
@@ -75,7 +75,7 @@ func (h *Hub) checkPermitAccess(ctx context.Context, permitID uuid.UUID) error {
 }
 
 func (h *Hub) checkPlanAccess(ctx context.Context, planID uuid.UUID) error {
-	if err := checkViewPermission(ctx); err != nil {
+	if err := checkAllPermitsAccess(ctx); err != nil {
 		return err
 	}
 	plans, err := h.db.ListFloorPlansByID(ctx, []uuid.UUID{planID})
@@ -85,8 +85,8 @@ func (h *Hub) checkPlanAccess(ctx context.Context, planID uuid.UUID) error {
 	return err
 }
 
-func checkViewPermission(ctx context.Context) error {
-	if !identity.GetCaller(ctx).HasPermission(api.PermissionView) {
+func checkAllPermitsAccess(ctx context.Context) error {
+	if !identity.GetCaller(ctx).CanReadAllPermits() {
 		return apperror.ErrPermissionDenied
 	}
 	return nil

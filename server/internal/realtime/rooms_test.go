@@ -124,6 +124,18 @@ func TestUninvolvedUserWithoutViewCannotJoin(t *testing.T) {
 	require.Empty(t, socket.readEventNames())
 }
 
+func TestIssuerAndAdministratorJoinEveryRoomWithoutView(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+
+	for _, permission := range []api.Permission{api.PermissionIssuePermit, api.PermissionManageUsers} {
+		socket := f.connectUser(f.CreateUser(f.CreateProfile(permission).Name))
+		for _, joinEvent := range []string{"permit:join", "plan:join", "permit-list:join"} {
+			require.True(t, socket.emitEvent(joinEvent, f.buildRoomPayload()).IsJoined, "%s with %s", joinEvent, permission)
+		}
+	}
+}
+
 func TestJoinRefusesUnknownOrMalformedID(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
