@@ -45,18 +45,17 @@ async function enterPoints(page, points) {
   }
 }
 
-/** Tags each energy point, skips its test, and returns the tags by point code. */
+/** Tags each energy point, and returns the tags by point code. */
 async function writeTags(page) {
   const tagsByCode = {};
-  await pressButton(page, 'Write 6 missing tags');
+  await pressButton(page, 'Write 3 missing tags');
   for (const code of ['Q-140', 'V-140A', 'V-140B']) {
     await page.getByText(`${code} · `).waitFor();
     await tapSampleTag(page, 'blank');
-    await pressButton(page, 'Next point');
+    await pressButton(page, code === 'V-140B' ? 'Finish' : 'Next point');
     tagsByCode[code] = await page.evaluate(
       () => window.tagSimulator.getState().tappedTags[0],
     );
-    await pressButton(page, 'Skip');
   }
   await pressButton(page, 'Done');
   return tagsByCode;

@@ -52,7 +52,7 @@ test('an empty server', async ({ page }) => {
   await fillFields(page, { Tolerance: '0,5' });
   await captureWithText(page, 'test-form-limits', 'This saves the point');
   await pressButton(page, 'Save');
-  await expect(page.getByText('Write 2 missing tags')).toBeVisible();
+  await expect(page.getByText('Write 1 missing tag')).toBeVisible();
   await pressButton(page, 'Actions for P-140');
   await pressButton(page, 'Delete');
   await captureWithText(page, 'equipment-delete', 'Delete P-140?');

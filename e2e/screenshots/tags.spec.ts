@@ -80,8 +80,9 @@ test('writer without a reader or a connection', async ({ page }) => {
   await captureState(page, 'writer-offline', 'needs a connection');
 });
 
-test('missing tags', async ({ page, crew }) => {
-  await pressButton(page, /missing tags/);
+test('a batch of tags', async ({ page, crew }) => {
+  await pressButton(page, 'Actions for P-101');
+  await pressButton(page, 'Write tags for test points');
   await tapSampleTag(page, 'unformatted');
   await captureState(page, 'batch-second-tap', 'Tap the tag once more');
 

@@ -37,8 +37,9 @@ export function CataloguePointRow({
   const subtitle = testedPoint
     ? t('catalogue.testFor', { code: testedPoint.code })
     : formatPointName(point);
+  const untaggedKey = testedPoint?.tagUid ? 'sharedTag' : 'noTag';
   const tagStatus = t(
-    point.tagUid ? 'catalogue.tagInstalled' : 'catalogue.noTag',
+    `catalogue.${point.tagUid ? 'tagInstalled' : untaggedKey}`,
   );
   const isArchived = useAppSelector(state =>
     isPointArchived(selectCatalogue(state), point),

@@ -2,6 +2,7 @@ export const catalogue = {
   archived: 'Archived',
   tagInstalled: 'Tag installed',
   noTag: 'No tag',
+  sharedTag: 'Shared tag',
   zeroEnergyTest: 'Zero-energy test',
   testFor: 'Test for {{code}}',
   passFail: 'Pass or fail',
@@ -9,6 +10,10 @@ export const catalogue = {
   locksOn_zero: 'No locks on',
   locksOn_one: '{{count}} lock on',
   locksOn_other: '{{count}} locks on',
+  hiddenLocks: {
+    title: 'There may be locks that you can’t see',
+    message: 'Your profile shows only your own permits.',
+  },
   notDownloaded:
     'The catalogue is not on this phone yet. Connect to the server to download it.',
   actionsFor: 'Actions for {{name}}',
@@ -72,6 +77,7 @@ export const catalogue = {
     searchPlaceholder: 'Point code or name',
     writeMissingTags_one: 'Write {{count}} missing tag',
     writeMissingTags_other: 'Write {{count}} missing tags',
+    writeTestTags: 'Write tags for test points',
     archivedMessage:
       'This equipment is kept for its history. It can’t be used in new permits.',
     notFound: {

@@ -26,6 +26,7 @@ export const nfc = {
     title: 'NFC tag',
     installedOn: 'Written on {{date}}',
     noTagHint: 'Workers identify this point by its code.',
+    sharedTagHint: 'Workers scan the tag on {{code}} for this test.',
     write: 'Write NFC tag',
     manage: 'Manage tag',
     menuTitle: 'Tag of {{pointCode}}',

@@ -52,7 +52,7 @@ function renderDetail({
 it.each([
   'Q-101, Motor breaker, Tag installed',
   'V-101A, Suction valve, No tag',
-  'TP-101, Test for Q-101, No tag',
+  'TP-101, Test for Q-101, Shared tag',
 ])('lists the point "%s"', async name => {
   await renderDetail();
 
@@ -129,16 +129,28 @@ it('does not describe stopped work as in progress', async () => {
 });
 
 describe('writing missing tags', () => {
-  it('passes the untagged points that are not archived to the tag writer', async () => {
+  it('passes the untagged energy points that are not archived to the tag writer', async () => {
     const { getCurrentRoute } = await renderDetail({ account: planner });
 
     fireEvent.press(
-      screen.getByRole('button', { name: 'Write 2 missing tags' }),
+      screen.getByRole('button', { name: 'Write 1 missing tag' }),
     );
 
     expect(getCurrentRoute()).toEqual({
       name: 'TagWriter',
-      params: { pointIds: [ids.testPoint, valve.id] },
+      params: { pointIds: [valve.id] },
+    });
+  });
+
+  it('offers the untagged test points in the menu', async () => {
+    const { getCurrentRoute } = await renderDetail({ account: planner });
+
+    await pressButton('Actions for P-101');
+    await pressButton('Write tags for test points');
+
+    expect(getCurrentRoute()).toEqual({
+      name: 'TagWriter',
+      params: { pointIds: [ids.testPoint] },
     });
   });
 
@@ -148,9 +160,9 @@ describe('writing missing tags', () => {
       energyPoints: [{ ...breaker, archived: true }, valve],
     });
 
-    expect(
-      screen.getByRole('button', { name: 'Write 1 missing tag' }),
-    ).toBeOnTheScreen();
+    await pressButton('Actions for P-101');
+
+    expect(screen.queryByText('Write tags for test points')).toBeNull();
   });
 
   it('is absent without manage_catalogue', async () => {
@@ -165,7 +177,7 @@ describe('writing missing tags', () => {
     await renderDetail({ account: planner, isOnline: false });
 
     expect(
-      screen.getByRole('button', { name: 'Write 2 missing tags' }),
+      screen.getByRole('button', { name: 'Write 1 missing tag' }),
     ).toBeDisabled();
   });
 });

@@ -48,18 +48,25 @@ export function EquipmentDetailScreen({
     );
   }
 
-  const untaggedPointIds = points
-    .filter(point => !point.tagUid && !isPointArchived(catalogue, point))
+  const untaggedPoints = points.filter(
+    point => !point.tagUid && !isPointArchived(catalogue, point),
+  );
+  const untaggedEnergyPointIds = untaggedPoints
+    .filter(point => 'equipmentId' in point)
     .map(point => point.id);
-  const footer = canEdit && untaggedPointIds.length > 0 && (
+  // A test point accepts its energy point's tag, so its own does not count as missing.
+  const untaggedTestPointIds = untaggedPoints
+    .filter(point => 'energyPointId' in point)
+    .map(point => point.id);
+  const footer = canEdit && untaggedEnergyPointIds.length > 0 && (
     <Button
       icon="radio-outline"
       label={t('catalogue.equipment.writeMissingTags', {
-        count: untaggedPointIds.length,
+        count: untaggedEnergyPointIds.length,
       })}
       disabledReason={offlineReason}
       onPress={() =>
-        navigation.navigate('TagWriter', { pointIds: untaggedPointIds })
+        navigation.navigate('TagWriter', { pointIds: untaggedEnergyPointIds })
       }
     />
   );
@@ -71,7 +78,12 @@ export function EquipmentDetailScreen({
         <Header
           title={equipment.code}
           onBack={navigation.goBack}
-          actions={<EquipmentMenu equipment={equipment} />}
+          actions={
+            <EquipmentMenu
+              equipment={equipment}
+              untaggedTestPointIds={untaggedTestPointIds}
+            />
+          }
         >
           <HeaderSummary title={equipment.name} subtitle={location?.path} />
         </Header>

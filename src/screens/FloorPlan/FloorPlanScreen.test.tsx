@@ -292,3 +292,9 @@ it.each([
     ).toHaveLength(expected);
   },
 );
+
+it('warns a user who cannot read every permit about hidden locks', async () => {
+  await renderPlan({ account: buildAccount({ permissions: ['lock'] }) });
+
+  expect(screen.getByText(/locks that you can’t see/)).toBeOnTheScreen();
+});

@@ -364,3 +364,10 @@ describe('editing', () => {
     expect(getCurrentRoute().name).toBe('Previous');
   });
 });
+
+it('warns a user who cannot read every permit about hidden locks', async () => {
+  await renderPanorama({ account: buildAccount({ permissions: ['lock'] }) });
+  await loadPage();
+
+  expect(screen.getByText(/locks that you can’t see/)).toBeOnTheScreen();
+});

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
+  buildAccount,
   buildEnergyPoint,
   buildEquipment,
   buildId,
@@ -40,6 +41,17 @@ it('shows that a tag is installed', async () => {
   await renderDetail({ energyPoint: { tagUid: '04000000000001' } });
 
   expect(screen.getByText('Tag installed')).toBeOnTheScreen();
+});
+
+it('names the tag to scan for an untagged test point', async () => {
+  await renderDetail({
+    pointId: ids.testPoint,
+    energyPoint: { tagUid: '04000000000001' },
+  });
+
+  expect(
+    screen.getByText('Workers scan the tag on Q-101 for this test.'),
+  ).toBeOnTheScreen();
 });
 
 it('shows the isolation method', async () => {
@@ -216,5 +228,25 @@ describe('for a planner', () => {
     await pressButton('Delete');
 
     expect(screen.getByText(reason)).toBeOnTheScreen();
+  });
+});
+
+describe('for a user who cannot read every permit', () => {
+  const account = buildAccount({ permissions: ['lock'] });
+
+  it('does not report a point outside their permits as unlocked', async () => {
+    await renderDetail({ account });
+
+    expect(screen.getByText(/locks that you can’t see/)).toBeOnTheScreen();
+    expect(screen.queryByText(/Unlocked|No locks recorded/)).toBeNull();
+  });
+
+  it('lists the locks of a point in their permit', async () => {
+    await renderDetail({
+      account,
+      permits: [buildSnapshot({}, [buildLockedRow()])],
+    });
+
+    expect(screen.getByText(/^Lock 0417/)).toBeOnTheScreen();
   });
 });

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { MenuAction } from '../../../components/ActionMenu';
 import { HeaderMenu } from '../../../components/HeaderMenu';
 import { useHasPermission } from '../../../hooks/useHasPermission';
+import { useOfflineReason } from '../../../hooks/useOfflineReason';
 import { useRecordActions } from '../../../hooks/useRecordActions';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectOpenPermitsForEquipment } from '../../../redux/permits/selectors';
@@ -15,16 +16,21 @@ import {
   type Equipment,
 } from '../../../services/api';
 
+interface EquipmentMenuProps {
+  equipment: Equipment;
+  untaggedTestPointIds: string[];
+}
+
 export function EquipmentMenu({
   equipment,
-}: {
-  equipment: Equipment;
-}): ReactElement | null {
+  untaggedTestPointIds,
+}: EquipmentMenuProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id: equipmentId, code, archived, treeVersion } = equipment;
   const canEdit = useHasPermission('manage_catalogue');
   const canIssue = useHasPermission('issue_permit');
+  const offlineReason = useOfflineReason();
   const [archive] = useArchiveEquipmentMutation();
   const [restore] = useRestoreEquipmentMutation();
   const [deleteEquipment] = useDeleteEquipmentMutation();
@@ -45,6 +51,15 @@ export function EquipmentMenu({
       label: t('catalogue.equipment.newPermit'),
       icon: 'document-text-outline',
       onPress: () => navigation.navigate('PermitForm', { equipmentId }),
+    });
+  }
+  if (canEdit && untaggedTestPointIds.length > 0) {
+    actions.push({
+      label: t('catalogue.equipment.writeTestTags'),
+      icon: 'radio-outline',
+      disabledReason: offlineReason,
+      onPress: () =>
+        navigation.navigate('TagWriter', { pointIds: untaggedTestPointIds }),
     });
   }
   if (canEdit) {

@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge } from '../../../components/Badge';
+import { HiddenLocksNotice } from '../../../components/HiddenLocksNotice';
 import { Notice } from '../../../components/Notice';
 import { PlanCanvas } from '../../../components/plan/PlanCanvas';
 import { usePlanViewport } from '../../../components/plan/usePlanViewport';
+import { useCanReadAllPermits } from '../../../hooks/useCanReadAllPermits';
 import { usePlanWatch } from '../../../hooks/useLiveWatch';
 import { formatTimestamp } from '../../../i18n/format';
 import type { FloorPlan } from '../../../services/api';
@@ -38,6 +40,7 @@ export function PlanViewer({
   const { isLive, syncedAt } = usePlanWatch(plan.id);
   const scope = usePlanScope(plan, requestedFilter, highlightedPointId);
   const viewport = usePlanViewport(plan);
+  const canReadAllPermits = useCanReadAllPermits();
   const staleLabel = syncedAt
     ? t('floorPlan.asOf', { time: formatTimestamp(syncedAt) })
     : t('floorPlan.notLive');
@@ -52,6 +55,11 @@ export function PlanViewer({
           <Badge isOutlined icon="pause" label={staleLabel} />
         )}
       </View>
+      {!canReadAllPermits && (
+        <View style={styles.notice}>
+          <HiddenLocksNotice />
+        </View>
+      )}
       {plan.isReviewRequired && (
         <View style={styles.notice}>
           <Notice

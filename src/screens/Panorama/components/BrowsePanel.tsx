@@ -2,9 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
+import { HiddenLocksNotice } from '../../../components/HiddenLocksNotice';
 import { IconCircle } from '../../../components/IconCircle';
 import { ListRow } from '../../../components/ListRow';
 import type { PageMarker } from '../../../domain/panoramaProtocol';
+import { useCanReadAllPermits } from '../../../hooks/useCanReadAllPermits';
 import { useHasPermission } from '../../../hooks/useHasPermission';
 import { useOfflineReason } from '../../../hooks/useOfflineReason';
 import { MarkerChips } from './MarkerChips';
@@ -28,6 +30,7 @@ export function BrowsePanel({
 }: BrowsePanelProps): ReactElement {
   const { t } = useTranslation();
   const canEdit = useHasPermission('manage_catalogue');
+  const canReadAllPermits = useCanReadAllPermits();
   const offlineReason = useOfflineReason();
   const selectedMarker = markers.find(marker => marker.isSelected);
 
@@ -58,6 +61,7 @@ export function BrowsePanel({
   }
   return (
     <>
+      {!canReadAllPermits && <HiddenLocksNotice />}
       <MarkerChips
         markers={markers}
         onSelect={onSelect}

@@ -3,12 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '../../../components/Avatar';
+import { HiddenLocksNotice } from '../../../components/HiddenLocksNotice';
 import { IconCircle } from '../../../components/IconCircle';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Badge } from '../../../components/Badge';
 import { PermitBadge } from '../../../components/PermitBadge';
+import { useCanReadAllPermits } from '../../../hooks/useCanReadAllPermits';
 import { formatTimestamp, joinDetails } from '../../../i18n/format';
 import { useAppSelector } from '../../../redux/hooks';
 import {
@@ -31,7 +33,11 @@ export function PointLocks({
   const permits = useAppSelector(state =>
     selectOpenPermitsAtPoint(state, energyPointId),
   );
+  const canReadAllPermits = useCanReadAllPermits();
 
+  if (!canReadAllPermits && permits.length === 0) {
+    return <HiddenLocksNotice />;
+  }
   return (
     <>
       <SectionHeader title={t('catalogue.point.locks')} />

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { MarkerBadge } from '../../../components/MarkerBadge';
+import { useCanReadAllPermits } from '../../../hooks/useCanReadAllPermits';
 import { useChangeAnnouncement } from '../../../hooks/useChangeAnnouncement';
 import { usePointsWatch } from '../../../hooks/useLiveWatch';
 import { formatMarkerState } from '../../../i18n/formatMarkerState';
@@ -13,14 +14,19 @@ export function PointStateBadge({
   energyPointId,
 }: {
   energyPointId: string;
-}): ReactElement {
+}): ReactElement | null {
   const { isLive } = usePointsWatch([energyPointId]);
+  const defaultState = useCanReadAllPermits() ? 'unlocked' : undefined;
   const markerState = useAppSelector(
-    state => selectMarkerState(state, energyPointId) ?? 'unlocked',
+    state => selectMarkerState(state, energyPointId) ?? defaultState,
   );
   const isFocused = useIsFocused();
   useChangeAnnouncement(
-    isFocused && isLive ? formatMarkerState(markerState, isLive) : undefined,
+    markerState && isFocused && isLive
+      ? formatMarkerState(markerState, isLive)
+      : undefined,
   );
-  return <MarkerBadge state={markerState} isLive={isLive} />;
+  return markerState ? (
+    <MarkerBadge state={markerState} isLive={isLive} />
+  ) : null;
 }

@@ -13,6 +13,7 @@ import { formatDate } from '../../../i18n/format';
 import { isPointArchived } from '../../../redux/catalogue/isPointArchived';
 import {
   selectCatalogue,
+  selectEnergyPoint,
   selectPoint,
 } from '../../../redux/catalogue/selectors';
 import { useAppSelector } from '../../../redux/hooks';
@@ -28,6 +29,11 @@ export function TagSection({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const point = useAppSelector(state => selectPoint(state, pointId));
+  const testedPoint = useAppSelector(state =>
+    point && 'energyPointId' in point
+      ? selectEnergyPoint(state, point.energyPointId)
+      : undefined,
+  );
   const isArchived = useAppSelector(
     state =>
       point !== undefined && isPointArchived(selectCatalogue(state), point),
@@ -84,8 +90,14 @@ export function TagSection({
           />
         ) : (
           <ListRow
-            title={t('catalogue.noTag')}
-            subtitle={t('nfc.section.noTagHint')}
+            title={t(
+              testedPoint?.tagUid ? 'catalogue.sharedTag' : 'catalogue.noTag',
+            )}
+            subtitle={
+              testedPoint?.tagUid
+                ? t('nfc.section.sharedTagHint', { code: testedPoint.code })
+                : t('nfc.section.noTagHint')
+            }
             leading={<IconCircle icon="radio-outline" tone="neutral" />}
           />
         )}
