@@ -34,6 +34,7 @@ export const home = {
     extend: 'Extend the permit for {{name}}',
     release: 'Release permit for {{name}}',
     expectedReading: 'Expect {{reading}}',
+    ineligible: 'You can’t do this: {{reason}}',
     passOrFail: 'Pass or fail',
   },
   permits: {

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import {
   buildAccount,
+  buildEligibility,
   buildId,
   buildLockedRow,
   buildLockRow,
@@ -12,6 +13,9 @@ import {
 } from '../../../test/builders';
 import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/renderScreen';
+import { snapshotsReceived } from '../../redux/permits/slice';
+import { checkpointReached } from '../../redux/sync/slice';
+import * as emptyStateModule from './components/HomeEmptyState';
 import { HomeScreen } from './HomeScreen';
 
 const pointParams = { permitId: ids.permit, pointId: ids.energyPoint };
@@ -158,6 +162,21 @@ it('warns that nobody knows of an unsent failure', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent(/Nobody else knows yet/);
 });
 
+it('never renders the empty state when the first download has permits', async () => {
+  const { store } = await renderScreen(HomeScreen, { isSynced: false });
+  const renderEmptyState = jest.spyOn(emptyStateModule, 'HomeEmptyState');
+
+  await act(async () => {
+    store.dispatch(
+      snapshotsReceived({ removedIds: [], snapshots: [buildSnapshot()] }),
+    );
+    store.dispatch(checkpointReached({ cursor: '1', syncedAt: Date.now() }));
+  });
+
+  expect(screen.getByText('Lock Q-101')).toBeOnTheScreen();
+  expect(renderEmptyState).not.toHaveBeenCalled();
+});
+
 it('offers a retry when the first download fails', async () => {
   await renderScreen(HomeScreen, {
     isSynced: false,
@@ -167,4 +186,33 @@ it('offers a retry when the first download fails', async () => {
 
   expect(screen.getByRole('button', { name: 'Retry' })).toBeVisible();
   expect(screen.queryByText('Nothing to do right now')).toBeNull();
+});
+
+it.each(['issue_permit', 'manage_users'])(
+  'shows the plant’s permits with only %s',
+  async permission => {
+    await renderScreen(HomeScreen, {
+      account: buildAccount({ permissions: [permission] }),
+      permits: [buildSnapshot({ assignedUserIds: [] })],
+    });
+
+    expect(screen.getByText('Across the plant')).toBeOnTheScreen();
+  },
+);
+
+it('says on a step why the user may not do it', async () => {
+  const lock = {
+    isEligible: false,
+    code: 'health_certificate_expired',
+    reason: 'health certificate expired',
+  };
+
+  await renderScreen(HomeScreen, {
+    account: buildAccount({ eligibility: [buildEligibility({ lock })] }),
+    permits: [buildSnapshot()],
+  });
+
+  expect(
+    screen.getByText('You can’t do this: health certificate expired'),
+  ).toBeOnTheScreen();
 });

@@ -6,8 +6,10 @@ import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { PressableScale } from '../../../components/PressableScale';
 import { StateMarker } from '../../../components/StateMarker';
+import { Text } from '../../../components/Text';
 import type { PointView } from '../../../domain/permitView';
 import type { PointTask } from '../../../domain/tasks';
+import { useEligibility } from '../../../hooks/useEligibility';
 import { i18n } from '../../../i18n';
 import { formatReading, joinDetails } from '../../../i18n/format';
 import { selectPointPlan } from '../../../redux/floorPlans/selectors';
@@ -42,16 +44,26 @@ export function PointTaskRow({ task }: { task: PointTask }): ReactElement {
         row => row.pointId === point.energyPointId,
       )?.markerState,
   );
+  const eligibility = useEligibility(permit.siteId, point.energyType);
+  const result =
+    type === 'lock' || type === 'test' ? eligibility?.[type] : undefined;
+  const warning =
+    result?.isEligible === false
+      ? t('home.tasks.ineligible', { reason: result.reason })
+      : undefined;
   const titleKey =
     point.state === 'failed' && type === 'test' ? 'retest' : type;
+  const title = t(`home.tasks.${titleKey}`, { name: point.code });
+  const subtitle = joinDetails(describePoint(point), permit.equipmentCode);
   const params = { permitId: permit.id, pointId: point.pointId };
 
   return (
     <View style={styles.task}>
       <View style={styles.taskRow}>
         <ListRow
-          title={t(`home.tasks.${titleKey}`, { name: point.code })}
-          subtitle={joinDetails(describePoint(point), permit.equipmentCode)}
+          title={title}
+          subtitle={subtitle}
+          label={[title, subtitle, warning].filter(Boolean).join(', ')}
           leading={
             markerState && <StateMarker state={markerState} isLive={isLive} />
           }
@@ -61,7 +73,13 @@ export function PointTaskRow({ task }: { task: PointTask }): ReactElement {
               params,
             )
           }
-        />
+        >
+          {warning && (
+            <Text variant="detail" color="warning">
+              {warning}
+            </Text>
+          )}
+        </ListRow>
       </View>
       {plan && (
         <PressableScale

@@ -55,6 +55,22 @@ it.each([
   expect(getCurrentRoute()).toMatchObject(expected);
 });
 
+it('offers to add people before the plant exists', async () => {
+  const { getCurrentRoute } = await renderHome({});
+
+  await pressButton('Add people');
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'People' });
+});
+
+it('offers to add a site with only manage_users', async () => {
+  await renderHome({
+    account: buildAccount({ permissions: ['manage_users'] }),
+  });
+
+  expect(screen.getByRole('button', { name: 'Add site' })).toBeOnTheScreen();
+});
+
 it('counts the finished steps', async () => {
   await renderHome({ catalogue: withCrew });
 

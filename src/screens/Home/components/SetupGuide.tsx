@@ -8,6 +8,7 @@ import { Card } from '../../../components/Card';
 import { Circle } from '../../../components/Circle';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
+import { TextLink } from '../../../components/TextLink';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { spacing } from '../../../theme/tokens';
 import { useColors } from '../../../theme/useColors';
@@ -72,7 +73,7 @@ interface StepRowProps {
 }
 
 function StepRow({
-  step: { name, isDone, openScreen },
+  step: { name, isDone, isIndependent, openScreen },
   position,
   isActive,
   isLast,
@@ -100,13 +101,21 @@ function StepRow({
         {!isLast && <View style={styles.connector} />}
       </View>
       <View style={[styles.body, !isLast && styles.separated]}>
-        <Text
-          aria-label={t(`components.checklist.${status}`, { label })}
-          variant={isActive ? 'bodyStrong' : 'body'}
-          color={isActive ? 'text' : 'textSecondary'}
-        >
-          {label}
-        </Text>
+        <View style={styles.stepTitle}>
+          <Text
+            aria-label={t(`components.checklist.${status}`, { label })}
+            variant={isActive ? 'bodyStrong' : 'body'}
+            color={isActive ? 'text' : 'textSecondary'}
+          >
+            {label}
+          </Text>
+          {status === 'pending' && isIndependent && (
+            <TextLink
+              label={t(`plant.setup.${name}.action`)}
+              onPress={openScreen}
+            />
+          )}
+        </View>
         {isActive && (
           <>
             <Text
@@ -137,6 +146,13 @@ const useStyles = createThemedStyles(colors => ({
     paddingBottom: spacing.sm,
   },
   step: { flexDirection: 'row', gap: spacing.md },
+  stepTitle: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
   rail: { alignItems: 'center' },
   connector: { flex: 1, width: 2, backgroundColor: colors.border },
   body: { flex: 1, paddingTop: 3 },

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 import type { PermitView } from '../../../domain/permitView';
 import type { Task } from '../../../domain/tasks';
+import { useCanReadAllPermits } from '../../../hooks/useCanReadAllPermits';
 import { useHasPermission } from '../../../hooks/useHasPermission';
 import { useNow } from '../../../hooks/useNow';
 import { useAppSelector } from '../../../redux/hooks';
@@ -20,13 +21,13 @@ export interface HomeData {
 
 export function useHomeData(): HomeData {
   const now = useNow();
-  const canView = useHasPermission('view');
+  const canReadAllPermits = useCanReadAllPermits();
   const canIssue = useHasPermission('issue_permit');
   const isWorker = useHasPermission('lock', 'test') && !canIssue;
   const hasOwnPermits = useAppSelector(
     state => selectMyPermits(state).length > 0,
   );
-  const isOverview = canView && !isWorker && !hasOwnPermits;
+  const isOverview = canReadAllPermits && !isWorker && !hasOwnPermits;
   const permits = useAppSelector(
     isOverview ? selectOpenPermits : selectMyPermits,
     shallowEqual,

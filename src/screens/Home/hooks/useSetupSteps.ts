@@ -15,8 +15,11 @@ import { useListPermitsQuery, type Permission } from '../../../services/api';
 
 export interface SetupStep {
   name: 'site' | 'equipment' | 'points' | 'tree' | 'people' | 'permit';
-  permission: Permission;
+  /** The step is absent unless the user has one of these. */
+  permissions: Permission[];
   isDone: boolean;
+  /** The step can be done before the earlier ones. */
+  isIndependent?: boolean;
   openScreen: () => void;
 }
 
@@ -45,7 +48,7 @@ const selectProgress = createSelector([selectCatalogue], catalogue => {
 /** The steps from an empty server to its first permit that the user has permission for. */
 export function useSetupSteps(): SetupStep[] {
   const navigation = useNavigation();
-  const permissions = useAppSelector(selectPermissions);
+  const grantedPermissions = useAppSelector(selectPermissions);
   const isLoaded = useAppSelector(selectIsCatalogueLoaded);
   const isGuided =
     useHasPermission('manage_users', 'manage_catalogue') && isLoaded;
@@ -65,40 +68,45 @@ export function useSetupSteps(): SetupStep[] {
   const steps: SetupStep[] = [
     {
       name: 'site',
-      permission: 'manage_catalogue',
+      permissions: ['manage_users', 'manage_catalogue'],
       isDone: hasSite,
       openScreen: () => navigation.navigate('LocationForm', {}),
     },
     {
       name: 'equipment',
-      permission: 'manage_catalogue',
+      permissions: ['manage_catalogue'],
       isDone: hasTree || equipmentId !== '',
       openScreen: () => navigation.navigate('EquipmentForm', {}),
     },
     {
       name: 'points',
-      permission: 'manage_catalogue',
+      permissions: ['manage_catalogue'],
       isDone: hasTree || hasPoints,
       openScreen: () => navigation.navigate('EquipmentDetail', { equipmentId }),
     },
     {
       name: 'tree',
-      permission: 'manage_catalogue',
+      permissions: ['manage_catalogue'],
       isDone: hasTree,
       openScreen: () => navigation.navigate('TreeEditor', { equipmentId }),
     },
     {
       name: 'people',
-      permission: 'manage_users',
+      permissions: ['manage_users'],
       isDone: hasCrew,
+      isIndependent: true,
       openScreen: () => navigation.navigate('People'),
     },
     {
       name: 'permit',
-      permission: 'issue_permit',
+      permissions: ['issue_permit'],
       isDone: false,
       openScreen: () => navigation.navigate('PermitForm', {}),
     },
   ];
-  return steps.filter(step => permissions.includes(step.permission));
+  return steps.filter(step =>
+    step.permissions.some(permission =>
+      grantedPermissions.includes(permission),
+    ),
+  );
 }
