@@ -24,7 +24,12 @@ export function describeLockEligibility(
     eligibility.lockableEnergyTypes.includes(type),
   );
   if (lockableTypes.length === 0) {
-    return i18n.t('permits.crew.mayLockNone');
+    const canTest = energyTypes.some(type =>
+      eligibility.testableEnergyTypes.includes(type),
+    );
+    return i18n.t(
+      canTest ? 'permits.crew.mayTestOnly' : 'permits.crew.mayLockNone',
+    );
   }
   return lockableTypes.length === energyTypes.length
     ? i18n.t('permits.crew.mayLockAll')

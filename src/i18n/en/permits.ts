@@ -75,6 +75,7 @@ export const permits = {
     mayLock: 'May lock {{energyTypes}}',
     mayLockAll: 'May lock every point',
     mayLockNone: 'May not lock any of these points today',
+    mayTestOnly: 'May test, but not lock',
     noLocker: 'Nobody on the crew may lock {{energyTypes}} points.',
     noTester: 'Nobody on the crew may test {{energyTypes}} points.',
     uncoveredTitle: 'Add someone who is qualified',

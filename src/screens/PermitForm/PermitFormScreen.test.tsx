@@ -218,3 +218,20 @@ it('disables saving while offline', async () => {
 
   expect(screen.getByRole('button', { name: 'Save draft' })).toBeDisabled();
 });
+
+it('says that a crew member may only test', async () => {
+  await renderDraftForm({ eligibility: { lockableEnergyTypes: [] } });
+
+  expect(await screen.findByText('May test, but not lock')).toBeOnTheScreen();
+});
+
+it('suggests a planned window that has already begun', async () => {
+  const now = jest
+    .spyOn(Date, 'now')
+    .mockReturnValue(new Date(2027, 0, 8, 9, 10).getTime());
+
+  await renderForm();
+  now.mockRestore();
+
+  expect(screen.getByText(/09:00$/)).toBeOnTheScreen();
+});

@@ -79,6 +79,12 @@ it('opens the action sheet of the scanned point', async () => {
   });
 });
 
+it('names the permit’s next step when no step was chosen', async () => {
+  await renderPermitScan();
+
+  expect(screen.getByText('Next: Lock Q-101')).toBeOnTheScreen();
+});
+
 it('names the tag to scan for an untagged test point', async () => {
   await renderPermitScan({ pointId: ids.testPoint });
 

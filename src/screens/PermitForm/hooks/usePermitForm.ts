@@ -34,7 +34,7 @@ interface PermitForm {
 function getDefaultValues(draft?: Permit, equipmentId = ''): PermitFormValues {
   const start = roundToNearestMinutes(Date.now(), {
     nearestTo: 30,
-    roundingMethod: 'ceil',
+    roundingMethod: 'floor',
   });
   return {
     title: draft?.title ?? '',

@@ -12,6 +12,7 @@ import {
   selectTestPoint,
 } from '../../../redux/catalogue/selectors';
 import { useAppSelector } from '../../../redux/hooks';
+import { selectNextStep } from '../../../redux/permits/selectors';
 import type { Permit, PermitPoint } from '../../../services/api';
 import { formatStepTitle } from '../formatStepTitle';
 
@@ -23,6 +24,7 @@ interface ScanTargetProps {
 /** Names the step whose tag is expected, or the permit if any of its tags is expected. */
 export function ScanTarget({ permit, step }: ScanTargetProps): ReactElement {
   const { t } = useTranslation();
+  const nextStep = useAppSelector(state => selectNextStep(state, permit.id));
   const sharedTagPoint = useAppSelector(state => {
     const testPoint = step?.isScanRequired
       ? selectTestPoint(state, step.pointId)
@@ -45,6 +47,15 @@ export function ScanTarget({ permit, step }: ScanTargetProps): ReactElement {
           )
         }
       >
+        {!step && nextStep && (
+          <Text variant="label" color="primary">
+            {t('pointAction.result.next', {
+              step: t(`pointAction.steps.${nextStep.type}`, {
+                code: nextStep.point.code,
+              }),
+            })}
+          </Text>
+        )}
         {sharedTagPoint && (
           <Text variant="label" color="primary">
             {t('scan.intendedPoint.sharedTag', { code: sharedTagPoint.code })}
