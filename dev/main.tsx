@@ -19,6 +19,7 @@ import { BrowserImagePicker } from './standIns/BrowserImagePicker';
 import { browserTokenStorage } from './standIns/browserTokenStorage';
 import { createBrowserImageStore } from './standIns/createBrowserImageStore';
 import { IframeWebView } from './standIns/IframeWebView';
+import { installBackButton } from './standIns/installBackButton';
 import { installSimulatedFontScale } from './standIns/installSimulatedFontScale';
 import { installSimulatedNetwork } from './standIns/installSimulatedNetwork';
 import { SimulatedMotionSensor } from './standIns/SimulatedMotionSensor';
@@ -35,6 +36,7 @@ declare global {
   }
 }
 
+installBackButton();
 const networkStatus = installSimulatedNetwork();
 const fileStore = new BrowserFileStore();
 const imagePicker = new BrowserImagePicker();
@@ -92,11 +94,15 @@ if (controlsElement) {
   controlsElement.replaceChildren(container);
   createRoot(container).render(
     <>
-      <LoginPanel dependencies={dependencies} />
-      <DevicePanel {...window.deviceSimulator} />
-      <TagSimulatorPanel tagIO={tagIO} apiClient={apiClient} />
-      <MotionPanel motionSensor={motionSensor} />
-      <ReminderPanel notifications={notifications} />
+      <div className="control-column">
+        <LoginPanel dependencies={dependencies} />
+        <DevicePanel {...window.deviceSimulator} />
+        <MotionPanel motionSensor={motionSensor} />
+        <ReminderPanel notifications={notifications} />
+      </div>
+      <div className="control-column">
+        <TagSimulatorPanel tagIO={tagIO} apiClient={apiClient} />
+      </div>
     </>,
   );
 }

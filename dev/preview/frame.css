@@ -36,18 +36,16 @@ iframe {
 
 #controls > div {
   display: grid;
-  grid-template: auto 1fr / repeat(2, minmax(0, 370px));
-  grid-auto-flow: column;
-  align-items: start;
+  grid-template: 100% / repeat(2, minmax(0, 370px));
   gap: 12px;
   height: 100%;
+}
 
-  > :last-child {
-    grid-row: span 2;
-    box-sizing: border-box;
-    max-height: 100%;
-    overflow-y: auto;
-  }
+.control-column {
+  display: flex;
+  flex-direction: column;
+  gap: 12px;
+  overflow-y: auto;
 }
 
 section {
