@@ -21,8 +21,8 @@ info:
     |---|---|---|
     | Automatic: permits that the user issued, last started or resumed, is assigned to or has a lock in | Every change | Every change |
     | `permit:join {permitId}` | Every change | Every change |
-    | `plan:join {planId}`, needs `view` | Points placed on the plan | When `state` or `isOpen` changes, for permits with a point on the plan |
-    | `permit-list:join {}`, needs `view` | None | Every change of every permit |
+    | `plan:join {planId}`, needs access to every permit | Points placed on the plan | When `state` or `isOpen` changes, for permits with a point on the plan |
+    | `permit-list:join {}`, needs access to every permit | None | Every change of every permit |
 
     A plan's room also receives `plan:changed {planId}` when a point is added to the plan or removed
     from it. Refetch then: the room carries the events of a different set of points.
