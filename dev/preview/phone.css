@@ -39,6 +39,12 @@ body > [style*='safe-area-inset'] {
   padding: var(--inset-top) 0 var(--inset-bottom) !important;
 }
 
+/* A covered screen keeps its layout on a phone. Without a height, FlashList renders every item. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 .status-bar {
   position: fixed;
   inset: 0 0 auto;

@@ -10,6 +10,9 @@ import { useBottomInset } from '../hooks/useBottomInset';
 import { spacing } from '../theme/tokens';
 import { useRefreshControl } from './useRefreshControl';
 
+/** Items are rendered this many dp beyond the viewport. */
+const DRAW_DISTANCE = 250;
+
 export interface ListProps<Item> extends Omit<
   FlashListProps<Item>,
   'onRefresh' | 'refreshing'
@@ -35,6 +38,7 @@ export function List<Item>({
 
   return (
     <FlashList
+      drawDistance={DRAW_DISTANCE}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       // The default anchors the first visible item, which hides items that a filter change inserts above it.
