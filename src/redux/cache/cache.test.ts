@@ -12,6 +12,7 @@ import { flushPromises } from '../../../test/flushPromises';
 import {
   selectEnergyPoint,
   selectIsCatalogueLoaded,
+  selectScannablePoint,
 } from '../catalogue/selectors';
 import { selectMyPermits } from '../permits/selectors';
 import { submitAction } from '../queue/submitAction';
@@ -49,20 +50,30 @@ it('restores permits and the catalogue without a network', async () => {
   );
 });
 
-it('restores permits without waiting for the catalogue', async () => {
-  const fixture = await createSavedFixture();
-  jest
-    .spyOn(fixture.fileStore, 'read')
-    .mockImplementation(async path =>
-      path === POINT_SHARD_PATH
-        ? new Promise(() => {})
-        : fixture.fileStore.files.get(path),
-    );
+describe('while the catalogue is being read', () => {
+  async function restartWithPendingRead() {
+    const fixture = await createSavedFixture();
+    jest
+      .spyOn(fixture.fileStore, 'read')
+      .mockImplementation(async path =>
+        path === POINT_SHARD_PATH
+          ? new Promise(() => {})
+          : fixture.fileStore.files.get(path),
+      );
+    const { store } = await restartStore(fixture);
+    expect(selectIsCatalogueLoaded(store.getState())).toBe(false);
+    return store.getState();
+  }
 
-  const { store } = await restartStore(fixture);
+  it('has the permits', async () => {
+    expect(selectMyPermits(await restartWithPendingRead())).toHaveLength(1);
+  });
 
-  expect(selectMyPermits(store.getState())).toHaveLength(1);
-  expect(selectIsCatalogueLoaded(store.getState())).toBe(false);
+  it('has the points of the user’s permits for a scan', async () => {
+    const state = await restartWithPendingRead();
+
+    expect(selectScannablePoint(state, ids.energyPoint).code).toBe('Q-101');
+  });
 });
 
 it('continues from the saved cursor', async () => {
@@ -99,6 +110,7 @@ it('writes the changed shard, then the cursor', async () => {
 
   expect(listWrittenCachePaths()).toEqual([
     POINT_SHARD_PATH,
+    'cache/myPoints-0.json',
     'cache/manifest.json',
   ]);
 });

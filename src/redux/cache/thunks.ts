@@ -2,11 +2,17 @@ import { createSelector } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import { advanceClock } from '../../domain/serverClock';
 import type { Account } from '../../services/api';
-import { selectIsCatalogueUnread } from '../catalogue/selectors';
+import { selectMyPoints } from '../catalogue/selectMyPoints';
+import {
+  selectIsCatalogueLoaded,
+  selectIsCatalogueUnread,
+} from '../catalogue/selectors';
 import {
   catalogueCacheRead,
   catalogueTableNames,
+  myPointsRead,
   type CatalogueTables,
+  type PointTable,
 } from '../catalogue/slice';
 import { cacheSaved, cacheSaveFailed } from '../offlineUse/slice';
 import { permitCacheRead } from '../permits/slice';
@@ -58,10 +64,15 @@ export const selectCacheContent = createSelector(
 export function saveCache(): AppThunk<Promise<void>> {
   return (dispatch, getState, { cacheStore, runCacheSave }) =>
     runCacheSave(async () => {
-      const content = selectCacheContent(getState());
+      const state = getState();
+      const content = selectCacheContent(state);
       if (content) {
         for (const [name, table] of Object.entries(content.tables)) {
           await cacheStore.writeTable(name, table);
+        }
+        if (selectIsCatalogueLoaded(state)) {
+          const entries = selectMyPoints(state).map(point => [point.id, point]);
+          await cacheStore.writeTable('myPoints', Object.fromEntries(entries));
         }
         // The manifest holds the cursor, which must never be ahead of the data.
         await cacheStore.writeFile(MANIFEST_NAME, content.manifest);
@@ -110,10 +121,19 @@ export function loadCatalogueCache(): AppThunk<Promise<void>> {
       ) {
         return;
       }
-      const generation = selectSessionGeneration(state);
+      const isSameSession = (): boolean =>
+        selectSessionGeneration(getState()) === selectSessionGeneration(state);
+
+      // A large catalogue takes seconds to read, and a scan must not wait for it.
+      const subset = await cacheStore.readTables<{ myPoints: PointTable }>([
+        'myPoints',
+      ]);
+      if (subset && isSameSession()) {
+        dispatch(myPointsRead(subset.myPoints));
+      }
       const tables =
         await cacheStore.readTables<CatalogueTables>(catalogueTableNames);
-      if (selectSessionGeneration(getState()) === generation) {
+      if (isSameSession()) {
         dispatch(catalogueCacheRead(tables));
       }
     });

@@ -122,10 +122,18 @@ const selectTestPointsByTagUid = createIndexSelector(
   point => point.tagUid,
 );
 
+const selectMyPoint = createRecordSelector(
+  state => state.catalogue.myPoints ?? {},
+);
+
 export const selectPoint: KeySelector<EnergyPoint | TestPoint | undefined> = (
   state,
   id,
 ) => selectEnergyPoint(state, id) ?? selectTestPoint(state, id);
+
+/** Like selectPoint, but finds the points of the user's permits before the catalogue is read. */
+export const selectScannablePoint: typeof selectPoint = (state, id) =>
+  selectPoint(state, id) ?? selectMyPoint(state, id);
 
 export const selectPointByTagUid: KeySelector<
   EnergyPoint | TestPoint | undefined

@@ -1,5 +1,11 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
-import { api, type Changes, type EntityType } from '../../services/api';
+import {
+  api,
+  type Changes,
+  type EnergyPoint,
+  type EntityType,
+  type TestPoint,
+} from '../../services/api';
 import { signedOut } from '../session/slice';
 import { upsertByVersion, type RecordsById } from '../versionedRecords';
 
@@ -21,10 +27,14 @@ export type CatalogueTables = {
   [Name in TableName]: RecordsById<Changes[Name][number]>;
 };
 
+export type PointTable = RecordsById<EnergyPoint | TestPoint>;
+
 interface CatalogueState {
   /** `missing` means that the cache was read and held no complete catalogue. */
   status: 'unread' | 'missing' | 'loaded';
   tables: CatalogueTables;
+  /** While `status` is `unread`: the points of the user's open permits, for scans. */
+  myPoints?: PointTable;
 }
 
 function createEmptyTables(): CatalogueTables {
@@ -114,10 +124,14 @@ export const catalogueSlice = createSlice({
   name: 'catalogue',
   initialState,
   reducers: {
+    myPointsRead(state, { payload }: PayloadAction<PointTable>) {
+      state.myPoints = payload;
+    },
     catalogueCacheRead: (
       state,
       { payload: tables }: PayloadAction<CatalogueTables | undefined>,
     ) => {
+      state.myPoints = undefined;
       state.status = tables ? 'loaded' : 'missing';
       state.tables = freezeTables(tables ?? createEmptyTables());
     },
@@ -170,5 +184,5 @@ export const catalogueSlice = createSlice({
   },
 });
 
-export const { catalogueCacheRead, catalogueChangesReceived } =
+export const { catalogueCacheRead, catalogueChangesReceived, myPointsRead } =
   catalogueSlice.actions;

@@ -49,6 +49,7 @@ describe('a registered tag', () => {
     let finishRead;
     jest
       .spyOn(CacheStore.prototype, 'readTables')
+      .mockResolvedValueOnce({ myPoints: {} })
       .mockReturnValueOnce(new Promise(resolve => (finishRead = resolve)));
     const { tagIO, store, getCurrentRoute } = await renderScan({
       isSynced: false,
@@ -280,6 +281,29 @@ describe('manual selection', () => {
     expect(
       screen.getByRole('button', { name: /Boiler feed pump/ }),
     ).toHaveAccessibleName(/^V-101A/);
+  });
+
+  describe('with more than 500 points', () => {
+    const energyPoints = Array.from({ length: 502 }, (_, index) =>
+      buildEnergyPoint({ id: buildId(1000 + index), code: `X-${index + 1}` }),
+    );
+
+    it('says that the list is cut short', async () => {
+      await renderScan({ energyPoints });
+
+      pressButton('Choose the point from a list');
+
+      expect(screen.getByText(/^These are the first 500\./)).toBeOnTheScreen();
+    });
+
+    it('finds the last point', async () => {
+      await renderScan({ energyPoints });
+      pressButton('Choose the point from a list');
+
+      fireEvent.changeText(screen.getByRole('searchbox'), 'x502');
+
+      expect(screen.getByRole('button', { name: /^X-502/ })).toBeOnTheScreen();
+    });
   });
 
   it('opens the action sheet without a tag UID', async () => {

@@ -1,10 +1,10 @@
 import type { ScanCache } from '../../domain/resolveScan';
+import { toPointReference } from '../../domain/tagRecord';
 import { isPointArchived } from '../../redux/catalogue/isPointArchived';
 import {
   selectCatalogue,
-  selectEnergyPoint,
   selectIsCatalogueLoaded,
-  selectTestPoint,
+  selectScannablePoint,
 } from '../../redux/catalogue/selectors';
 import { selectPermitPoints } from '../../redux/permits/selectors';
 import type { RootState } from '../../redux/types';
@@ -14,16 +14,10 @@ export function createScanCache(state: RootState): ScanCache {
   return {
     isLoaded: selectIsCatalogueLoaded(state),
     findPoint(pointType, pointId) {
-      const point =
-        pointType === 'energy'
-          ? selectEnergyPoint(state, pointId)
-          : selectTestPoint(state, pointId);
-      return (
-        point && {
-          ...point,
-          archived: isPointArchived(selectCatalogue(state), point),
-        }
-      );
+      const point = selectScannablePoint(state, pointId);
+      return point && toPointReference(point).pointType === pointType
+        ? { ...point, archived: isPointArchived(selectCatalogue(state), point) }
+        : undefined;
     },
     findPermitPoints: permitId => selectPermitPoints(state, permitId),
     listMatchingPermits: pointId => selectMatchingPermits(state, pointId),

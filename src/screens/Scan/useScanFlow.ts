@@ -9,6 +9,7 @@ import {
   type ScanFailure,
   type ScanIntent,
 } from '../../domain/resolveScan';
+import { resolveTag } from '../../domain/resolveTag';
 import type { ScannedTag } from '../../domain/tagRecord';
 import { useTagScanner, type TagScanner } from '../../hooks/useTagScanner';
 import { loadCatalogueCache } from '../../redux/cache/thunks';
@@ -68,7 +69,11 @@ export function useScanFlow({
 
   function handleTag(tag: ScannedTag): void {
     lastTag.current = tag;
-    if (selectIsCatalogueUnread(store.getState())) {
+    const state = store.getState();
+    if (
+      selectIsCatalogueUnread(state) &&
+      resolveTag(tag, createScanCache(state)).outcome !== 'matched'
+    ) {
       void openLastTagAfter(store.dispatch(loadCatalogueCache()));
     } else {
       openTag(tag);

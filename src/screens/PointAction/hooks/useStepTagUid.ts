@@ -1,5 +1,5 @@
 import type { PointView } from '../../../domain/permitView';
-import { selectPoint } from '../../../redux/catalogue/selectors';
+import { selectScannablePoint } from '../../../redux/catalogue/selectors';
 import { useAppSelector } from '../../../redux/hooks';
 import { usePointAction } from '../PointActionContext';
 
@@ -11,8 +11,8 @@ export function useStepTagUid(step: PointView): string | undefined {
   const { scannedTagUid } = usePointAction();
   const expectedTagUid = useAppSelector(
     state =>
-      selectPoint(state, step.pointId)?.tagUid ??
-      selectPoint(state, step.energyPointId)?.tagUid,
+      selectScannablePoint(state, step.pointId)?.tagUid ??
+      selectScannablePoint(state, step.energyPointId)?.tagUid,
   );
   return scannedTagUid === expectedTagUid ? scannedTagUid : undefined;
 }

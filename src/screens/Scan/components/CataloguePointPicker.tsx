@@ -13,12 +13,8 @@ import {
   selectIsCatalogueUnread,
   selectPoint,
 } from '../../../redux/catalogue/selectors';
+import { selectMyPoints } from '../../../redux/catalogue/selectMyPoints';
 import { useAppSelector } from '../../../redux/hooks';
-import {
-  selectMyPermits,
-  selectPermitPoints,
-} from '../../../redux/permits/selectors';
-import type { RootState } from '../../../redux/types';
 import type { EnergyPoint, TestPoint } from '../../../services/api';
 import { findPointEquipment } from '../findPointEquipment';
 
@@ -27,14 +23,6 @@ type Point = EnergyPoint | TestPoint;
 interface CataloguePointPickerProps {
   onSelect: (pointId: string) => void;
   onClose: () => void;
-}
-
-/** None is archived, because a point in an open permit cannot be. */
-function selectMyPoints(state: RootState): Point[] {
-  return selectMyPermits(state)
-    .filter(permit => permit.isOpen)
-    .flatMap(permit => selectPermitPoints(state, permit.id) ?? [])
-    .flatMap(row => selectPoint(state, row.pointId) ?? []);
 }
 
 const selectPointsInUse = createSelector([selectCatalogue], catalogue =>
