@@ -3,11 +3,10 @@ import { writeFile } from 'node:fs/promises';
 import { createApiSession, type ApiSession } from '../../dev/demo/ApiSession';
 import { demoLogins } from '../../dev/demo/logins';
 import { seedPeople, type DemoCrew } from '../../dev/demo/seedPeople';
-import { createApiProxy } from '../../dev/preview/apiProxy.mts';
-import { PREVIEW_DIRECTORY } from './buildArtifacts';
 import { createDemoPlant, type DemoPlant } from './createDemoPlant';
 import { createPlant, type Plant } from './createPlant';
 import { signIn, type Credentials } from './device';
+import { startPreview } from './startPreview';
 import { TestServer } from './TestServer';
 
 export { expect } from '@playwright/test';
@@ -53,19 +52,9 @@ export const test = base.extend<Fixtures>({
   },
 
   baseURL: async ({ server }, use) => {
-    const { preview } = await import('vite');
-    const previewServer = await preview({
-      configFile: false,
-      logLevel: 'silent',
-      build: { outDir: PREVIEW_DIRECTORY },
-      preview: {
-        host: '127.0.0.1',
-        port: 0,
-        proxy: createApiProxy(server.url),
-      },
-    });
-    await use(previewServer.resolvedUrls?.local[0]);
-    await previewServer.close();
+    const preview = await startPreview(server.url);
+    await use(preview.url);
+    await preview.close();
   },
 
   page: async ({ page }, use) => {
