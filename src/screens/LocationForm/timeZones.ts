@@ -3,21 +3,17 @@ import { rawTimeZones } from '@vvo/tzdb';
 import type { Option } from '../../components/OptionSheet';
 import { sortNaturally } from '../../domain/naturalOrder';
 import { joinDetails } from '../../i18n/format';
+import { formatTimeZoneCity } from '../../i18n/formatTimeZoneCity';
 
 export function getDeviceTimeZone(): string {
   return Intl.DateTimeFormat().resolvedOptions().timeZone;
-}
-
-/** "New York" for "America/New_York". */
-export function getCityName(timeZone: string): string {
-  return timeZone.replace(/^.*\//, '').replace(/_/g, ' ');
 }
 
 function toOption(timeZone: string): Option {
   const zone = rawTimeZones.find(({ group }) => group.includes(timeZone));
   return {
     value: timeZone,
-    label: joinDetails(getCityName(timeZone), zone?.countryName),
+    label: joinDetails(formatTimeZoneCity(timeZone), zone?.countryName),
     description: joinDetails(
       zone?.alternativeName,
       zone?.mainCities.join(', '),
@@ -32,7 +28,7 @@ function toOption(timeZone: string): Option {
 export function listTimeZoneOptions(firstTimeZone: string): Option[] {
   const names = sortNaturally(
     [...rawTimeZones.map(zone => zone.name), 'UTC'],
-    getCityName,
+    formatTimeZoneCity,
   );
   return [...new Set([firstTimeZone, ...names])].map(toOption);
 }

@@ -19,11 +19,6 @@ export const styles = StyleSheet.create({
   },
   headerSpinner: { width: sizes.touchTarget },
   cardHeading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  textCardHeading: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-  },
   fill: { flex: 1 },
   shrinking: { flexShrink: 1 },
   badges: {

@@ -25,7 +25,6 @@ export const useStyles = createThemedStyles(colors => ({
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.surface,
   },
-  introduction: { paddingBottom: spacing.md },
   links: {
     flexDirection: 'row',
     flexWrap: 'wrap',

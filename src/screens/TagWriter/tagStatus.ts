@@ -4,7 +4,6 @@ import type { TagSessionStage } from '../../device/tagOperations';
 import type { NfcAvailabilityState } from '../../hooks/useNfcAvailability';
 import { i18n } from '../../i18n';
 import type { Tone } from '../../theme/colors';
-import type { TagWriter } from './hooks/useTagWriter';
 
 /** What TagStatusPanel displays. */
 export interface TagStatus {
@@ -38,12 +37,11 @@ const ERROR_APPEARANCES: Record<TagErrorCode, { tone: Tone; icon: IconName }> =
     wrong_tag: { tone: 'danger', icon: 'swap-horizontal' },
   };
 
-const LISTENING = {
+export const LISTENING_APPEARANCE = {
   tone: 'primary',
   icon: 'radio-outline',
   isActive: true,
 } as const;
-const WITH_MESSAGE = { returnObjects: true } as const;
 
 export function getErrorStatus(code: TagErrorCode, pointCode = ''): TagStatus {
   return {
@@ -61,85 +59,9 @@ export function isNfcUnavailable(
 
 export function getListeningStatus(stage: TagSessionStage): TagStatus {
   return {
-    ...LISTENING,
-    ...i18n.t(
-      stage === 'waiting' ? 'nfc.holdPhone' : 'nfc.keepStill',
-      WITH_MESSAGE,
-    ),
+    ...LISTENING_APPEARANCE,
+    ...i18n.t(stage === 'waiting' ? 'nfc.holdPhone' : 'nfc.keepStill', {
+      returnObjects: true,
+    }),
   };
-}
-
-/** Returns what prevents the writer from opening its next session, if it needs one. */
-export function getWriterBlocker({
-  state,
-  availability,
-  isOnline,
-}: TagWriter): 'nfc_disabled' | 'nfc_unsupported' | 'offline' | undefined {
-  if (state.status !== 'writing' && state.status !== 'verifying') {
-    return undefined;
-  }
-  if (isNfcUnavailable(availability)) {
-    return `nfc_${availability}`;
-  }
-  return state.status === 'writing' && !isOnline ? 'offline' : undefined;
-}
-
-export function getWriterStatus(
-  writer: TagWriter,
-  point: { code: string; tagUid?: string },
-): TagStatus {
-  const blocker = getWriterBlocker(writer);
-  if (blocker === 'offline') {
-    return {
-      tone: 'neutral',
-      icon: 'cloud-offline-outline',
-      ...i18n.t('nfc.writer.offline', WITH_MESSAGE),
-    };
-  }
-  if (blocker) {
-    return getErrorStatus(blocker);
-  }
-
-  const { state } = writer;
-  switch (state.status) {
-    case 'writing':
-      return point.tagUid && writer.stage === 'waiting'
-        ? { ...LISTENING, ...i18n.t('nfc.writer.replace', WITH_MESSAGE) }
-        : getListeningStatus(writer.stage);
-    case 'verifying':
-      return { ...LISTENING, ...i18n.t('nfc.writer.secondTap', WITH_MESSAGE) };
-    case 'sessionFailed':
-      return state.error.code === 'cancelled'
-        ? {
-            ...LISTENING,
-            isActive: false,
-            ...i18n.t('nfc.writer.paused', WITH_MESSAGE),
-          }
-        : getErrorStatus(state.error.code, state.error.pointCode);
-    case 'binding':
-      return {
-        ...LISTENING,
-        icon: 'cloud-upload-outline',
-        ...i18n.t('nfc.writer.binding', WITH_MESSAGE),
-      };
-    case 'bindingFailed':
-      return state.error.code === 'tag_already_bound'
-        ? {
-            tone: 'danger',
-            icon: 'hand-left',
-            ...i18n.t('nfc.writer.alreadyBound', WITH_MESSAGE),
-          }
-        : {
-            tone: 'danger',
-            icon: 'cloud-offline-outline',
-            ...i18n.t('nfc.writer.bindingFailed', WITH_MESSAGE),
-          };
-    case 'installed':
-      return {
-        tone: 'success',
-        icon: 'checkmark',
-        title: i18n.t('nfc.writer.installed.title', { pointCode: point.code }),
-        message: i18n.t('nfc.writer.installed.message'),
-      };
-  }
 }

@@ -9,6 +9,10 @@ import { NoResultsState } from '../../components/NoResultsState';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
+import { StepCard } from '../../components/tree/StepCard';
+import { TreeFallback } from '../../components/tree/TreeFallback';
+import { TreeHeader } from '../../components/tree/TreeHeader';
+import { useStepItems } from '../../components/tree/useStepItems';
 import { toTreeContent } from '../../domain/treeOutline';
 import { useHasPermission } from '../../hooks/useHasPermission';
 import type { AppScreenProps } from '../../navigation/types';
@@ -16,12 +20,8 @@ import { selectEquipment } from '../../redux/catalogue/selectors';
 import { useAppSelector } from '../../redux/hooks';
 import type { TreeOverview } from '../../services/api';
 import { TextCard } from '../PermitDetail/components/TextCard';
-import { StepCard } from './components/StepCard';
-import { TreeFallback } from './components/TreeFallback';
-import { TreeHeader } from './components/TreeHeader';
 import { VersionSection } from './components/VersionSection';
-import { useStyles } from './styles';
-import { useStepItems } from './useStepItems';
+import { styles } from './styles';
 import { useTreeVersion } from './useTreeVersion';
 
 function getEditAction({
@@ -39,7 +39,6 @@ export function TreeScreen({
   route,
 }: AppScreenProps<'Tree'>): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { equipmentId } = route.params;
   const equipment = useAppSelector(state =>
     selectEquipment(state, equipmentId),

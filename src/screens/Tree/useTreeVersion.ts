@@ -1,13 +1,13 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
 
+import type { TreeRequest } from '../../components/tree/TreeFallback';
 import {
   useGetTreeQuery,
   useGetTreeVersionQuery,
   type LotoTree,
   type TreeOverview,
 } from '../../services/api';
-import type { TreeRequest } from './components/TreeFallback';
 
 interface TreeVersion {
   overview?: TreeOverview;

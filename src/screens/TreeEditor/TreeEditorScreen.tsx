@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { MissingRecordScreen } from '../../components/MissingRecordScreen';
 import { Screen } from '../../components/Screen';
+import { TreeFallback } from '../../components/tree/TreeFallback';
+import { TreeHeader } from '../../components/tree/TreeHeader';
 import type { AppScreenProps } from '../../navigation/types';
 import { selectEquipment } from '../../redux/catalogue/selectors';
 import { useAppSelector } from '../../redux/hooks';
 import { useGetTreeQuery } from '../../services/api';
-import { TreeFallback } from '../Tree/components/TreeFallback';
-import { TreeHeader } from '../Tree/components/TreeHeader';
 import { TreeEditor } from './components/TreeEditor';
 
 export function TreeEditorScreen({

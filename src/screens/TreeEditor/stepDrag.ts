@@ -1,5 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 
+import type { StepItem } from '../../components/tree/useStepItems';
 import {
   EDGE_ZONE_HEIGHT,
   findDropIndex,
@@ -12,7 +13,6 @@ import {
   type StepPosition,
 } from '../../domain/treeMoves';
 import { getSubtree, numberSteps } from '../../domain/treeOutline';
-import type { StepItem } from '../Tree/useStepItems';
 import type { Translation } from './hooks/useHandleGesture';
 
 // Exceeds a thumb's sideways drift, and fits between the handle and the edge of the screen.

@@ -6,10 +6,10 @@ import { Header } from '../../../components/Header';
 import { HeaderMenu } from '../../../components/HeaderMenu';
 import { HeaderSummary } from '../../../components/HeaderSummary';
 import { formatLocationKind } from '../../../i18n/formatLocationKind';
+import { formatTimeZoneCity } from '../../../i18n/formatTimeZoneCity';
 import { selectLocation } from '../../../redux/catalogue/selectors';
 import { useAppSelector } from '../../../redux/hooks';
 import type { Location } from '../../../services/api';
-import { getCityName } from '../../LocationForm/timeZones';
 import { useLocationActions } from '../useLocationActions';
 
 interface LocationHeaderProps {
@@ -47,7 +47,9 @@ export function LocationHeader({
         title={name}
         subtitle={
           timeZone
-            ? t('plant.location.timeZone', { city: getCityName(timeZone) })
+            ? t('plant.location.timeZone', {
+                city: formatTimeZoneCity(timeZone),
+              })
             : parent?.path
         }
       />

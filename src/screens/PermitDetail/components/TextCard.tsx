@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../../components/Card';
 import { Icon, type IconName } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
-import { styles } from '../styles';
+import { spacing } from '../../../theme/tokens';
 
 interface TextCardProps {
   icon: IconName;
@@ -23,9 +23,9 @@ export function TextCard({
   }
   return (
     <Card>
-      <View style={styles.textCardHeading}>
+      <View style={styles.heading}>
         <Icon name={icon} color="primary" />
-        <Text variant="bodyStrong" style={styles.fill}>
+        <Text variant="bodyStrong" style={styles.title}>
           {title}
         </Text>
       </View>
@@ -33,3 +33,8 @@ export function TextCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flex: 1 },
+});

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Notice } from '../../../components/Notice';
 import { ResultPanel } from '../../../components/ResultPanel';
 import { ScanPulse } from '../../../components/ScanPulse';
 import { Text } from '../../../components/Text';
-import { styles } from '../styles';
+import { spacing } from '../../../theme/tokens';
 import type { ScanFlow } from '../useScanFlow';
 import { TagFailurePanel } from './TagFailurePanel';
 
@@ -78,3 +78,8 @@ export function ScanStatus({ flow }: { flow: ScanFlow }): ReactElement {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  status: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
+  promptText: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+});

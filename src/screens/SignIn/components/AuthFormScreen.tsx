@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button, type ButtonProps } from '../../../components/Button';
 import { Header } from '../../../components/Header';
 import { Notice } from '../../../components/Notice';
 import { ResultPanel } from '../../../components/ResultPanel';
 import { Screen } from '../../../components/Screen';
-import { useStyles } from '../styles';
+import { spacing } from '../../../theme/tokens';
 
 interface AuthFormScreenProps {
   title: string;
@@ -25,7 +25,6 @@ export function AuthFormScreen({
   submitButton,
   children,
 }: AuthFormScreenProps): ReactElement {
-  const styles = useStyles();
   const navigation = useNavigation();
   return (
     <Screen
@@ -46,3 +45,7 @@ export function AuthFormScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  introduction: { paddingBottom: spacing.md },
+});

@@ -8,7 +8,7 @@ import { Screen } from '../../../components/Screen';
 import type { EnergyPoint, TestPoint } from '../../../services/api';
 import { getErrorMessage } from '../../../services/errorMessages';
 import { useTagWriter } from '../hooks/useTagWriter';
-import { getWriterStatus } from '../tagStatus';
+import { getWriterStatus } from '../writerStatus';
 import { TagPointRow } from './TagPointRow';
 import { TagStatusPanel } from './TagStatusPanel';
 import { WriteChecklist } from './WriteChecklist';

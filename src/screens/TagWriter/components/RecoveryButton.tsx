@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { useDependencies } from '../../../device/DependenciesContext';
 import type { TagWriter } from '../hooks/useTagWriter';
-import { getWriterBlocker } from '../tagStatus';
+import { getWriterBlocker } from '../writerStatus';
 
 /** The next step after a failure. Renders nothing while the writer needs no input. */
 export function RecoveryButton({

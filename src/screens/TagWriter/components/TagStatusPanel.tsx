@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ResultPanel } from '../../../components/ResultPanel';
 import { ScanPulse } from '../../../components/ScanPulse';
 import { Text } from '../../../components/Text';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
-import { styles } from '../styles';
+import { spacing } from '../../../theme/tokens';
 import type { TagStatus } from '../tagStatus';
 
 function PulsePanel({
@@ -43,3 +43,13 @@ export function TagStatusPanel(status: TagStatus): ReactElement {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  statusPanel: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingBottom: spacing.xs,
+  },
+  statusTitle: { marginTop: spacing.xs },
+});

@@ -7,7 +7,7 @@ import {
   type ChecklistStatus,
 } from '../../../components/ChecklistRow';
 import type { TagWriter } from '../hooks/useTagWriter';
-import { getWriterBlocker } from '../tagStatus';
+import { getWriterBlocker } from '../writerStatus';
 
 const STEPS = ['inspect', 'write', 'verify', 'bind'] as const;
 const STEPS_BY_STAGE = {

@@ -5,6 +5,7 @@ import { Button } from '../../../components/Button';
 import { IconCircle } from '../../../components/IconCircle';
 import { OptionSheet, type Option } from '../../../components/OptionSheet';
 import { PointIcon } from '../../../components/PointIcon';
+import { describePointStep } from '../../../components/tree/useStepItems';
 import type { Outline } from '../../../domain/treeOutline';
 import { listUnusedPoints } from '../../../domain/treePoints';
 import {
@@ -13,7 +14,6 @@ import {
 } from '../../../redux/catalogue/selectors';
 import { useAppSelector } from '../../../redux/hooks';
 import type { EnergyPoint, Equipment, TestPoint } from '../../../services/api';
-import { describePointStep } from '../../Tree/useStepItems';
 import { useActivePoints } from '../hooks/useActivePoints';
 
 interface AddStepsSheetProps {

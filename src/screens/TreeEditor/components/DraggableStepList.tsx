@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { GestureDetector, ScrollView } from 'react-native-gesture-handler';
 
 import { List } from '../../../components/List';
+import { getIndent } from '../../../components/tree/styles';
+import type { StepItem } from '../../../components/tree/useStepItems';
 import type { StepPosition } from '../../../domain/treeMoves';
-import { getIndent } from '../../Tree/styles';
-import type { StepItem } from '../../Tree/useStepItems';
 import { useHandleGesture } from '../hooks/useHandleGesture';
 import { useStepDrag } from '../hooks/useStepDrag';
 import { listDragRows } from '../stepDrag';

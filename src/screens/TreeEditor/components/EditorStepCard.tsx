@@ -2,7 +2,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '../../../components/Icon';
-import { StepCard } from '../../Tree/components/StepCard';
+import { StepCard } from '../../../components/tree/StepCard';
 import { useStyles } from '../styles';
 
 // Keeps a card short enough to drag. The step's sheet displays the whole instruction.

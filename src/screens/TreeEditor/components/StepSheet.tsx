@@ -10,6 +10,7 @@ import { IconCircle } from '../../../components/IconCircle';
 import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
+import type { StepItem } from '../../../components/tree/useStepItems';
 import {
   findMovePosition,
   removeStep,
@@ -21,7 +22,6 @@ import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useConfirmation } from '../../../hooks/useConfirmation';
 import { selectPoint } from '../../../redux/catalogue/selectors';
 import { useAppSelector } from '../../../redux/hooks';
-import type { StepItem } from '../../Tree/useStepItems';
 import type { TreeDraft } from '../hooks/useTreeDraft';
 import { InstructionSheet } from './InstructionSheet';
 

@@ -6,10 +6,13 @@ import { Button } from '../../../components/Button';
 import { HeaderButton } from '../../../components/HeaderButton';
 import { NoResultsState } from '../../../components/NoResultsState';
 import { Screen } from '../../../components/Screen';
+import { TreeHeader } from '../../../components/tree/TreeHeader';
+import {
+  useStepItems,
+  type StepItem,
+} from '../../../components/tree/useStepItems';
 import { moveStep, type StepPosition } from '../../../domain/treeMoves';
 import type { Equipment, TreeOverview } from '../../../services/api';
-import { TreeHeader } from '../../Tree/components/TreeHeader';
-import { useStepItems, type StepItem } from '../../Tree/useStepItems';
 import { useScrollToStep } from '../hooks/useScrollToStep';
 import { useStepInsertion } from '../hooks/useStepInsertion';
 import { useTreeCommands } from '../hooks/useTreeCommands';

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import type { StepItems } from '../../Tree/useStepItems';
+import type { StepItems } from '../../../components/tree/useStepItems';
 
 /** Returns a function that scrolls to the step of `pointId`, after the edits of the same event render. */
 export function useScrollToStep({

@@ -8,10 +8,10 @@ import {
   type RefObject,
 } from 'react';
 
+import type { StepItem } from '../../../components/tree/useStepItems';
 import { useDependencies } from '../../../device/DependenciesContext';
 import type { StepPosition } from '../../../domain/treeMoves';
 import { hasSameStructure } from '../../../domain/treeOutline';
-import type { StepItem } from '../../Tree/useStepItems';
 import {
   createStepDrag,
   findDropPosition,

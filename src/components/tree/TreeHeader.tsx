@@ -3,14 +3,14 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { Badge } from '../../../components/Badge';
-import { Header } from '../../../components/Header';
-import { SearchField } from '../../../components/SearchField';
-import { Text } from '../../../components/Text';
-import { joinDetails } from '../../../i18n/format';
-import type { Equipment, LotoTree } from '../../../services/api';
-import { useStyles } from '../styles';
-import type { StepItems } from '../useStepItems';
+import { joinDetails } from '../../i18n/format';
+import type { Equipment, LotoTree } from '../../services/api';
+import { Badge } from '../Badge';
+import { Header } from '../Header';
+import { SearchField } from '../SearchField';
+import { Text } from '../Text';
+import { useStyles } from './styles';
+import type { StepItems } from './useStepItems';
 
 const MIN_SEARCHABLE_STEP_COUNT = 16;
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { AsyncContent } from '../../../components/AsyncContent';
-import { getErrorMessage } from '../../../services/errorMessages';
+import { getErrorMessage } from '../../services/errorMessages';
+import { AsyncContent } from '../AsyncContent';
 
 export interface TreeRequest {
   isFetching: boolean;

@@ -6,10 +6,10 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { PressableScale } from '../../../components/PressableScale';
-import { Text } from '../../../components/Text';
-import { getIndent, useStyles } from '../styles';
-import type { StepItem } from '../useStepItems';
+import { PressableScale } from '../PressableScale';
+import { Text } from '../Text';
+import { getIndent, useStyles } from './styles';
+import type { StepItem } from './useStepItems';
 
 // The text wraps below the step number when it would have less than this width.
 const MIN_TEXT_WIDTH = 100;
