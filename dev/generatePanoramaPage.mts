@@ -5,7 +5,7 @@ import { build } from 'vite';
 
 const SOURCE_DIRECTORY = 'webview/panorama';
 const BUILD_DIRECTORY = 'build/panorama';
-const OUTPUT_PATH = 'src/screens/Panorama/page.generated.json';
+const OUTPUT_PATH = 'src/components/panorama/page.generated.json';
 const LICENCE_PATHS = ['pannellum/COPYING', 'ionicons/LICENSE', 'zod/LICENSE'];
 
 function readText(path: string): string {

@@ -1,6 +1,6 @@
 // Tests the bundled 360° page alone, on a touch screen.
 import { expect, test, type Page } from '@playwright/test';
-import { html } from '../src/screens/Panorama/page.generated.json';
+import { html } from '../src/components/panorama/page.generated.json';
 import { createImage } from './support/images';
 import { getOffsetFromCenter } from './support/panoramas';
 

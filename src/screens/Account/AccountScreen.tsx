@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Header } from '../../components/Header';
 import { HeaderUser } from '../../components/HeaderUser';
 import { Notice } from '../../components/Notice';
+import { Qualifications } from '../../components/people/Qualifications';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { SignOutButton } from '../../components/SignOutButton';
@@ -17,7 +18,6 @@ import {
 } from '../../redux/session/selectors';
 import { useGetAccountDetailQuery } from '../../services/api';
 import { getErrorMessage } from '../../services/errorMessages';
-import { Qualifications } from '../Person/components/Qualifications';
 import { DetailsSection } from './components/DetailsSection';
 
 export function AccountScreen({

@@ -10,9 +10,9 @@ import { usePointFormActions } from '../../hooks/usePointFormActions';
 import type { AppScreenProps } from '../../navigation/types';
 import { selectEquipment } from '../../redux/catalogue/selectors';
 import { useAppSelector } from '../../redux/hooks';
-import { PlanPositionField } from '../FloorPlan/embedded/PlanPositionField';
-import { HotspotField } from '../Panorama/components/HotspotField';
+import { HotspotField } from './components/HotspotField';
 import { IsolationFields } from './components/IsolationFields';
+import { PlanPositionField } from './components/PlanPositionField';
 import { SourceFields } from './components/SourceFields';
 import { useEnergyPointForm } from './useEnergyPointForm';
 

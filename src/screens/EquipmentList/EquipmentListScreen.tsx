@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CatalogueFallback } from '../../components/CatalogueFallback';
 import { EmptyState } from '../../components/EmptyState';
+import { EquipmentRow } from '../../components/EquipmentRow';
 import { FilterChips } from '../../components/FilterChips';
 import { GroupedList } from '../../components/GroupedList';
 import { Header } from '../../components/Header';
@@ -10,6 +11,11 @@ import { HeaderButton } from '../../components/HeaderButton';
 import { NoResultsState } from '../../components/NoResultsState';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
+import {
+  equipmentFilters,
+  type EquipmentFilter,
+} from '../../domain/equipmentItems';
+import { useEquipmentSections } from '../../hooks/useEquipmentSections';
 import { useHasPermission } from '../../hooks/useHasPermission';
 import { usePermitListWatch } from '../../hooks/useLiveWatch';
 import type { AppScreenProps } from '../../navigation/types';
@@ -19,9 +25,6 @@ import {
 } from '../../redux/catalogue/selectors';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { syncNow } from '../../redux/sync/thunks';
-import { EquipmentRow } from './components/EquipmentRow';
-import { equipmentFilters, type EquipmentFilter } from './equipmentItems';
-import { useEquipmentSections } from './useEquipmentSections';
 
 export function EquipmentListScreen({
   navigation,

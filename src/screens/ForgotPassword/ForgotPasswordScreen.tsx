@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { AuthFormScreen } from '../../components/form/AuthFormScreen';
 import { EmailField } from '../../components/form/EmailField';
 import { Notice } from '../../components/Notice';
 import { accessCodeRequestSchema } from '../../domain/accountSchemas';
 import type { AuthScreenProps } from '../../navigation/types';
 import { useRequestAccessCodeMutation } from '../../services/api';
 import { setFormErrors } from '../../services/errorMessages';
-import { AuthFormScreen } from '../SignIn/components/AuthFormScreen';
 
 export function ForgotPasswordScreen({
   navigation,

@@ -7,13 +7,13 @@ import { FormScreen } from '../../components/form/FormScreen';
 import { RadioGroupField } from '../../components/form/RadioGroupField';
 import { IconCircle } from '../../components/IconCircle';
 import { Notice } from '../../components/Notice';
+import { PersonCard } from '../../components/people/PersonCard';
 import { toCalendarDate } from '../../domain/calendarDate';
 import { useMutationForm } from '../../hooks/useMutationForm';
 import { useSuggestedValue } from '../../hooks/useSuggestedValue';
 import { useToast } from '../../hooks/useToast';
 import type { AppScreenProps } from '../../navigation/types';
 import { useCreateHealthCertificateMutation } from '../../services/api';
-import { PersonCard } from '../Person/components/PersonCard';
 import { healthCertificateSchema } from './schema';
 
 const DEFAULT_VALIDITY_YEARS = 1;

@@ -17,10 +17,10 @@ import {
 } from '../../redux/catalogue/selectors';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { syncNow } from '../../redux/sync/thunks';
-import { LocationPlansSection } from '../FloorPlan/embedded/LocationPlansSection';
-import { PanoramaSection } from '../Panorama/components/PanoramaSection';
 import { EquipmentSection } from './components/EquipmentSection';
 import { LocationHeader } from './components/LocationHeader';
+import { LocationPlansSection } from './components/LocationPlansSection';
+import { PanoramaSection } from './components/PanoramaSection';
 import { styles } from './styles';
 
 export function LocationScreen({

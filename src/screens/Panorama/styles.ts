@@ -1,31 +1,8 @@
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { radius, shadows, sizes, spacing } from '../../theme/tokens';
+import { radius, sizes, spacing } from '../../theme/tokens';
 
 export const useStyles = createThemedStyles(colors => ({
   fill: { flex: 1 },
-  canvas: { flex: 1, overflow: 'hidden' },
-  placeholder: {
-    position: 'absolute',
-    inset: 0,
-    backgroundColor: colors.background,
-  },
-  placeholderContent: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.md,
-    padding: spacing.gutter,
-  },
-  controls: {
-    position: 'absolute',
-    bottom: spacing.md,
-    left: spacing.gutter,
-    right: spacing.gutter,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    pointerEvents: 'box-none',
-  },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -42,12 +19,6 @@ export const useStyles = createThemedStyles(colors => ({
     borderColor: colors.primary,
     backgroundColor: colors.primaryContainer,
   },
-  motionSwitch: {
-    paddingLeft: spacing.md,
-    borderWidth: 0,
-    boxShadow: shadows.raised,
-  },
-  enabledMotionSwitch: { backgroundColor: colors.primary },
   // The list scrolls from edge to edge of the screen, through the footer's padding.
   chipBar: {
     flexDirection: 'row',

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Header } from '../../components/Header';
 import { HeaderButton } from '../../components/HeaderButton';
 import { HeaderUser } from '../../components/HeaderUser';
+import { Qualifications } from '../../components/people/Qualifications';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -13,7 +14,6 @@ import { AccessSection } from './components/AccessSection';
 import { AccountNotice } from './components/AccountNotice';
 import { ContactSection } from './components/ContactSection';
 import { LockList } from './components/LockList';
-import { Qualifications } from './components/Qualifications';
 
 export function PersonScreen({
   navigation,

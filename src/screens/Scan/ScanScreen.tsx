@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Header } from '../../components/Header';
+import { PermitChooser } from '../../components/PermitChooser';
 import { Screen } from '../../components/Screen';
 import {
   findDestination,
@@ -14,7 +15,6 @@ import type { TabScreenProps } from '../../navigation/types';
 import { selectPoint } from '../../redux/catalogue/selectors';
 import { useAppStore } from '../../redux/hooks';
 import { CataloguePointPicker } from './components/CataloguePointPicker';
-import { PermitChooser } from './components/PermitChooser';
 import { ScanActions } from './components/ScanActions';
 import { ScanStatus } from './components/ScanStatus';
 import { createScanCache } from './createScanCache';

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { AuthFormScreen } from '../../components/form/AuthFormScreen';
 import { EmailField } from '../../components/form/EmailField';
 import { NewPasswordField } from '../../components/form/NewPasswordField';
 import { TextField } from '../../components/form/TextField';
@@ -11,7 +12,6 @@ import type { AuthScreenProps } from '../../navigation/types';
 import { useAppDispatch } from '../../redux/hooks';
 import { signInWithCode } from '../../redux/session/thunks';
 import { setFormErrors } from '../../services/errorMessages';
-import { AuthFormScreen } from '../SignIn/components/AuthFormScreen';
 
 export function SetPasswordScreen({
   route,

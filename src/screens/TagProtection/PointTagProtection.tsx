@@ -3,20 +3,20 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
+import { TagPointRow } from '../../components/nfc/TagPointRow';
+import {
+  getErrorStatus,
+  getListeningStatus,
+  isNfcUnavailable,
+  type TagStatus,
+} from '../../components/nfc/tagStatus';
+import { TagStatusPanel } from '../../components/nfc/TagStatusPanel';
 import { Notice } from '../../components/Notice';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { useDependencies } from '../../device/DependenciesContext';
 import { i18n } from '../../i18n';
 import type { EnergyPoint, TestPoint } from '../../services/api';
-import { TagPointRow } from '../TagWriter/components/TagPointRow';
-import { TagStatusPanel } from '../TagWriter/components/TagStatusPanel';
-import {
-  getErrorStatus,
-  getListeningStatus,
-  isNfcUnavailable,
-  type TagStatus,
-} from '../TagWriter/tagStatus';
 import { useTagProtection, type TagProtection } from './useTagProtection';
 
 interface PointTagProtectionProps {

@@ -1,12 +1,12 @@
-import { i18n } from '../../i18n';
-import type { TagWriter } from './hooks/useTagWriter';
 import {
   getErrorStatus,
   getListeningStatus,
   isNfcUnavailable,
   LISTENING_APPEARANCE,
-} from './tagStatus';
-import type { TagStatus } from './tagStatus';
+} from '../../components/nfc/tagStatus';
+import type { TagStatus } from '../../components/nfc/tagStatus';
+import { i18n } from '../../i18n';
+import type { TagWriter } from './hooks/useTagWriter';
 
 /** Returns what prevents the writer from opening its next session, if it needs one. */
 export function getWriterBlocker({

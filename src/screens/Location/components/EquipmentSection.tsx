@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AddRow } from '../../../components/AddRow';
+import { EquipmentRow } from '../../../components/EquipmentRow';
 import { IconCircle } from '../../../components/IconCircle';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { SectionHeader } from '../../../components/SectionHeader';
+import { useEquipmentSections } from '../../../hooks/useEquipmentSections';
 import { useHasPermission } from '../../../hooks/useHasPermission';
 import { usePermitListWatch } from '../../../hooks/useLiveWatch';
-import { EquipmentRow } from '../../EquipmentList/components/EquipmentRow';
-import { useEquipmentSections } from '../../EquipmentList/useEquipmentSections';
 
 /** Keeps the floor plans, which follow, within a short scroll. */
 const MAX_ROW_COUNT = 5;

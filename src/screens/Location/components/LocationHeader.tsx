@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { Header } from '../../../components/Header';
 import { HeaderMenu } from '../../../components/HeaderMenu';
 import { HeaderSummary } from '../../../components/HeaderSummary';
+import { useLocationActions } from '../../../hooks/useLocationActions';
 import { formatLocationKind } from '../../../i18n/formatLocationKind';
 import { formatTimeZoneCity } from '../../../i18n/formatTimeZoneCity';
 import { selectLocation } from '../../../redux/catalogue/selectors';
 import { useAppSelector } from '../../../redux/hooks';
 import type { Location } from '../../../services/api';
-import { useLocationActions } from '../useLocationActions';
 
 interface LocationHeaderProps {
   location: Location;

@@ -7,6 +7,7 @@ import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { IconCircle } from '../../../components/IconCircle';
 import { Notice } from '../../../components/Notice';
+import { AimSummary } from '../../../components/panorama/AimSummary';
 import { PressableScale } from '../../../components/PressableScale';
 import { Text } from '../../../components/Text';
 import type { Direction } from '../../../domain/direction';
@@ -24,7 +25,6 @@ import {
 import { getErrorMessage } from '../../../services/errorMessages';
 import { sizes } from '../../../theme/tokens';
 import { useStyles } from '../styles';
-import { AimSummary } from './AimSummary';
 import { PanelText } from './PanelText';
 
 interface PlacementPanelProps {

@@ -10,8 +10,8 @@ import {
   selectPanorama,
 } from '../../../redux/catalogue/selectors';
 import { useAppStore } from '../../../redux/hooks';
+import { listCandidatePoints } from '../../../redux/panoramas/selectors';
 import type { Panorama } from '../../../services/api';
-import { listCandidatePoints } from '../selectors';
 
 interface PointChooserProps {
   panorama: Panorama;

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { TextField } from '../../../components/form/TextField';
 import { MutationSheet } from '../../../components/MutationSheet';
+import { MAX_NAME_LENGTH, renameSchema } from '../../../domain/panoramaSchemas';
 import { useAppDispatch } from '../../../redux/hooks';
 import { syncNow } from '../../../redux/sync/thunks';
 import {
@@ -12,7 +13,6 @@ import {
   type Panorama,
 } from '../../../services/api';
 import { setFormErrors } from '../../../services/errorMessages';
-import { MAX_NAME_LENGTH, renameSchema } from '../schemas';
 
 interface RenameSheetProps {
   panorama: Panorama;

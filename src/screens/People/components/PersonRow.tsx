@@ -4,12 +4,15 @@ import type { ReactElement } from 'react';
 import { Avatar } from '../../../components/Avatar';
 import { Badge } from '../../../components/Badge';
 import { ListRow } from '../../../components/ListRow';
+import {
+  getValidityBadge,
+  type StatusBadge,
+} from '../../../components/people/validityBadge';
 import { toCalendarDate } from '../../../domain/calendarDate';
 import { getValidity } from '../../../domain/qualifications';
 import { i18n } from '../../../i18n';
 import { joinDetails } from '../../../i18n/format';
 import type { UserFilter, UserSummary } from '../../../services/api';
-import { getValidityBadge, type StatusBadge } from '../../Person/validityBadge';
 
 interface PersonRowProps {
   summary: UserSummary;

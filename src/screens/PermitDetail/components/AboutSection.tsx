@@ -8,13 +8,13 @@ import { ListRow } from '../../../components/ListRow';
 import { PermitBadge } from '../../../components/PermitBadge';
 import { RowGroup } from '../../../components/RowGroup';
 import { SectionHeader } from '../../../components/SectionHeader';
+import { TextCard } from '../../../components/TextCard';
 import { joinDetails } from '../../../i18n/format';
 import type { AppNavigation } from '../../../navigation/types';
 import type { Permit } from '../../../services/api';
 import { useOverlappingPermits } from '../hooks/useOverlappingPermits';
 import { styles } from '../styles';
 import { isShutdownDue } from './CurrentInstructions';
-import { TextCard } from './TextCard';
 
 export function AboutSection({ permit }: { permit: Permit }): ReactElement {
   const { t } = useTranslation();

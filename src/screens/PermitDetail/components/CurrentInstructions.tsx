@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { TextCard } from '../../../components/TextCard';
 import type { Permit } from '../../../services/api';
 import { isRemovingLocks } from '../pointGroups';
-import { TextCard } from './TextCard';
 
 export function isShutdownDue({ state, lockCount }: Permit): boolean {
   return state === 'isolating' && lockCount === 0;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { ActionMenu } from '../../../components/ActionMenu';
+import { useLocationActions } from '../../../hooks/useLocationActions';
 import type { Location } from '../../../services/api';
-import { useLocationActions } from '../../Location/useLocationActions';
 
 interface LocationMenuProps {
   location: Location;

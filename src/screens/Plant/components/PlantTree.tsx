@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { EquipmentRow } from '../../../components/EquipmentRow';
 import { List } from '../../../components/List';
 import { NoResultsState } from '../../../components/NoResultsState';
 import { usePermitListWatch } from '../../../hooks/useLiveWatch';
 import type { Location } from '../../../services/api';
-import { EquipmentRow } from '../../EquipmentList/components/EquipmentRow';
 import { styles } from '../styles';
 import { useTreeRows } from '../useTreeRows';
 import { LocationMenu } from './LocationMenu';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ReenergiseWarning } from '../../../components/ReenergiseWarning';
 import { isPermitActive } from '../../../domain/permitView';
 import { joinDetails } from '../../../i18n/format';
 import type { ActionOutcome } from '../../../redux/queue/submitAction';
-import { ReenergiseWarning } from '../components/ReenergiseWarning';
 import { useOtherPermitNumbers } from '../hooks/useOtherPermitNumbers';
 import { usePointAction } from '../PointActionContext';
 import { ResultSheet } from './ResultSheet';

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
+import { ReenergiseWarning } from '../../../components/ReenergiseWarning';
 import { RowGroup } from '../../../components/RowGroup';
 import { Text } from '../../../components/Text';
 import { isPermitActive } from '../../../domain/permitView';
@@ -16,7 +17,6 @@ import { joinDetails } from '../../../i18n/format';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectIsOnline } from '../../../redux/sync/selectors';
 import { LockRow } from '../components/LockRow';
-import { ReenergiseWarning } from '../components/ReenergiseWarning';
 import { StepPhoto } from '../components/StepPhoto';
 import { StepSheet } from '../components/StepSheet';
 import { useActionSubmission } from '../hooks/useActionSubmission';

@@ -5,8 +5,8 @@ import { RowGroup } from '../../../components/RowGroup';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { ZoomablePhoto } from '../../../components/ZoomablePhoto';
 import type { EnergyPoint } from '../../../services/api';
-import { PointPlanRow } from '../../FloorPlan/embedded/PointPlanRow';
-import { PointPanoramaRow } from '../../Panorama/components/PointPanoramaRow';
+import { PointPanoramaRow } from './PointPanoramaRow';
+import { PointPlanRow } from './PointPlanRow';
 
 /** The photo, floor plan and 360° view that lead a worker to an energy point. */
 export function PointPosition({ point }: { point: EnergyPoint }): ReactElement {

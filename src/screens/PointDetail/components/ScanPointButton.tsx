@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
+import { PermitChooser } from '../../../components/PermitChooser';
 import type { EnergyPoint, Permit, TestPoint } from '../../../services/api';
-import { PermitChooser } from '../../Scan/components/PermitChooser';
 
 interface ScanPointButtonProps {
   point: EnergyPoint | TestPoint;

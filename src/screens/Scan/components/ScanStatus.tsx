@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ScanPulse } from '../../../components/nfc/ScanPulse';
 import { Notice } from '../../../components/Notice';
 import { ResultPanel } from '../../../components/ResultPanel';
-import { ScanPulse } from '../../../components/ScanPulse';
 import { Text } from '../../../components/Text';
 import { spacing } from '../../../theme/tokens';
 import type { ScanFlow } from '../useScanFlow';

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
+import { ReenergiseWarning } from '../../../components/ReenergiseWarning';
 import { isQueueable, type QueueEntry } from '../../../domain/queuedAction';
 import { useOfflineReason } from '../../../hooks/useOfflineReason';
 import { useToast } from '../../../hooks/useToast';
@@ -11,7 +12,6 @@ import { removeRejectedLock } from '../../../redux/queue/removeRejectedLock';
 import { acknowledgeConflict } from '../../../redux/queue/thunks';
 import type { Permit } from '../../../services/api';
 import { getErrorMessage } from '../../../services/errorMessages';
-import { ReenergiseWarning } from '../../PointAction/components/ReenergiseWarning';
 
 interface RejectedLockButtonsProps {
   entry: QueueEntry;

@@ -2,6 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '../../../components/Badge';
+import { TagPointRow } from '../../../components/nfc/TagPointRow';
+import { TagStatusPanel } from '../../../components/nfc/TagStatusPanel';
 import { Notice } from '../../../components/Notice';
 import { RowGroup } from '../../../components/RowGroup';
 import { Screen } from '../../../components/Screen';
@@ -9,8 +11,6 @@ import type { EnergyPoint, TestPoint } from '../../../services/api';
 import { getErrorMessage } from '../../../services/errorMessages';
 import { useTagWriter } from '../hooks/useTagWriter';
 import { getWriterStatus } from '../writerStatus';
-import { TagPointRow } from './TagPointRow';
-import { TagStatusPanel } from './TagStatusPanel';
 import { WriteChecklist } from './WriteChecklist';
 import { WriterActions, type Batch } from './WriterActions';
 
