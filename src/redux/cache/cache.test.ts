@@ -133,6 +133,17 @@ it('does not rewrite the catalogue after an action', async () => {
   ]);
 });
 
+it('writes nothing when a live event repeats the stored records', async () => {
+  const { listWrittenCachePaths, realtimeClient } = await createSavedFixture();
+  const { permit, points } = buildSnapshot();
+
+  realtimeClient.emitPoints(points);
+  realtimeClient.emitPermit(permit);
+  await jest.advanceTimersByTimeAsync(1_000);
+
+  expect(listWrittenCachePaths()).toEqual([]);
+});
+
 it('is removed on sign-out', async () => {
   const { fileStore, store } = await createSavedFixture();
 

@@ -44,9 +44,22 @@ function requiresSnapshot(stored: Permit | undefined, next: Permit): boolean {
   );
 }
 
+/**
+ * A response and its live event carry the same record. Keeping the stored copy
+ * saves a render and a cache write.
+ */
+function isUpdate<Value extends { version: number }>(
+  stored: Value,
+  next: Value,
+): boolean {
+  return stored.version === next.version
+    ? JSON.stringify(stored) !== JSON.stringify(next)
+    : stored.version < next.version;
+}
+
 export function upsertPermit(tables: PermitTables, permit: Permit): void {
   const stored = tables.permits[permit.id];
-  if (stored && stored.version > permit.version) {
+  if (stored && !isUpdate(stored, permit)) {
     return;
   }
   if (requiresSnapshot(stored, permit)) {
@@ -65,7 +78,7 @@ export function upsertRows(tables: PermitTables, newRows: PermitPoint[]): void {
     const storedRow = rows[index];
     if (!storedRow) {
       rows.push(newRow);
-    } else if (storedRow.version <= newRow.version) {
+    } else if (isUpdate(storedRow, newRow)) {
       rows[index] = newRow;
     }
     if (storedRow?.stepIndex !== newRow.stepIndex) {
