@@ -2,16 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionMenu } from '../../../components/ActionMenu';
-import { HeaderButton } from '../../../components/HeaderButton';
-import { useConfirmation } from '../../../hooks/useConfirmation';
+import { HeaderMenu } from '../../../components/HeaderMenu';
+import { useConfirmedMutation } from '../../../hooks/useConfirmedMutation';
 import { useOfflineReason } from '../../../hooks/useOfflineReason';
-import { useToast } from '../../../hooks/useToast';
 import {
   useDeletePanoramaMutation,
   type Panorama,
 } from '../../../services/api';
-import { getErrorMessage } from '../../../services/errorMessages';
 import { RenameSheet } from './RenameSheet';
 
 /** The header button that renames or deletes a view. */
@@ -22,49 +19,36 @@ export function PanoramaMenu({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const showToast = useToast();
-  const requestConfirmation = useConfirmation();
+  const runMutation = useConfirmedMutation();
   const disabledReason = useOfflineReason();
   const [deletePanorama] = useDeletePanoramaMutation();
-  const [openSheet, setOpenSheet] = useState<'menu' | 'rename'>();
+  const [isRenaming, setIsRenaming] = useState(false);
   const { id, name } = panorama;
 
   async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('panorama.menu.deleteTitle', { name }),
+    const isDeleted = await runMutation({
+      title: t('catalogue.commands.delete.title', { name }),
       message: t('panorama.menu.deleteMessage'),
       confirmLabel: t('common.delete'),
-      isDestructive: true,
+      sendRequest: () => deletePanorama({ id }),
+      successMessage: t('catalogue.commands.delete.done', { name }),
     });
-    if (!isConfirmed) {
-      return;
-    }
-    const { error } = await deletePanorama({ id });
-    if (error) {
-      showToast({ message: getErrorMessage(error), tone: 'danger' });
-    } else {
-      showToast({ message: t('panorama.menu.deleted', { name }) });
+    if (isDeleted && navigation.isFocused()) {
       navigation.goBack();
     }
   }
 
   return (
     <>
-      <HeaderButton
-        icon="ellipsis-horizontal"
+      <HeaderMenu
         label={t('panorama.menu.open')}
-        onPress={() => setOpenSheet('menu')}
-      />
-      <ActionMenu
-        isOpen={openSheet === 'menu'}
-        onClose={() => setOpenSheet(undefined)}
         title={name}
         actions={[
           {
             label: t('panorama.menu.rename'),
             icon: 'pencil',
             disabledReason,
-            onPress: () => setOpenSheet('rename'),
+            onPress: () => setIsRenaming(true),
           },
           {
             label: t('panorama.menu.delete'),
@@ -75,11 +59,8 @@ export function PanoramaMenu({
           },
         ]}
       />
-      {openSheet === 'rename' && (
-        <RenameSheet
-          panorama={panorama}
-          onClose={() => setOpenSheet(undefined)}
-        />
+      {isRenaming && (
+        <RenameSheet panorama={panorama} onClose={() => setIsRenaming(false)} />
       )}
     </>
   );

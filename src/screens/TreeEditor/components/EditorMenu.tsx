@@ -1,8 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionMenu } from '../../../components/ActionMenu';
-import { HeaderButton } from '../../../components/HeaderButton';
+import { HeaderMenu } from '../../../components/HeaderMenu';
 import { useOfflineReason } from '../../../hooks/useOfflineReason';
 import type { TreeDraft } from '../hooks/useTreeDraft';
 import {
@@ -25,44 +24,35 @@ export function EditorMenu({
 }: EditorMenuProps): ReactElement {
   const { t } = useTranslation();
   const offlineReason = useOfflineReason();
-  const [isOpen, setIsOpen] = useState(false);
 
   return (
-    <>
-      <HeaderButton
-        icon="ellipsis-horizontal"
-        label={t('tree.editor.menu')}
-        onPress={() => setIsOpen(true)}
-      />
-      <ActionMenu
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-        title={t('tree.editor.menu')}
-        actions={[
-          {
-            label: t('tree.editor.undo'),
-            icon: 'arrow-undo-outline',
-            disabledReason: draft.canUndo
-              ? undefined
-              : t('tree.editor.nothingToUndo'),
-            onPress: draft.undoEdit,
-          },
-          ...instructionFields.map(({ name, icon }) => ({
-            label: t(`tree.instructions.${name}.label`),
-            icon,
-            onPress: () => onEditInstructions(name),
-          })),
-          {
-            label: t('tree.discard.action'),
-            icon: 'trash-outline',
-            isDestructive: true,
-            disabledReason: hasSavedDraft
-              ? offlineReason
-              : t('tree.discard.noDraft'),
-            onPress: onDiscard,
-          },
-        ]}
-      />
-    </>
+    <HeaderMenu
+      label={t('tree.editor.menu')}
+      title={t('tree.editor.menu')}
+      actions={[
+        {
+          label: t('tree.editor.undo'),
+          icon: 'arrow-undo-outline',
+          disabledReason: draft.canUndo
+            ? undefined
+            : t('tree.editor.nothingToUndo'),
+          onPress: draft.undoEdit,
+        },
+        ...instructionFields.map(({ name, icon }) => ({
+          label: t(`tree.instructions.${name}.label`),
+          icon,
+          onPress: () => onEditInstructions(name),
+        })),
+        {
+          label: t('tree.discard.action'),
+          icon: 'trash-outline',
+          isDestructive: true,
+          disabledReason: hasSavedDraft
+            ? offlineReason
+            : t('tree.discard.noDraft'),
+          onPress: onDiscard,
+        },
+      ]}
+    />
   );
 }
