@@ -1,13 +1,10 @@
 import { z } from 'zod';
 
 import { i18n } from '../i18n';
+import { nameSchema } from './fieldSchemas';
 
-export const MAX_NAME_LENGTH = 120;
+export const panoramaNameSchema = z.object({ name: nameSchema });
 
-export const renameSchema = z.object({
-  name: z.string().trim().min(1, i18n.t('panorama.form.nameRequired')),
-});
-
-export const newPanoramaSchema = renameSchema.extend({
+export const newPanoramaSchema = panoramaNameSchema.extend({
   imageUrl: z.string().min(1, i18n.t('panorama.form.imageRequired')),
 });

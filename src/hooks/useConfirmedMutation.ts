@@ -1,6 +1,5 @@
-import { getErrorMessage } from '../services/errorMessages';
 import { useConfirmation, type ConfirmationOptions } from './useConfirmation';
-import { useToast } from './useToast';
+import { useOutcomeToast } from './useOutcomeToast';
 
 export interface ConfirmedMutation extends ConfirmationOptions {
   sendRequest: () => Promise<{ error?: unknown }>;
@@ -15,7 +14,7 @@ export function useConfirmedMutation(): (
   mutation: ConfirmedMutation,
 ) => Promise<boolean> {
   const requestConfirmation = useConfirmation();
-  const showToast = useToast();
+  const showOutcome = useOutcomeToast();
 
   return async function runMutation({
     sendRequest,
@@ -28,11 +27,7 @@ export function useConfirmedMutation(): (
       return false;
     }
     const { error } = await sendRequest();
-    showToast(
-      error
-        ? { message: getErrorMessage(error), tone: 'danger' }
-        : { message: successMessage },
-    );
+    showOutcome(error, successMessage);
     return !error;
   };
 }

@@ -6,11 +6,10 @@ import { formatList } from '../i18n/format';
 import { useAppSelector } from '../redux/hooks';
 import { selectUserId } from '../redux/session/selectors';
 import type { Permit } from '../services/api';
-import { getErrorMessage } from '../services/errorMessages';
 import { useConfirmedMutation } from './useConfirmedMutation';
 import { useHasPermission } from './useHasPermission';
 import { useOfflineReason } from './useOfflineReason';
-import { useToast } from './useToast';
+import { useOutcomeToast } from './useOutcomeToast';
 
 type RecordMutation = (argument: {
   id: string;
@@ -37,18 +36,14 @@ export function useRecordActions({
   const navigation = useNavigation();
   const offlineReason = useOfflineReason();
   const runMutation = useConfirmedMutation();
-  const showToast = useToast();
+  const showOutcome = useOutcomeToast();
   const isCreator = useAppSelector(selectUserId) === createdBy;
   const isAdministrator = useHasPermission('manage_users');
   const permitNumbers = formatList(openPermits.map(permit => permit.number));
 
   async function restoreRecord(): Promise<void> {
     const { error } = await mutations.restore({ id });
-    showToast(
-      error
-        ? { tone: 'danger', message: getErrorMessage(error) }
-        : { message: t('catalogue.commands.restore.done', { name }) },
-    );
+    showOutcome(error, t('catalogue.commands.restore.done', { name }));
   }
 
   async function archiveRecord(): Promise<void> {

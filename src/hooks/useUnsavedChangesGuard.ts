@@ -1,8 +1,8 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { useConfirmation, type ConfirmationOptions } from './useConfirmation';
+import { type ConfirmationOptions } from './useConfirmation';
+import { useDiscardConfirmation } from './useDiscardConfirmation';
 
 /**
  * Requests confirmation before the screen is removed while `isDirty`. Returns a function
@@ -12,23 +12,12 @@ export function useUnsavedChangesGuard(
   isDirty: boolean,
   wording?: ConfirmationOptions,
 ): () => void {
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  const requestConfirmation = useConfirmation();
+  const confirmDiscard = useDiscardConfirmation(wording);
   const isLeavingAllowed = useRef(false);
 
   usePreventRemove(isDirty, async ({ data }) => {
-    const shouldLeave =
-      isLeavingAllowed.current ||
-      (await requestConfirmation({
-        title: t('components.unsavedChanges.title'),
-        message: t('components.unsavedChanges.message'),
-        confirmLabel: t('components.unsavedChanges.discard'),
-        cancelLabel: t('components.unsavedChanges.keepEditing'),
-        isDestructive: true,
-        ...wording,
-      }));
-    if (shouldLeave) {
+    if (isLeavingAllowed.current || (await confirmDiscard())) {
       navigation.dispatch(data.action);
     }
   });

@@ -1,17 +1,12 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import {
-  MAX_NAME_LENGTH,
-  newPanoramaSchema,
-} from '../../domain/panoramaSchemas';
-import { useConfirmation } from '../../hooks/useConfirmation';
+import { newPanoramaSchema } from '../../domain/panoramaSchemas';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
+import { useRequestForm } from '../../hooks/useRequestForm';
 import { selectLocation } from '../../redux/catalogue/selectors';
 import { useAppSelector } from '../../redux/hooks';
 import { useCreatePanoramaMutation, type Panorama } from '../../services/api';
-import { setFormErrors } from '../../services/errorMessages';
 import { PhotoField } from '../form/PhotoField';
 import { TextField } from '../form/TextField';
 import { MutationSheet } from '../MutationSheet';
@@ -28,39 +23,25 @@ export function AddPanoramaSheet({
   onClose,
 }: AddPanoramaSheetProps): ReactElement {
   const { t } = useTranslation();
-  const requestConfirmation = useConfirmation();
+  const confirmDiscard = useDiscardConfirmation();
   const location = useAppSelector(state => selectLocation(state, locationId));
   const [createPanorama] = useCreatePanoramaMutation();
   const [isUploadPending, setIsUploadPending] = useState(false);
-  const form = useForm({
-    resolver: zodResolver(newPanoramaSchema),
+  const { form, submitForm, errorMessage } = useRequestForm({
+    schema: newPanoramaSchema,
     defaultValues: { name: location?.name ?? '', imageUrl: '' },
-  });
-  const { errors, isDirty } = form.formState;
-
-  const submitForm = form.handleSubmit(async values => {
-    const { data, error } = await createPanorama({
-      panoramaInput: { locationId, ...values },
-    });
-    if (data) {
+    sendValues: values =>
+      createPanorama({ panoramaInput: { locationId, ...values } }).unwrap(),
+    onSaved: panorama => {
       onClose();
-      onCreated(data);
-    } else {
-      setFormErrors(form, error);
-    }
+      onCreated(panorama);
+    },
   });
+  const { isDirty } = form.formState;
 
   async function requestClose(): Promise<void> {
-    const canClose =
-      !(isDirty || isUploadPending) ||
-      (await requestConfirmation({
-        title: t('components.unsavedChanges.title'),
-        message: t('components.unsavedChanges.message'),
-        confirmLabel: t('components.unsavedChanges.discard'),
-        cancelLabel: t('components.unsavedChanges.keepEditing'),
-        isDestructive: true,
-      }));
-    if (canClose) {
+    const hasInput = isDirty || isUploadPending;
+    if (!hasInput || (await confirmDiscard())) {
       onClose();
     }
   }
@@ -73,7 +54,7 @@ export function AddPanoramaSheet({
         disabledReason: isUploadPending ? t('media.pendingReason') : undefined,
         onPress: submitForm,
       }}
-      errorMessage={errors.root?.server?.message}
+      errorMessage={errorMessage}
       onClose={requestClose}
     >
       <PhotoField
@@ -88,7 +69,6 @@ export function AddPanoramaSheet({
         control={form.control}
         name="name"
         label={t('panorama.form.name')}
-        maxLength={MAX_NAME_LENGTH}
       />
     </MutationSheet>
   );

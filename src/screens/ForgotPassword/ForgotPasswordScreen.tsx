@@ -1,15 +1,13 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AuthFormScreen } from '../../components/form/AuthFormScreen';
 import { EmailField } from '../../components/form/EmailField';
 import { Notice } from '../../components/Notice';
 import { accessCodeRequestSchema } from '../../domain/accountSchemas';
+import { useRequestForm } from '../../hooks/useRequestForm';
 import type { AuthScreenProps } from '../../navigation/types';
 import { useRequestAccessCodeMutation } from '../../services/api';
-import { setFormErrors } from '../../services/errorMessages';
 
 export function ForgotPasswordScreen({
   navigation,
@@ -17,20 +15,15 @@ export function ForgotPasswordScreen({
 }: AuthScreenProps<'ForgotPassword'>): ReactElement {
   const { t } = useTranslation();
   const [requestAccessCode] = useRequestAccessCodeMutation();
-  const form = useForm({
-    resolver: zodResolver(accessCodeRequestSchema),
+  const { form, submitForm, errorMessage } = useRequestForm({
+    schema: accessCodeRequestSchema,
     defaultValues: route.params,
+    sendValues: accessCodeRequest =>
+      requestAccessCode({ accessCodeRequest }).unwrap(),
+    onSaved: (_result, { email }) =>
+      navigation.navigate('SetPassword', { email, isCodeRequested: true }),
   });
-  const { errors, isSubmitting } = form.formState;
-
-  const submitForm = form.handleSubmit(async ({ email }) => {
-    const { error } = await requestAccessCode({ accessCodeRequest: { email } });
-    if (error) {
-      setFormErrors(form, error);
-    } else {
-      navigation.navigate('SetPassword', { email, isCodeRequested: true });
-    }
-  });
+  const { isSubmitting } = form.formState;
 
   return (
     <AuthFormScreen
@@ -40,7 +33,7 @@ export function ForgotPasswordScreen({
         title: t('passwords.forgot.heading'),
         message: t('passwords.forgot.message'),
       }}
-      errorMessage={errors.root?.server?.message}
+      errorMessage={errorMessage}
       submitButton={{
         label: t('passwords.forgot.submit'),
         isLoading: isSubmitting,

@@ -1,14 +1,12 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { PhoneField } from '../../../components/form/PhoneField';
 import { MutationSheet } from '../../../components/MutationSheet';
 import { contactSchema } from '../../../domain/accountSchemas';
+import { useRequestForm } from '../../../hooks/useRequestForm';
 import { useToast } from '../../../hooks/useToast';
 import { useUpdateAccountMutation } from '../../../services/api';
-import { setFormErrors } from '../../../services/errorMessages';
 
 interface PhoneSheetProps {
   phone?: string;
@@ -22,26 +20,21 @@ export function PhoneSheet({
   const { t } = useTranslation();
   const showToast = useToast();
   const [updateAccount] = useUpdateAccountMutation();
-  const form = useForm({
-    resolver: zodResolver(contactSchema),
+  const { form, submitForm, errorMessage } = useRequestForm({
+    schema: contactSchema,
     defaultValues: { phone },
-  });
-
-  const submitForm = form.handleSubmit(async contactInput => {
-    const { error } = await updateAccount({ contactInput });
-    if (error) {
-      setFormErrors(form, error);
-      return;
-    }
-    showToast({ message: t('account.phoneSaved') });
-    onClose();
+    sendValues: contactInput => updateAccount({ contactInput }).unwrap(),
+    onSaved: () => {
+      showToast({ message: t('account.phoneSaved') });
+      onClose();
+    },
   });
 
   return (
     <MutationSheet
       title={t('account.phoneTitle')}
       submitButton={{ label: t('common.save'), onPress: submitForm }}
-      errorMessage={form.formState.errors.root?.server?.message}
+      errorMessage={errorMessage}
       onClose={onClose}
     >
       <PhoneField control={form.control} name="phone" />

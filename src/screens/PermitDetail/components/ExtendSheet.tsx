@@ -1,20 +1,14 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { addHours, max, roundToNearestMinutes } from 'date-fns';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { MutationSheet } from '../../../components/MutationSheet';
 import { DateTimeField } from '../../../components/form/DateTimeField';
 import { createExtensionSchema } from '../../../domain/permitSchemas';
+import { useRequestForm } from '../../../hooks/useRequestForm';
 import { useToast } from '../../../hooks/useToast';
 import { formatTimePhrase } from '../../../i18n/format';
-import {
-  useExtendPermitMutation,
-  type ExtensionInput,
-  type Permit,
-} from '../../../services/api';
-import { setFormErrors } from '../../../services/errorMessages';
+import { useExtendPermitMutation, type Permit } from '../../../services/api';
 
 const DEFAULT_EXTENSION_HOURS = 2;
 
@@ -37,31 +31,25 @@ export function ExtendSheet({
   });
   const showToast = useToast();
   const [extendPermit] = useExtendPermitMutation();
-  const form = useForm({
-    resolver: zodResolver(createExtensionSchema(permit.plannedEnd)),
+  const { form, submitForm, errorMessage } = useRequestForm({
+    schema: createExtensionSchema(permit.plannedEnd),
     defaultValues: { plannedEnd: getDefaultEnd(permit.plannedEnd) },
+    sendValues: extensionInput =>
+      extendPermit({ id: permit.id, extensionInput }).unwrap(),
+    onSaved: (_permit, { plannedEnd }) => {
+      showToast({ message: t('done', { time: formatTimePhrase(plannedEnd) }) });
+      onClose();
+    },
   });
-
-  async function saveExtension(extensionInput: ExtensionInput): Promise<void> {
-    const { error } = await extendPermit({ id: permit.id, extensionInput });
-    if (error) {
-      setFormErrors(form, error);
-      return;
-    }
-    showToast({
-      message: t('done', { time: formatTimePhrase(extensionInput.plannedEnd) }),
-    });
-    onClose();
-  }
 
   return (
     <MutationSheet
       title={t('action')}
       submitButton={{
         label: t('action'),
-        onPress: form.handleSubmit(saveExtension),
+        onPress: submitForm,
       }}
-      errorMessage={form.formState.errors.root?.server?.message}
+      errorMessage={errorMessage}
       onClose={onClose}
     >
       <DateTimeField

@@ -1,18 +1,14 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { CrewPicker } from '../../../components/CrewPicker';
 import { MutationSheet } from '../../../components/MutationSheet';
 import { Notice } from '../../../components/Notice';
 import { assigneesSchema } from '../../../domain/permitSchemas';
+import { useRequestForm } from '../../../hooks/useRequestForm';
 import { useToast } from '../../../hooks/useToast';
-import {
-  useReassignPermitMutation,
-  type AssigneesInput,
-} from '../../../services/api';
-import { setFormErrors } from '../../../services/errorMessages';
+import { useReassignPermitMutation } from '../../../services/api';
 import { useNameList } from '../hooks/useNameList';
 import { countLocksByOwner } from '../pointGroups';
 import type { PermitProps } from '../types';
@@ -31,9 +27,15 @@ export function ReassignSheet({
   });
   const showToast = useToast();
   const [reassignPermit] = useReassignPermitMutation();
-  const form = useForm({
-    resolver: zodResolver(assigneesSchema),
+  const { form, submitForm, errorMessage } = useRequestForm({
+    schema: assigneesSchema,
     defaultValues: { assignedUserIds: permit.assignedUserIds },
+    sendValues: assigneesInput =>
+      reassignPermit({ id: permit.id, assigneesInput }).unwrap(),
+    onSaved: () => {
+      showToast({ message: t('done') });
+      onClose();
+    },
   });
   const { field, fieldState } = useController({
     control: form.control,
@@ -44,21 +46,11 @@ export function ReassignSheet({
     lockOwnerIds.filter(ownerId => !field.value.includes(ownerId)),
   );
 
-  async function saveCrew(assigneesInput: AssigneesInput): Promise<void> {
-    const { error } = await reassignPermit({ id: permit.id, assigneesInput });
-    if (error) {
-      setFormErrors(form, error);
-      return;
-    }
-    showToast({ message: t('done') });
-    onClose();
-  }
-
   return (
     <MutationSheet
       title={t('action')}
-      submitButton={{ label: t('save'), onPress: form.handleSubmit(saveCrew) }}
-      errorMessage={form.formState.errors.root?.server?.message}
+      submitButton={{ label: t('save'), onPress: submitForm }}
+      errorMessage={errorMessage}
       onClose={onClose}
     >
       <CrewPicker

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useConfirmation } from '../../../hooks/useConfirmation';
-import { useToast } from '../../../hooks/useToast';
+import { useOutcomeToast } from '../../../hooks/useOutcomeToast';
 import { formatList } from '../../../i18n/format';
 import { useAppStore } from '../../../redux/hooks';
 import { selectOpenPermitsAtPoint } from '../../../redux/permits/selectors';
@@ -10,7 +10,6 @@ import {
   type EnergyPoint,
   type TestPoint,
 } from '../../../services/api';
-import { getErrorMessage } from '../../../services/errorMessages';
 
 interface TagRetirement {
   retireTag: (point: EnergyPoint | TestPoint) => Promise<void>;
@@ -21,7 +20,7 @@ export function useRetireTag(): TagRetirement {
   const { t } = useTranslation();
   const store = useAppStore();
   const requestConfirmation = useConfirmation();
-  const showToast = useToast();
+  const showOutcome = useOutcomeToast();
   const [unbindTag, { isLoading }] = useUnbindTagMutation();
 
   async function retireTag({
@@ -45,11 +44,7 @@ export function useRetireTag(): TagRetirement {
     });
     if (isConfirmed) {
       const { error } = await unbindTag({ id });
-      showToast(
-        error
-          ? { message: getErrorMessage(error), tone: 'danger' }
-          : { message: t('nfc.section.retired') },
-      );
+      showOutcome(error, t('nfc.section.retired'));
     }
   }
 
