@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { Button } from '../../../components/Button';
 import { TextField } from '../../../components/form/TextField';
@@ -21,6 +20,7 @@ import { useStepTagUid } from '../hooks/useStepTagUid';
 import { ResultSheet } from '../outcomes/ResultSheet';
 import { SubmissionErrorSheet } from '../outcomes/SubmissionErrorSheet';
 import { usePointAction } from '../PointActionContext';
+import { confirmationSchema } from '../schemas';
 
 /** Confirms manually recorded work: by a scan or, for an unreadable tag, by an issuer's reason. */
 export function ConfirmSheet({ step }: { step: PointView }): ReactElement {
@@ -37,11 +37,7 @@ export function ConfirmSheet({ step }: { step: PointView }): ReactElement {
     handleSubmit,
   } = useForm({
     defaultValues: { confirmationReason: '' },
-    resolver: zodResolver(
-      z.object({
-        confirmationReason: z.string().trim().min(1, t('common.required')),
-      }),
-    ),
+    resolver: zodResolver(confirmationSchema),
   });
   useUnsavedChangesGuard(isDirty && !isSubmitting && !outcome);
 

@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { Button } from '../../../components/Button';
 import { CheckboxField } from '../../../components/form/CheckboxField';
@@ -19,6 +18,7 @@ import { useOtherPermitNumbers } from '../hooks/useOtherPermitNumbers';
 import { RefusalSheet } from '../outcomes/RefusalSheet';
 import { RemovalOutcomeSheet } from '../outcomes/RemovalOutcomeSheet';
 import { usePointAction } from '../PointActionContext';
+import { overrideSchema } from '../schemas';
 
 const CHECK_NAMES = [
   'isOwnerUnable',
@@ -36,9 +36,6 @@ export function OverrideSheet({ lock }: { lock: LockView }): ReactElement {
   const otherPermitNumbers = useOtherPermitNumbers();
   const { outcome, isSubmitting, submitFields, clearOutcome } =
     useActionSubmission(lockStep);
-  const requiredCheck = z
-    .boolean()
-    .refine(Boolean, t('pointAction.override.checkRequired'));
   const {
     control,
     formState: { isDirty },
@@ -50,14 +47,7 @@ export function OverrideSheet({ lock }: { lock: LockView }): ReactElement {
       isContactTried: false,
       overrideReason: '',
     },
-    resolver: zodResolver(
-      z.object({
-        isOwnerUnable: requiredCheck,
-        isOwnerClear: requiredCheck,
-        isContactTried: requiredCheck,
-        overrideReason: z.string().trim().min(1, t('common.required')),
-      }),
-    ),
+    resolver: zodResolver(overrideSchema),
   });
   useUnsavedChangesGuard(isDirty && !isSubmitting && !outcome);
 
