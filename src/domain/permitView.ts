@@ -64,6 +64,13 @@ export function isPermitIssuer(
   return userId === issuerId || userId === startedById;
 }
 
+export function isPermitAssignee(
+  { assignedUserIds }: Permit,
+  userId: string | undefined,
+): boolean {
+  return assignedUserIds.some(id => id === userId);
+}
+
 /** Whether `userId` issued the permit, is assigned to it or has a lock in it. */
 export function isUserInvolved(
   { permit, points = [] }: PermitWithPoints,
@@ -71,7 +78,7 @@ export function isUserInvolved(
 ): boolean {
   return (
     isPermitIssuer(permit, userId) ||
-    permit.assignedUserIds.some(id => id === userId) ||
+    isPermitAssignee(permit, userId) ||
     points.some(point => hasOwnLock(point, userId))
   );
 }

@@ -1,7 +1,11 @@
 import { isRecorded } from './permitSteps';
-import { isPermitActive, type PermitView, type PointView } from './permitView';
-
-export type LockView = NonNullable<PointView['locks']>[number];
+import {
+  isPermitActive,
+  isPermitAssignee,
+  type PermitView,
+  type PointView,
+} from './permitView';
+import type { LockView } from './permitView';
 
 export type TestStep = PointView & Required<Pick<PointView, 'test'>>;
 
@@ -87,15 +91,15 @@ export function chooseInitialTask(situation: TaskSituation): PointTask {
   }
 
   // At a colleague's lock, a locker may have come to add a lock rather than to test.
-  const isAssigned = permit.assignedUserIds.some(id => id === userId);
-  const mayAddLock =
+  const isAssigned = isPermitAssignee(permit, userId);
+  const canAddLock =
     !requestedTest &&
     isAssigned &&
     situation.hasLockPermission &&
     !hasAcceptedLock(lockStep, userId);
   const candidateTests = requestedTest ? [requestedTest] : testSteps;
   const dueTest = candidateTests.find(step => !isRecorded(step));
-  if (dueTest && situation.hasTestPermission && !mayAddLock) {
+  if (dueTest && situation.hasTestPermission && !canAddLock) {
     return { type: 'test', step: dueTest };
   }
 

@@ -2,6 +2,7 @@ import type { Permission } from '../services/api';
 import { listRemainingSteps, type PermitStep } from './permitSteps';
 import {
   isPermitActive,
+  isPermitAssignee,
   isPermitIssuer,
   type PermitView,
   type PermitWithPoints,
@@ -41,7 +42,7 @@ function listPointTasks(
   { permit, points = [] }: PermitWithPoints,
   { userId, permissions }: TaskOwner,
 ): PointTask[] {
-  const isAssigned = permit.assignedUserIds.some(id => id === userId);
+  const isAssigned = isPermitAssignee(permit, userId);
   const lockedPointIds = new Set(
     points.filter(row => row.state === 'locked').map(row => row.pointId),
   );

@@ -26,7 +26,6 @@ export interface TagScanner {
   /** The last failure. Cleared by the next tag or by `startScan`. */
   errorCode?: TagErrorCode;
   startScan: () => void;
-  openSettings: () => Promise<void>;
 }
 
 /**
@@ -68,6 +67,5 @@ export function useTagScanner({
       setErrorCode(undefined);
       setIsRequested(true);
     },
-    openSettings: () => tagIO.openSettings(),
   };
 }

@@ -2,7 +2,7 @@ import { i18n } from '.';
 import type { EnergyType, UserEligibility } from '../services/api';
 import { formatList } from './format';
 
-function formatEnergyTypes(
+function formatEnergyTypePhrase(
   energyTypes: EnergyType[],
   conjunction: 'and' | 'or',
 ): string {
@@ -34,7 +34,7 @@ export function describeLockEligibility(
   return lockableTypes.length === energyTypes.length
     ? i18n.t('permits.crew.mayLockAll')
     : i18n.t('permits.crew.mayLock', {
-        energyTypes: formatEnergyTypes(lockableTypes, 'and'),
+        energyTypes: formatEnergyTypePhrase(lockableTypes, 'and'),
       });
 }
 
@@ -55,11 +55,11 @@ export function describeCoverageGaps(
   return [
     unlockableTypes.length > 0 &&
       i18n.t('permits.crew.noLocker', {
-        energyTypes: formatEnergyTypes(unlockableTypes, 'or'),
+        energyTypes: formatEnergyTypePhrase(unlockableTypes, 'or'),
       }),
     untestableTypes.length > 0 &&
       i18n.t('permits.crew.noTester', {
-        energyTypes: formatEnergyTypes(untestableTypes, 'or'),
+        energyTypes: formatEnergyTypePhrase(untestableTypes, 'or'),
       }),
   ]
     .filter(Boolean)

@@ -35,7 +35,7 @@ export function formatDate(instant: Instant): string {
 }
 
 /** "Today", "Mon 11 Jan" or, in another year, "14 Sep 2026". */
-export function formatDay(instant: Instant, now: number = Date.now()): string {
+function formatDay(instant: Instant, now: number = Date.now()): string {
   const date = parseInstant(instant);
   switch (differenceInCalendarDays(date, now)) {
     case -1:
@@ -132,4 +132,8 @@ export function joinDetails(
   ...details: (string | false | undefined)[]
 ): string {
   return details.filter(Boolean).join(' · ');
+}
+
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
 }

@@ -1,4 +1,4 @@
-import type { EnergyPoint, TestPoint } from '../services/api';
+import type { EnergyPoint, PermitTest, TestPoint } from '../services/api';
 import { formatReading, joinDetails } from './format';
 import { i18n } from './index';
 
@@ -28,4 +28,14 @@ export function formatTestLimits(
     expected: formatReading(point.expectedValue, point.unit),
     tolerance: formatReading(point.tolerance),
   });
+}
+
+/** "0.3 V". Undefined for a pass/fail test, whose value only encodes its result. */
+export function formatTestReading(
+  test: PermitTest | undefined,
+  value: number | undefined,
+): string | undefined {
+  return test?.kind === 'measurement' && value !== undefined
+    ? formatReading(value, test.unit)
+    : undefined;
 }

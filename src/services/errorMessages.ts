@@ -1,12 +1,13 @@
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import { i18n } from '../i18n';
+import { capitalizeText } from '../i18n/format';
 import { clientErrorCodes, toApiError } from './apiError';
 
 /** Returns the text for users of any error thrown or returned by a request. */
 export function getErrorMessage(error: unknown): string {
   const { code, reason } = toApiError(error);
   if (reason) {
-    return reason.charAt(0).toUpperCase() + reason.slice(1);
+    return capitalizeText(reason);
   }
   const clientCode = clientErrorCodes.find(candidate => candidate === code);
   return i18n.t(`errors.${clientCode ?? 'unknown'}`);

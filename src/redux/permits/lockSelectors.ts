@@ -55,6 +55,11 @@ export const selectOtherPermitLocks = createSelector(
     ),
 );
 
+export const selectOtherPermitNumbers = createSelector(
+  [selectOtherPermitLocks],
+  locks => [...new Set(locks.map(({ permit }) => permit.number))],
+);
+
 /** The worst marker of each energy point across permits, given the rows of each. */
 export function collectMarkerStates(
   rowLists: (PointView[] | undefined)[],
@@ -73,7 +78,7 @@ export function collectMarkerStates(
   return markerStates;
 }
 
-export const selectMarkerStates = createSelector([selectOpenViews], views =>
+const selectMarkerStates = createSelector([selectOpenViews], views =>
   collectMarkerStates(views.map(view => view.points)),
 );
 

@@ -1,3 +1,4 @@
+import { isRecorded } from '../../domain/permitSteps';
 import {
   isPermitActive,
   type PermitView,
@@ -39,7 +40,7 @@ export function findNextTest(
   if (!isPermitActive(permit) || point.state !== 'locked') {
     return undefined;
   }
-  return tests.find(test => test.state !== 'tested' && !test.hasPendingPass);
+  return tests.find(test => !isRecorded(test));
 }
 
 /** Returns the first step that was selected manually and still needs confirmation. */

@@ -4,7 +4,8 @@ import {
   type PointView,
 } from '../../domain/permitView';
 import { i18n } from '../../i18n';
-import { formatReading, formatTimestamp, joinDetails } from '../../i18n/format';
+import { formatTimestamp, joinDetails } from '../../i18n/format';
+import { formatTestReading } from '../../i18n/formatPoint';
 import type { PermitLock } from '../../services/api';
 import type { Tone } from '../../theme/colors';
 import { findNextTest, type PointGroup } from './pointGroups';
@@ -39,10 +40,7 @@ function describeLock({
 function describeTestResult(step: PointView): PointLine | undefined {
   const { code, test } = step;
   const value = step.pendingValue ?? step.measuredValue;
-  const reading =
-    test?.kind === 'measurement' && value !== undefined
-      ? formatReading(value, test.unit)
-      : undefined;
+  const reading = formatTestReading(test, value);
 
   if (step.state === 'tested' || step.hasPendingPass) {
     return {

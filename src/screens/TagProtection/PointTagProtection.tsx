@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
+import { NfcSettingsButton } from '../../components/nfc/NfcSettingsButton';
 import { TagPointRow } from '../../components/nfc/TagPointRow';
 import {
   getErrorStatus,
@@ -14,7 +15,6 @@ import { TagStatusPanel } from '../../components/nfc/TagStatusPanel';
 import { Notice } from '../../components/Notice';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
-import { useDependencies } from '../../device/DependenciesContext';
 import { i18n } from '../../i18n';
 import type { EnergyPoint, TestPoint } from '../../services/api';
 import { useTagProtection, type TagProtection } from './useTagProtection';
@@ -59,7 +59,6 @@ export function PointTagProtection({
 }: PointTagProtectionProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { tagIO } = useDependencies();
   const protection = useTagProtection(point, tagUid);
   const { state, availability, startProtection } = protection;
   const needsConfirmation =
@@ -70,13 +69,7 @@ export function PointTagProtection({
       <Button label={t('common.done')} onPress={navigation.goBack} />
     ) : (
       <>
-        {availability === 'disabled' && (
-          <Button
-            label={t('nfc.openSettings')}
-            icon="settings-outline"
-            onPress={() => tagIO.openSettings()}
-          />
-        )}
+        {availability === 'disabled' && <NfcSettingsButton />}
         {needsConfirmation && (
           <Button
             label={t('nfc.protection.confirm')}

@@ -8,8 +8,8 @@ import type { PointView } from '../../../domain/permitView';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useNow } from '../../../hooks/useNow';
 import { i18n } from '../../../i18n';
-import { formatAge, formatReading, joinDetails } from '../../../i18n/format';
-import { formatPointName } from '../../../i18n/formatPoint';
+import { formatAge, joinDetails } from '../../../i18n/format';
+import { formatPointName, formatTestReading } from '../../../i18n/formatPoint';
 import { selectFailedReading } from '../../../redux/floorPlans/markerSelectors';
 import { useAppSelector } from '../../../redux/hooks';
 import type { EnergyPoint } from '../../../services/api';
@@ -23,10 +23,7 @@ interface FailureRowProps extends ScopeProps {
 /** "2.4 bar · Marcus Lee · 1 minute ago" */
 function describeReading(reading: PointView, now: number): string {
   const { test, measuredValue, actorName, at } = reading;
-  const value =
-    test?.kind === 'measurement' && measuredValue !== undefined
-      ? formatReading(measuredValue, test.unit)
-      : undefined;
+  const value = formatTestReading(test, measuredValue);
   return reading.hasPendingFailure
     ? joinDetails(value, i18n.t('common.pendingSync'))
     : joinDetails(value, actorName, at && formatAge(at, now));

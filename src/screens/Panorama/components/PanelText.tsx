@@ -1,14 +1,14 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { ScrollView, useWindowDimensions } from 'react-native';
+
+import { MaxHeightScrollView } from '../../../components/MaxHeightScrollView';
 
 const MAX_HEIGHT_RATIO = 0.2;
 
 /** With long names or large text, `children` scroll instead of displacing the image. */
 export function PanelText({ children }: PropsWithChildren): ReactElement {
-  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
   return (
-    <ScrollView alwaysBounceVertical={false} style={{ maxHeight }}>
+    <MaxHeightScrollView maxHeightRatio={MAX_HEIGHT_RATIO}>
       {children}
-    </ScrollView>
+    </MaxHeightScrollView>
   );
 }

@@ -1,4 +1,8 @@
-import { hasOwnLock, isPermitActive } from '../../../domain/permitView';
+import {
+  hasOwnLock,
+  isPermitActive,
+  isPermitAssignee,
+} from '../../../domain/permitView';
 import { useHasPermission } from '../../../hooks/useHasPermission';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectUserId } from '../../../redux/session/selectors';
@@ -6,7 +10,7 @@ import type { PermitProps } from '../types';
 
 /** Whether the user can lock, test, confirm or remove something by scanning a tag. */
 export function useCanScan({ permit, points }: PermitProps): boolean {
-  const userId = useAppSelector(selectUserId) ?? '';
+  const userId = useAppSelector(selectUserId);
   const canIssue = useHasPermission('issue_permit');
   const canConfirm =
     canIssue &&
@@ -14,7 +18,6 @@ export function useCanScan({ permit, points }: PermitProps): boolean {
 
   return (
     points.some(point => hasOwnLock(point, userId)) ||
-    (isPermitActive(permit) &&
-      (permit.assignedUserIds.includes(userId) || canConfirm))
+    (isPermitActive(permit) && (isPermitAssignee(permit, userId) || canConfirm))
   );
 }

@@ -9,6 +9,7 @@ import { RowsSkeleton } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
 import type { PublishedTree } from '../../../hooks/usePublishedTree';
 import { joinDetails } from '../../../i18n/format';
+import { formatPointName } from '../../../i18n/formatPoint';
 import { styles } from '../styles';
 
 const MAX_LISTED_POINT_COUNT = 8;
@@ -71,7 +72,7 @@ export function TreePreview({
           <View key={point.id} style={styles.point}>
             <EnergyTypeIcon energyType={point.energyType} size={28} />
             <Text variant="detail" style={styles.pointName}>
-              {joinDetails(point.code, point.name ?? point.device)}
+              {joinDetails(point.code, formatPointName(point))}
             </Text>
           </View>
         ))}

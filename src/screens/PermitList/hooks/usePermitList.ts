@@ -4,14 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import type { Choice } from '../../../components/choices';
 import type { PermitView } from '../../../domain/permitView';
+import { useFirstSync } from '../../../hooks/useFirstSync';
 import { usePermitListWatch } from '../../../hooks/useLiveWatch';
 import { useRefetchOnChange } from '../../../hooks/useRefetchOnChange';
 import { useServerSearch } from '../../../hooks/useServerSearch';
-import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
+import { useAppSelector } from '../../../redux/hooks';
 import { selectPermits } from '../../../redux/permits/selectors';
-import { selectSyncedAt, selectSyncError } from '../../../redux/sync/selectors';
-import { syncNow } from '../../../redux/sync/thunks';
-import { getErrorMessage } from '../../../services/errorMessages';
 import { useListPermitPagesInfiniteQuery } from '../../../services/pagedEndpoints';
 import { toPagedList, type PagedList } from '../../../services/pagedList';
 import {
@@ -31,10 +29,8 @@ export function usePermitList(
   query: string,
 ): PermitListState {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const cachedPermits = useAppSelector(selectPermits);
-  const isSynced = useAppSelector(state => selectSyncedAt(state) !== undefined);
-  const syncError = useAppSelector(selectSyncError);
+  const firstSync = useFirstSync();
   usePermitListWatch();
 
   const search = useServerSearch(query);
@@ -65,11 +61,6 @@ export function usePermitList(
   return {
     items: filterPermits(matchingPermits, filter),
     filterOptions,
-    requestState: {
-      isLoading: !isSynced && !syncError,
-      errorMessage:
-        !isSynced && syncError ? getErrorMessage(syncError) : undefined,
-      onRetry: () => dispatch(syncNow()),
-    },
+    requestState: firstSync,
   };
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IconCircle } from '../../../components/IconCircle';
 import { ListRow } from '../../../components/ListRow';
 import { Text } from '../../../components/Text';
-import type { LockView } from '../../../domain/pointTask';
+import type { LockView } from '../../../domain/permitView';
 import { formatTimestamp, joinDetails } from '../../../i18n/format';
 
 interface LockRowProps {

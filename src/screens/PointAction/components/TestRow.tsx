@@ -5,7 +5,8 @@ import { Badge } from '../../../components/Badge';
 import { IconCircle } from '../../../components/IconCircle';
 import { ListRow } from '../../../components/ListRow';
 import type { PointView } from '../../../domain/permitView';
-import { formatReading, joinDetails } from '../../../i18n/format';
+import { joinDetails } from '../../../i18n/format';
+import { formatTestReading } from '../../../i18n/formatPoint';
 import type { Tone } from '../../../theme/colors';
 import { usePointAction } from '../PointActionContext';
 
@@ -18,10 +19,7 @@ export function TestRow({ step, onPress }: TestRowProps): ReactElement {
   const { t } = useTranslation();
   const { lockStep, isLive } = usePointAction();
   const value = step.pendingValue ?? step.measuredValue;
-  const reading =
-    value !== undefined && step.test?.kind === 'measurement'
-      ? formatReading(value, step.test.unit)
-      : undefined;
+  const reading = formatTestReading(step.test, value);
   const subtitle =
     joinDetails(reading, step.isPendingSync ? undefined : step.actorName) ||
     step.test?.instrument;

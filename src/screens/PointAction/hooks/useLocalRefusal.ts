@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { isPermitAssignee } from '../../../domain/permitView';
 import { useEligibility } from '../../../hooks/useEligibility';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
 import { selectUserId } from '../../../redux/session/selectors';
@@ -33,7 +34,7 @@ export function useLocalRefusal(type: 'lock' | 'test'): Refusal | undefined {
     }
   }, [dispatch, isIneligible]);
 
-  if (!permit.assignedUserIds.some(id => id === userId)) {
+  if (!isPermitAssignee(permit, userId)) {
     return {
       code: 'not_assigned',
       reason: t('pointAction.refusal.reasons.not_assigned'),

@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../components/Button';
 import { ResultPanel } from '../../../components/ResultPanel';
 import { SheetFrame } from '../../../components/SheetFrame';
 import { Text } from '../../../components/Text';
 import type { PermitStep } from '../../../domain/permitSteps';
+import { capitalizeText } from '../../../i18n/format';
+import { BackToPermitButton } from '../components/BackToPermitButton';
 import { EligibilityChecklist } from '../components/EligibilityChecklist';
 import type { Refusal } from '../hooks/useLocalRefusal';
-import { useSheetNavigation } from '../hooks/useSheetNavigation';
 
 const qualificationsByCode: Partial<
   Record<Refusal['code'], 'training' | 'health'>
@@ -43,7 +43,6 @@ export function RefusalSheet({
 }: RefusalSheetProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { openPermit } = useSheetNavigation();
   const heading =
     title ?? t(`pointAction.refusal.titles.${type}`, { code: point.code });
   const qualification = qualificationsByCode[refusal.code];
@@ -58,11 +57,7 @@ export function RefusalSheet({
       footer={
         <>
           {actions}
-          <Button
-            variant="secondary"
-            label={t('pointAction.refusal.backToPermit')}
-            onPress={openPermit}
-          />
+          <BackToPermitButton />
         </>
       }
     >
@@ -70,9 +65,7 @@ export function RefusalSheet({
         icon="hand-left"
         tone="danger"
         title={heading}
-        subtitle={
-          refusal.reason.charAt(0).toUpperCase() + refusal.reason.slice(1)
-        }
+        subtitle={capitalizeText(refusal.reason)}
       >
         {qualification && <EligibilityChecklist type={point.kind} />}
         {children}

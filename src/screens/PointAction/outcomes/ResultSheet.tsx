@@ -10,6 +10,7 @@ import { SheetFrame } from '../../../components/SheetFrame';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectNextStep } from '../../../redux/permits/selectors';
 import type { Tone } from '../../../theme/colors';
+import { BackToPermitButton } from '../components/BackToPermitButton';
 import { useSheetNavigation } from '../hooks/useSheetNavigation';
 import { usePointAction } from '../PointActionContext';
 
@@ -30,7 +31,7 @@ export function ResultSheet({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { permit, isLive } = usePointAction();
-  const { openPermit, openStep } = useSheetNavigation();
+  const { openStep } = useSheetNavigation();
   const nextStep = useAppSelector(state => selectNextStep(state, permit.id));
   const isPendingSync = Boolean(permit.pendingActionCount);
 
@@ -50,11 +51,7 @@ export function ResultSheet({
               onPress={() => openStep(nextStep)}
             />
           )}
-          <Button
-            variant="secondary"
-            label={t('pointAction.refusal.backToPermit')}
-            onPress={openPermit}
-          />
+          <BackToPermitButton />
         </>
       }
     >

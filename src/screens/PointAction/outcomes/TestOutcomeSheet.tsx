@@ -2,16 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { ResultPanel } from '../../../components/ResultPanel';
 import { SheetFrame } from '../../../components/SheetFrame';
 import { isPassingReading } from '../../../domain/permitView';
 import type { TestStep } from '../../../domain/pointTask';
-import { formatReading, joinDetails } from '../../../i18n/format';
+import { joinDetails } from '../../../i18n/format';
+import { formatTestReading } from '../../../i18n/formatPoint';
 import type { ActionOutcome } from '../../../redux/queue/submitAction';
+import { BackToPermitButton } from '../components/BackToPermitButton';
 import { CallIssuerButton } from '../components/CallIssuerButton';
-import { useSheetNavigation } from '../hooks/useSheetNavigation';
 import { usePointAction } from '../PointActionContext';
 import { ResultSheet } from './ResultSheet';
 import { SubmissionErrorSheet } from './SubmissionErrorSheet';
@@ -33,10 +33,7 @@ export function TestOutcomeSheet({
   const { lockStep, testSteps, isLive } = usePointAction();
   const { code, test } = step;
   const isFailure = !isPassingReading(test, measuredValue);
-  const reading =
-    test.kind === 'measurement'
-      ? formatReading(measuredValue, test.unit)
-      : undefined;
+  const reading = formatTestReading(test, measuredValue);
 
   if ('error' in outcome && !outcome.error.isRecorded) {
     return (
@@ -90,7 +87,6 @@ function FailureSheet({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { permit } = usePointAction();
-  const { openPermit } = useSheetNavigation();
   const title = t('pointAction.result.failed', { code });
 
   return (
@@ -100,11 +96,7 @@ function FailureSheet({
       footer={
         <>
           <CallIssuerButton />
-          <Button
-            variant="secondary"
-            label={t('pointAction.refusal.backToPermit')}
-            onPress={openPermit}
-          />
+          <BackToPermitButton />
         </>
       }
     >

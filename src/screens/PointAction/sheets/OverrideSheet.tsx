@@ -8,7 +8,7 @@ import { CheckboxField } from '../../../components/form/CheckboxField';
 import { TextField } from '../../../components/form/TextField';
 import { Notice } from '../../../components/Notice';
 import { ReenergiseWarning } from '../../../components/ReenergiseWarning';
-import type { LockView } from '../../../domain/pointTask';
+import type { LockView } from '../../../domain/permitView';
 import { useHasPermission } from '../../../hooks/useHasPermission';
 import { useOfflineReason } from '../../../hooks/useOfflineReason';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';

@@ -8,7 +8,7 @@ import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
 import { RowGroup } from '../../../components/RowGroup';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { isPermitActive } from '../../../domain/permitView';
+import { isPermitActive, isPermitAssignee } from '../../../domain/permitView';
 import { hasAcceptedLock } from '../../../domain/pointTask';
 import { useHasPermission } from '../../../hooks/useHasPermission';
 import type { AppNavigation } from '../../../navigation/types';
@@ -32,8 +32,7 @@ export function OverviewSheet(): ReactElement {
   const canTest = useHasPermission('test') && isActive;
   const canRemove = useHasPermission('lock', 'manage_users');
   const canConfirm =
-    useHasPermission('issue_permit') ||
-    permit.assignedUserIds.some(id => id === userId);
+    useHasPermission('issue_permit') || isPermitAssignee(permit, userId);
   const locks = lockStep.locks ?? [];
   const unconfirmedStep = [lockStep, ...testSteps].find(
     step => !step.isConfirmed,

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
+import { NfcSettingsButton } from '../../../components/nfc/NfcSettingsButton';
 import type { ScanFlow } from '../useScanFlow';
 
 interface ScanActionsProps {
@@ -14,7 +15,7 @@ export function ScanActions({
   onChooseManually,
 }: ScanActionsProps): ReactElement {
   const { t } = useTranslation();
-  const { availability, isScanning, openSettings } = flow.scanner;
+  const { availability, isScanning } = flow.scanner;
 
   return (
     <>
@@ -25,13 +26,7 @@ export function ScanActions({
           onPress={flow.restartScan}
         />
       )}
-      {availability === 'disabled' && (
-        <Button
-          icon="settings-outline"
-          label={t('scan.openSettings')}
-          onPress={openSettings}
-        />
-      )}
+      {availability === 'disabled' && <NfcSettingsButton />}
       <Button
         variant={availability === 'unsupported' ? 'primary' : 'secondary'}
         label={t('scan.chooseManually')}

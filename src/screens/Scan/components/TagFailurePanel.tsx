@@ -6,8 +6,7 @@ import { Button } from '../../../components/Button';
 import type { IconName } from '../../../components/Icon';
 import { ResultPanel } from '../../../components/ResultPanel';
 import type { TagFailure } from '../../../domain/resolveScan';
-import { useAppSelector } from '../../../redux/hooks';
-import { selectIsOnline } from '../../../redux/sync/selectors';
+import { useOfflineReason } from '../../../hooks/useOfflineReason';
 import type { Tone } from '../../../theme/colors';
 
 interface FailureAppearance {
@@ -42,7 +41,7 @@ export function TagFailurePanel({
 }: TagFailurePanelProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isOnline = useAppSelector(selectIsOnline);
+  const offlineReason = useOfflineReason();
   const { icon, tone, isSyncOffered } = appearances[failure.outcome];
   const code = 'point' in failure ? failure.point.code : '';
 
@@ -58,7 +57,7 @@ export function TagFailurePanel({
           variant="text"
           icon="sync"
           label={t('scan.syncAndRetry')}
-          disabledReason={isOnline ? undefined : t('common.needsConnection')}
+          disabledReason={offlineReason}
           onPress={onSync}
         />
       )}

@@ -7,7 +7,7 @@ import { isQueueable, type QueueEntry } from '../../../domain/queuedAction';
 import { useOfflineReason } from '../../../hooks/useOfflineReason';
 import { useToast } from '../../../hooks/useToast';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
-import { selectOtherPermitLocks } from '../../../redux/permits/lockSelectors';
+import { selectOtherPermitNumbers } from '../../../redux/permits/lockSelectors';
 import { removeRejectedLock } from '../../../redux/queue/removeRejectedLock';
 import { acknowledgeConflict } from '../../../redux/queue/thunks';
 import type { Permit } from '../../../services/api';
@@ -29,11 +29,8 @@ export function RejectedLockButtons({
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const offlineReason = useOfflineReason();
-  const otherLocks = useAppSelector(state =>
-    selectOtherPermitLocks(state, permit.id, energyPointId),
-  );
-  const otherPermitNumbers = new Set(
-    otherLocks.map(lock => lock.permit.number),
+  const otherPermitNumbers = useAppSelector(state =>
+    selectOtherPermitNumbers(state, permit.id, energyPointId),
   );
   const canQueueRemoval = isQueueable({ type: 'remove' }, permit.state);
 
@@ -56,7 +53,7 @@ export function RejectedLockButtons({
 
   return (
     <>
-      <ReenergiseWarning permitNumbers={[...otherPermitNumbers]} />
+      <ReenergiseWarning permitNumbers={otherPermitNumbers} />
       <Button
         variant="secondary"
         label={t('sync.conflict.recordRemoval')}

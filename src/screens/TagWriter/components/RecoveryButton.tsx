@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
-import { useDependencies } from '../../../device/DependenciesContext';
+import { NfcSettingsButton } from '../../../components/nfc/NfcSettingsButton';
 import type { TagWriter } from '../hooks/useTagWriter';
 import { getWriterBlocker } from '../writerStatus';
 
@@ -13,7 +13,6 @@ export function RecoveryButton({
   writer: TagWriter;
 }): ReactElement | null {
   const { t } = useTranslation();
-  const { tagIO } = useDependencies();
   const { state } = writer;
   const anotherTagButton = (
     <Button
@@ -24,13 +23,7 @@ export function RecoveryButton({
   );
 
   if (getWriterBlocker(writer) === 'nfc_disabled') {
-    return (
-      <Button
-        label={t('nfc.openSettings')}
-        icon="settings-outline"
-        onPress={() => tagIO.openSettings()}
-      />
-    );
+    return <NfcSettingsButton />;
   }
   if (state.status === 'bindingFailed') {
     return state.error.code === 'tag_already_bound' ? (

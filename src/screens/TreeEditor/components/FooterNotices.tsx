@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { ScrollView, useWindowDimensions } from 'react-native';
 
+import { MaxHeightScrollView } from '../../../components/MaxHeightScrollView';
 import { useStyles } from '../styles';
 
 const MAX_HEIGHT_RATIO = 0.18;
@@ -8,15 +8,12 @@ const MAX_HEIGHT_RATIO = 0.18;
 /** With large text, the notices scroll instead of displacing the steps. */
 export function FooterNotices({ children }: PropsWithChildren): ReactElement {
   const styles = useStyles();
-  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
   return (
-    <ScrollView
-      alwaysBounceVertical={false}
-      scrollsToTop={false}
-      style={{ maxHeight }}
+    <MaxHeightScrollView
+      maxHeightRatio={MAX_HEIGHT_RATIO}
       contentContainerStyle={styles.notices}
     >
       {children}
-    </ScrollView>
+    </MaxHeightScrollView>
   );
 }
