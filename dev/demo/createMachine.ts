@@ -1,10 +1,11 @@
-import { randomBytes, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import type {
   EnergyPoint,
   Equipment,
   TestPoint,
   TreeStep,
 } from '../../src/services/api';
+import { createTagUid } from '../nfc/simulatedTags';
 import type { ApiSession } from './ApiSession';
 import { uploadDrawing } from './images';
 import type { MachineDefinition, PointDefinition } from './machines/definition';
@@ -18,18 +19,13 @@ export interface Machine extends Equipment {
   points: MachinePoint[];
 }
 
-/** Returns a 7-byte UID with NXP's manufacturer byte, as an NTAG213 has. */
-function generateTagUid(): string {
-  return `04${randomBytes(6).toString('hex').toUpperCase()}`;
-}
-
 async function bindNewTag(
   planner: ApiSession,
   point: EnergyPoint,
 ): Promise<EnergyPoint> {
   const { energyPoint } = await planner.put<{ energyPoint: EnergyPoint }>(
     `/points/${point.id}/tag`,
-    { tagUid: generateTagUid() },
+    { tagUid: createTagUid() },
   );
   return energyPoint;
 }

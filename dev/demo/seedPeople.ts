@@ -1,4 +1,5 @@
-import { addDays, format } from 'date-fns';
+import { addDays } from 'date-fns';
+import { toCalendarDate } from '../../src/domain/calendarDate';
 import type {
   EnergyType,
   Profile,
@@ -14,7 +15,7 @@ const TRAINING_VALIDITY_DAYS = 730;
 const HEALTH_VALIDITY_DAYS = 365;
 
 function formatDateFromToday(dayOffset: number): string {
-  return format(addDays(new Date(), dayOffset), 'yyyy-MM-dd');
+  return toCalendarDate(addDays(new Date(), dayOffset));
 }
 
 async function seedUsers(

@@ -42,7 +42,7 @@ const SAMPLE_TAGS = {
 export type SampleTagKind = keyof typeof SAMPLE_TAGS;
 
 /** Returns a random 7-byte UID with NXP's manufacturer code. */
-function createTagUid(): string {
+export function createTagUid(): string {
   const serialNumber = Math.floor(Math.random() * 2 ** 48);
   return `04${serialNumber.toString(16).padStart(12, '0').toUpperCase()}`;
 }

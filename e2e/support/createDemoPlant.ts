@@ -1,9 +1,7 @@
 import type { ListPage } from '../../dev/demo/ApiSession';
-import { seedCatalogue, type DemoMachines } from '../../dev/demo/seedCatalogue';
-import { seedFloorPlans } from '../../dev/demo/seedFloorPlans';
-import { seedPanorama } from '../../dev/demo/seedPanorama';
+import { type DemoMachines } from '../../dev/demo/seedCatalogue';
+import { seedPlantRecords } from '../../dev/demo/seedDemoPlant';
 import type { DemoCrew } from '../../dev/demo/seedPeople';
-import { seedPermits } from '../../dev/demo/seedPermits';
 import type { Permit } from '../../src/services/api';
 
 export interface DemoPlant {
@@ -12,14 +10,7 @@ export interface DemoPlant {
 }
 
 export async function createDemoPlant(crew: DemoCrew): Promise<DemoPlant> {
-  const machines = await seedCatalogue(crew.planner);
-  await seedFloorPlans(crew.planner, machines);
-  await seedPanorama(
-    crew.planner,
-    machines.feedPump.locationId,
-    Object.values(machines),
-  );
-  await seedPermits(crew, machines);
+  const machines = await seedPlantRecords(crew);
 
   async function findPermit(title: string): Promise<Permit> {
     const { items } = await crew.issuer.get<ListPage<Permit>>('/permits');
