@@ -7,11 +7,8 @@ import { ReenergiseWarning } from '../../../components/ReenergiseWarning';
 import { RowGroup } from '../../../components/RowGroup';
 import { Text } from '../../../components/Text';
 import { isPermitActive } from '../../../domain/permitView';
-import {
-  isLastConfirmedLock,
-  isLastLock,
-  type LockView,
-} from '../../../domain/pointTask';
+import type { LockView } from '../../../domain/permitView';
+import { isLastConfirmedLock, isLastLock } from '../../../domain/pointTask';
 import { isQueueable } from '../../../domain/queuedAction';
 import { joinDetails } from '../../../i18n/format';
 import { useAppSelector } from '../../../redux/hooks';
