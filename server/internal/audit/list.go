@@ -16,7 +16,7 @@ import (
 )
 
 // ListEntries returns a page of the audit log, newest first.
-func ListEntries(ctx context.Context, queries *store.Queries, params api.ListAuditEntriesParams) (api.AuditEntryList, error) {
+func ListEntries(ctx context.Context, db *store.DB, params api.ListAuditEntriesParams) (api.AuditEntryList, error) {
 	beforeID, err := pagination.DecodeDescendingCursor(params.Cursor)
 	if err != nil {
 		return api.AuditEntryList{}, err
@@ -32,11 +32,11 @@ func ListEntries(ctx context.Context, queries *store.Queries, params api.ListAud
 	}
 	// With the authors' ids in place of a condition on their names, PostgreSQL can use its indexes.
 	if lo.FromPtr(params.Search) != "" {
-		if query.MatchingUserIds, err = queries.SearchUserIDs(ctx, query.SearchPattern); err != nil {
+		if query.MatchingUserIds, err = db.SearchUserIDs(ctx, query.SearchPattern); err != nil {
 			return api.AuditEntryList{}, fmt.Errorf("search authors: %w", err)
 		}
 	}
-	rows, err := queries.ListAuditEntries(ctx, query)
+	rows, err := store.RunSearch(ctx, db, (*store.Queries).ListAuditEntries, query)
 	if err != nil {
 		return api.AuditEntryList{}, fmt.Errorf("list audit entries: %w", err)
 	}
@@ -44,7 +44,7 @@ func ListEntries(ctx context.Context, queries *store.Queries, params api.ListAud
 	if err != nil {
 		return api.AuditEntryList{}, err
 	}
-	items, err := buildEntries(ctx, queries, rows)
+	items, err := buildEntries(ctx, db.Queries, rows)
 	return api.AuditEntryList{Items: items, NextCursor: nextCursor}, err
 }
 

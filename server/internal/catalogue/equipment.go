@@ -27,7 +27,7 @@ func (s *Service) ListEquipment(ctx context.Context, params api.ListEquipmentPar
 		return api.EquipmentList{}, err
 	}
 	limit := pagination.GetLimit(params.Limit)
-	rows, err := s.db.ListEquipment(ctx, store.ListEquipmentParams{
+	rows, err := store.RunSearch(ctx, s.db, (*store.Queries).ListEquipment, store.ListEquipmentParams{
 		AfterCode:     after.Code,
 		AfterID:       after.ID,
 		LocationID:    params.LocationID,

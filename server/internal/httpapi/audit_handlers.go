@@ -8,6 +8,6 @@ import (
 )
 
 func (h *Handler) ListAuditEntries(ctx context.Context, request api.ListAuditEntriesRequestObject) (api.ListAuditEntriesResponseObject, error) {
-	page, err := audit.ListEntries(ctx, h.DB.Queries, request.Params)
+	page, err := audit.ListEntries(ctx, h.DB, request.Params)
 	return api.ListAuditEntries200JSONResponse(page), err
 }

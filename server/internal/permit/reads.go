@@ -31,7 +31,7 @@ func (s *Service) ListPermits(ctx context.Context, params api.ListPermitsParams)
 	}
 	caller := identity.GetCaller(ctx)
 	limit := pagination.GetLimit(params.Limit)
-	rows, err := s.db.ListReadablePermits(ctx, store.ListReadablePermitsParams{
+	rows, err := store.RunSearch(ctx, s.db, (*store.Queries).ListReadablePermits, store.ListReadablePermitsParams{
 		BeforeSequenceNumber: beforeSequenceNumber,
 		CanReadAll:           caller.CanReadAllPermits(),
 		UserID:               caller.UserID,
