@@ -66,3 +66,10 @@ func (s *Server) CountRows(tableName string) int {
 	require.NoError(s.t, s.Pool.QueryRow(s.t.Context(), "SELECT count(*) FROM "+pgx.Identifier{tableName}.Sanitize()).Scan(&rowCount))
 	return rowCount
 }
+
+// ExecuteSQL runs statement, for a state that the API cannot produce.
+func (s *Server) ExecuteSQL(statement string, arguments ...any) {
+	s.t.Helper()
+	_, err := s.Pool.Exec(s.t.Context(), statement, arguments...)
+	require.NoError(s.t, err)
+}

@@ -9,6 +9,7 @@ import (
 	"net/http"
 	"sync/atomic"
 	"testing"
+	"time"
 
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/stretchr/testify/require"
@@ -27,6 +28,9 @@ const (
 	NewPassword = "a different password"
 	jwtSecret   = "test-only-secret-of-at-least-32-bytes"
 )
+
+// EventTimeout only ends a test that would otherwise hang. It is not a performance requirement.
+const EventTimeout = time.Minute
 
 // Server is a running server. Its Create and Add methods build test data through the API.
 type Server struct {

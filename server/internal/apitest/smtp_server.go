@@ -16,9 +16,6 @@ import (
 	"hasp/server/internal/mail"
 )
 
-// EventTimeout only ends a test that would otherwise hang. It is not a performance requirement.
-const EventTimeout = time.Minute
-
 // ReceivedMessage is a message as an SMTPServer received it, with its body decoded.
 type ReceivedMessage struct {
 	Header netmail.Header

@@ -4,7 +4,6 @@ import (
 	"testing"
 
 	"github.com/google/uuid"
-	"github.com/stretchr/testify/require"
 
 	"hasp/server/api"
 	"hasp/server/internal/apitest"
@@ -73,13 +72,6 @@ func (f *fixture) listLocationPaths() []string {
 func (f *fixture) createOpenPermit(equipment api.Equipment) api.Permit {
 	f.PublishTree(equipment, f.voltage)
 	return f.Admin.CreateReleasedPermit(equipment, f.Admin)
-}
-
-func (f *fixture) insertPanorama(location api.Location) (id uuid.UUID) {
-	const query = `INSERT INTO panoramas (location_id, name, image_url)
-		VALUES ($1, 'Pump house', '/media/00000000-0000-4000-8000-000000000002') RETURNING id`
-	require.NoError(f.t, f.Pool.QueryRow(f.t.Context(), query, location.ID).Scan(&id))
-	return id
 }
 
 func listErrorCodes(validationErrors []api.TreeValidationError) []string {

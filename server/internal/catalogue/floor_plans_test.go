@@ -122,13 +122,22 @@ func TestDeleteFloorPlanClearsPositions(t *testing.T) {
 	assert.Nil(t, f.getPoint(f.breaker.ID).EnergyPoint.PlanID)
 }
 
-func TestAuditRecordsFloorPlanAndItsPositions(t *testing.T) {
+func TestAuditRecordsEachFloorPlanChange(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	plan := f.renamePlan(f.createPlanWithBreaker(), "Mezzanine")
+	plan := f.renamePlan(f.CreateFloorPlan(f.area), "Mezzanine")
 
 	f.Admin.Delete(getPlanPath(plan)).RequireStatus(http.StatusNoContent)
 
 	assert.Equal(t, []string{"none -> Ground floor", "Ground floor -> Mezzanine", "Mezzanine -> none"}, f.listAuditValues(plan.ID, "name"))
+}
+
+func TestAuditRecordsPositionClearedByFloorPlanDeletion(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	plan := f.createPlanWithBreaker()
+
+	f.Admin.Delete(getPlanPath(plan)).RequireStatus(http.StatusNoContent)
+
 	assert.Equal(t, []string{"none -> none", "none -> 0.25", "0.25 -> none"}, f.listAuditValues(f.breaker.ID, "planX"))
 }

@@ -22,13 +22,13 @@ func (f *fixture) putHotspot(pointID, panoramaID uuid.UUID, yaw, pitch float64) 
 func TestSetHotspotChangesOnlyPanoramaFields(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	panoramaID := f.insertPanorama(f.area)
+	panorama := f.CreatePanorama(f.area)
 
-	f.putHotspot(f.breaker.ID, panoramaID, -179.9, 12.3).RequireStatus(http.StatusOK)
+	f.putHotspot(f.breaker.ID, panorama.ID, -179.9, 12.3).RequireStatus(http.StatusOK)
 
 	expected := f.breaker
-	expected.PanoramaID = &panoramaID
-	expected.Pano360URL = new("/media/00000000-0000-4000-8000-000000000002")
+	expected.PanoramaID = &panorama.ID
+	expected.Pano360URL = &panorama.ImageURL
 	expected.PanoYaw, expected.PanoPitch = new(-179.9), new(12.3)
 	expected.Version = 2
 	assert.Equal(t, &expected, f.getPoint(f.breaker.ID).EnergyPoint)
@@ -38,7 +38,7 @@ func TestSetHotspotRefusesAnglesOutOfRange(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 
-	fieldErrors := f.putHotspot(f.breaker.ID, f.insertPanorama(f.area), 180.1, -90.1).RequireFieldErrors()
+	fieldErrors := f.putHotspot(f.breaker.ID, f.CreatePanorama(f.area).ID, 180.1, -90.1).RequireFieldErrors()
 
 	assert.Contains(t, fieldErrors, "panoYaw")
 	assert.Contains(t, fieldErrors, "panoPitch")
@@ -48,7 +48,7 @@ func TestSetHotspotRefusesPanoramaAtOtherSite(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 
-	response := f.putHotspot(f.breaker.ID, f.insertPanorama(f.CreateSite("Hilltop Works")), 10, 5)
+	response := f.putHotspot(f.breaker.ID, f.CreatePanorama(f.CreateSite("Hilltop Works")).ID, 10, 5)
 
 	assert.Equal(t, map[string]string{"panoramaId": "Choose a 360° view at the equipment's site."}, response.RequireFieldErrors())
 }
@@ -58,7 +58,7 @@ func TestSetHotspotRefusesArchivedPoint(t *testing.T) {
 	f := newFixture(t)
 	f.Admin.Post(getPointPath(f.breaker.ID)+"/archive", nil).RequireStatus(http.StatusOK)
 
-	response := f.putHotspot(f.breaker.ID, f.insertPanorama(f.area), 10, 5)
+	response := f.putHotspot(f.breaker.ID, f.CreatePanorama(f.area).ID, 10, 5)
 
 	response.RequireError(http.StatusConflict, "archived")
 }
@@ -67,7 +67,7 @@ func TestSetHotspotRefusesTestPoint(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 
-	response := f.putHotspot(f.voltage.ID, f.insertPanorama(f.area), 10, 5)
+	response := f.putHotspot(f.voltage.ID, f.CreatePanorama(f.area).ID, 10, 5)
 
 	response.RequireError(http.StatusNotFound, "not_found")
 }
@@ -76,7 +76,7 @@ func TestAuditRecordsEachHotspotChangeOnce(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 
-	f.putHotspot(f.breaker.ID, f.insertPanorama(f.area), 10, 5).RequireStatus(http.StatusOK)
+	f.putHotspot(f.breaker.ID, f.CreatePanorama(f.area).ID, 10, 5).RequireStatus(http.StatusOK)
 	f.Admin.Delete(getHotspotPath(f.breaker.ID)).RequireStatus(http.StatusOK)
 	f.Admin.Delete(getHotspotPath(f.breaker.ID)).RequireStatus(http.StatusOK)
 

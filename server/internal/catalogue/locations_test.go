@@ -100,7 +100,7 @@ func TestDeleteLocationNamesItsContents(t *testing.T) {
 	f.CreateLocation(f.area, "Boiler house")
 	f.Admin.Post(getEquipmentPath(f.CreateEquipment(f.area, "P-099"))+"/archive", nil).RequireStatus(http.StatusOK)
 	f.CreateFloorPlan(f.area)
-	f.insertPanorama(f.area)
+	f.CreatePanorama(f.area)
 
 	body := f.Admin.Delete(getLocationPath(f.area)).RequireError(http.StatusConflict, "record_in_use")
 

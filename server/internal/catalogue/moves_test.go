@@ -100,7 +100,7 @@ func TestMoveWithinSiteAllowsOpenPermit(t *testing.T) {
 func TestMoveClearsOnlyPositionsLeftAtOldSite(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	panoramaID := f.insertPanorama(f.area)
+	panoramaID := f.CreatePanorama(f.area).ID
 	valve := f.CreateEnergyPoint(f.pump, "V-101", api.EnergyTypeHydraulic, apitest.Object{
 		"planId": f.CreateFloorPlan(f.site).ID, "planX": 0.5, "planY": 0.5,
 		"panoramaId": panoramaID, "panoYaw": 10, "panoPitch": 5,
@@ -117,7 +117,7 @@ func TestMoveClearsOnlyPositionsLeftAtOldSite(t *testing.T) {
 func TestMoveEquipmentClearsPanoramaAtOldSite(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	position := apitest.Object{"panoramaId": f.insertPanorama(f.area), "panoYaw": 10, "panoPitch": 5}
+	position := apitest.Object{"panoramaId": f.CreatePanorama(f.area).ID, "panoYaw": 10, "panoPitch": 5}
 	valve := f.CreateEnergyPoint(f.pump, "V-101", api.EnergyTypeHydraulic, position)
 
 	f.moveEquipment(f.pump, f.CreateSite("North Works")).RequireStatus(http.StatusOK)

@@ -51,7 +51,7 @@ func TestCreatePanoramaRefusesUnknownLocation(t *testing.T) {
 func TestRenamePanoramaRefusesStaleVersion(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	path := getPanoramaPath(f.insertPanorama(f.area))
+	path := getPanoramaPath(f.CreatePanorama(f.area).ID)
 	f.Admin.Put(path, api.PanoramaUpdate{Name: "North aisle", Version: 1}).RequireStatus(http.StatusOK)
 
 	response := f.Admin.Put(path, api.PanoramaUpdate{Name: "South aisle", Version: 1})
@@ -62,7 +62,7 @@ func TestRenamePanoramaRefusesStaleVersion(t *testing.T) {
 func TestDeletePanoramaClearsItsHotspots(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	panoramaID := f.insertPanorama(f.area)
+	panoramaID := f.CreatePanorama(f.area).ID
 	f.putHotspot(f.breaker.ID, panoramaID, 10, 5).RequireStatus(http.StatusOK)
 
 	f.Admin.Delete(getPanoramaPath(panoramaID)).RequireStatus(http.StatusNoContent)

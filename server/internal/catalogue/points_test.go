@@ -39,21 +39,21 @@ func TestListEquipmentPointsReturnsOnlyItsOwn(t *testing.T) {
 func TestUpdateEnergyPointStoresEveryField(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	planID, panoramaID := f.CreateFloorPlan(f.area).ID, f.insertPanorama(f.area)
+	planID, panorama := f.CreateFloorPlan(f.area).ID, f.CreatePanorama(f.area)
 	photo := f.UploadImage(api.MediaKindPhoto, 4, 3)
 
 	f.putBreaker(apitest.Object{
 		"code": "V-101", "name": " Suction valve ", "energyType": "hydraulic", "energyMagnitude": "6 bar",
 		"normalState": "Open", "isolatedState": "Closed", "photoUrl": photo.URL,
-		"planId": planID, "planX": 0.25, "planY": 0.75, "panoramaId": panoramaID, "panoYaw": -120.5, "panoPitch": 12.25,
+		"planId": planID, "planX": 0.25, "planY": 0.75, "panoramaId": panorama.ID, "panoYaw": -120.5, "panoPitch": 12.25,
 	}).RequireStatus(http.StatusOK)
 
 	expected := api.EnergyPoint{
 		ID: f.breaker.ID, EquipmentID: f.pump.ID, CreatedBy: f.Admin.User.ID, Version: 2, Device: "Breaker", Method: "Rack out",
 		Code: "V-101", Name: new("Suction valve"), EnergyType: "hydraulic", EnergyMagnitude: new("6 bar"),
 		NormalState: new("Open"), IsolatedState: new("Closed"), PhotoURL: &photo.URL,
-		PlanID: &planID, PlanX: new(0.25), PlanY: new(0.75), PanoramaID: &panoramaID, PanoYaw: new(-120.5), PanoPitch: new(12.25),
-		Pano360URL: new("/media/00000000-0000-4000-8000-000000000002"),
+		PlanID: &planID, PlanX: new(0.25), PlanY: new(0.75), PanoramaID: &panorama.ID, PanoYaw: new(-120.5), PanoPitch: new(12.25),
+		Pano360URL: &panorama.ImageURL,
 	}
 	assert.Equal(t, &expected, f.getPoint(f.breaker.ID).EnergyPoint)
 }

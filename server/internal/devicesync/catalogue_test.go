@@ -6,7 +6,6 @@ import (
 	"testing"
 	"time"
 
-	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -16,7 +15,7 @@ import (
 
 // insertEquipment adds equipment coded E-1 to E-<count> in one transaction.
 func (f *fixture) insertEquipment(count int) {
-	f.executeSQL(`INSERT INTO equipment (location_id, site_id, code, name, description, created_by)
+	f.ExecuteSQL(`INSERT INTO equipment (location_id, site_id, code, name, description, created_by)
 		SELECT $1, $1, 'E-' || number, 'Motor', '', $2 FROM generate_series(1, $3::integer) number`,
 		f.site.ID, f.Admin.User.ID, count)
 }
@@ -120,18 +119,22 @@ func TestSyncReturnsChangedPerson(t *testing.T) {
 	assert.Equal(t, []api.Person{{ID: issuer.User.ID, Name: "Priya Shah", Phone: new("07700 900123"), Active: false}}, changes.People)
 }
 
-func TestSyncReturnsFloorPlansAndPanoramas(t *testing.T) {
+func TestSyncReturnsFloorPlan(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	id, imageURL := uuid.New(), "/media/"+uuid.NewString()
-	f.executeSQL("INSERT INTO floor_plans (id, location_id, name, image_url, width_px, height_px) VALUES ($1, $2, 'Ground floor', $3, 800, 600)", id, f.site.ID, imageURL)
-	f.executeSQL("INSERT INTO panoramas (id, location_id, name, image_url) VALUES ($1, $2, 'Pump house', $3)", id, f.site.ID, imageURL)
 
-	changes := f.phone.fetchPage()
+	plan := f.CreateFloorPlan(f.site)
 
-	expectedPlan := api.FloorPlan{ID: id, LocationID: f.site.ID, Name: "Ground floor", ImageURL: imageURL, WidthPx: 800, HeightPx: 600, Version: 1}
-	assert.Equal(t, []api.FloorPlan{expectedPlan}, changes.FloorPlans)
-	assert.Equal(t, []api.Panorama{{ID: id, LocationID: f.site.ID, Name: "Pump house", ImageURL: imageURL, Version: 1}}, changes.Panoramas)
+	assert.Equal(t, []api.FloorPlan{plan}, f.phone.fetchPage().FloorPlans)
+}
+
+func TestSyncReturnsPanorama(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+
+	panorama := f.CreatePanorama(f.site)
+
+	assert.Equal(t, []api.Panorama{panorama}, f.phone.fetchPage().Panoramas)
 }
 
 func TestPagesContainEveryRecordOnce(t *testing.T) {

@@ -10,7 +10,7 @@ import (
 
 // restoreChangeLog does to catalogue_changes what restoring a dump does: it recreates the table.
 func (f *fixture) restoreChangeLog() {
-	f.executeSQL(`
+	f.ExecuteSQL(`
 		ALTER TABLE catalogue_changes RENAME TO dumped_changes;
 		CREATE TABLE catalogue_changes AS TABLE dumped_changes;
 		DROP TABLE dumped_changes`)

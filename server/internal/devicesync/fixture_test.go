@@ -4,8 +4,6 @@ import (
 	"net/url"
 	"testing"
 
-	"github.com/stretchr/testify/require"
-
 	"hasp/server/api"
 	"hasp/server/internal/apitest"
 )
@@ -33,12 +31,6 @@ func newFixture(t *testing.T) *fixture {
 	f.worker = f.CreateQualifiedWorker()
 	f.phone = &device{client: f.worker}
 	return f
-}
-
-func (f *fixture) executeSQL(statement string, arguments ...any) {
-	f.t.Helper()
-	_, err := f.Pool.Exec(f.t.Context(), statement, arguments...)
-	require.NoError(f.t, err)
 }
 
 // device keeps its cursor between requests, as the app does.

@@ -41,18 +41,13 @@ func newInputFixture(t *testing.T) *inputFixture {
 	f.AddHealthCertificate(f.Admin, true, "2026-01-01", "2028-01-08")
 	f.site = f.CreateSiteInZone("Riverside Mill", "Pacific/Auckland")
 	f.plan = f.CreateFloorPlan(f.site)
-	f.panorama = f.createPanorama()
+	f.panorama = f.CreatePanorama(f.site)
 	f.pump = f.CreateEquipment(f.site, "P-101")
 	f.breaker = f.CreateEnergyPoint(f.pump, "Q-101", api.EnergyTypeElectrical)
 	f.voltage = f.CreateTestPoint(f.breaker, "T-101")
 	f.PublishTree(f.pump, f.voltage)
 	f.permit = apitest.Decode[api.ActionResult](f.Admin.ApplyLock(f.Admin.CreateReleasedPermit(f.pump, f.Admin), f.breaker.ID)).Permit
 	return f
-}
-
-func (f *inputFixture) createPanorama() api.Panorama {
-	imageURL := f.UploadImage(api.MediaKindPanorama, 40, 20).URL
-	return apitest.Decode[api.Panorama](f.Admin.Post("/panoramas", object{"locationId": f.site.ID, "name": "Pump house", "imageUrl": imageURL}))
 }
 
 func (f *inputFixture) createReadyPermit() api.Permit {
@@ -149,7 +144,7 @@ func (f *inputFixture) listCatalogueBuilders() map[string]func() validRequest {
 		"createPanorama": func() validRequest {
 			return validRequest{body: object{"locationId": f.site.ID, "name": "Yard", "imageUrl": f.panorama.ImageURL}}
 		},
-		"renamePanorama":  func() validRequest { return buildUpdate(f.createPanorama().ID, object{"name": "Yard"}) },
+		"renamePanorama":  func() validRequest { return buildUpdate(f.CreatePanorama(f.site).ID, object{"name": "Yard"}) },
 		"createEquipment": func() validRequest { return validRequest{body: buildEquipment()} },
 		"updateEquipment": func() validRequest {
 			return buildUpdate(f.CreateEquipment(f.site, uuid.NewString()).ID, buildEquipment())

@@ -14,7 +14,8 @@ type Eligibility struct {
 	Refusal Refusal
 }
 
-type eligibilityCheck func(qualifications Qualifications, energyType EnergyType, today time.Time) *Refusal
+// EligibilityRule is CheckLockEligibility or CheckTestEligibility.
+type EligibilityRule func(qualifications Qualifications, energyType EnergyType, today time.Time) *Refusal
 
 // GetLockEligibility returns whether, and until when, the user may lock energyType at a site in zone.
 func GetLockEligibility(qualifications Qualifications, energyType EnergyType, now time.Time, zone *time.Location) Eligibility {
@@ -32,7 +33,7 @@ func GetLocalDate(instant time.Time, zone *time.Location) time.Time {
 	return time.Date(year, month, day, 0, 0, 0, 0, time.UTC)
 }
 
-func getEligibility(check eligibilityCheck, qualifications Qualifications, energyType EnergyType, now time.Time, zone *time.Location) Eligibility {
+func getEligibility(check EligibilityRule, qualifications Qualifications, energyType EnergyType, now time.Time, zone *time.Location) Eligibility {
 	today := GetLocalDate(now, zone)
 	if refusal := check(qualifications, energyType, today); refusal != nil {
 		return Eligibility{Refusal: *refusal}

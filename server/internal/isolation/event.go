@@ -47,7 +47,7 @@ type Event struct {
 	IsTestCopied bool
 }
 
-// IsRemoval reports whether Lock was taken off its point.
+// IsRemoval reports whether Lock was removed from its point.
 func (e Event) IsRemoval() bool {
 	return e.Type == EventLockRemoved || e.Type == EventLockOverridden
 }

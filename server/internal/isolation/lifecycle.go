@@ -61,7 +61,7 @@ func (p *Permit) Withdraw(request Request) Outcome {
 	})
 }
 
-// Cancel calls off a draft or isolating permit. Its locks stay listed until they are removed.
+// Cancel cancels a draft or isolating permit. Its locks stay listed until they are removed.
 func (p *Permit) Cancel(request Request) Outcome {
 	return p.runOperation(request, func(op *operation) *Refusal {
 		if refusal := op.checkIssuerAndState("cancelled", StateDraft, StateIsolating); refusal != nil {
@@ -95,7 +95,7 @@ func (p *Permit) Resume(request Request) Outcome {
 	})
 }
 
-// EndWork begins restoration, during which the last locks may come off.
+// EndWork begins restoration, during which the last locks may be removed.
 func (p *Permit) EndWork(request Request, isAreaClear bool) Outcome {
 	return p.runOperation(request, func(op *operation) *Refusal {
 		if refusal := op.checkIssuerAndState("ended", StateInProgress); refusal != nil {

@@ -37,7 +37,7 @@ type Permit struct {
 	Points         []*EnergyPoint
 }
 
-// IsOpen reports whether the permit still matters in the plant: it is under way, or has a padlock.
+// IsOpen reports whether the permit is active, is restoring, or has a padlock.
 func (p *Permit) IsOpen() bool {
 	return p.State.IsActive() || p.State == StateRestoring || len(p.ListLocks()) > 0
 }

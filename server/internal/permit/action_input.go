@@ -8,6 +8,7 @@ import (
 	"hasp/server/api"
 	"hasp/server/internal/apperror"
 	"hasp/server/internal/isolation"
+	"hasp/server/internal/textinput"
 )
 
 // checkAction checks the dependencies between fields, which the API schema cannot express.
@@ -27,16 +28,16 @@ func checkAction(action api.Action) error {
 	}
 }
 
-// toIsolationAction assumes that a caller who sent no basePermitVersion has seen currentVersion.
-func toIsolationAction(input api.Action, currentVersion int) isolation.Action {
+// buildIsolationAction assumes that a caller who sent no basePermitVersion has seen currentVersion.
+func buildIsolationAction(input api.Action, currentVersion int) isolation.Action {
 	action := isolation.Action{
 		Type:                isolation.ActionType(input.Type),
 		PointID:             lo.FromPtr(input.PointID),
 		TagUID:              isolation.NormalizeTagUID(lo.FromPtr(input.TagUID)),
 		LockID:              lo.FromPtr(input.LockID),
-		LockNumber:          trimOptional(input.LockNumber),
-		OverrideReason:      trimOptional(input.OverrideReason),
-		ConfirmationReason:  trimOptional(input.ConfirmationReason),
+		LockNumber:          textinput.TrimToEmpty(input.LockNumber),
+		OverrideReason:      textinput.TrimToEmpty(input.OverrideReason),
+		ConfirmationReason:  textinput.TrimToEmpty(input.ConfirmationReason),
 		BasePermitVersion:   lo.FromPtrOr(input.BasePermitVersion, currentVersion),
 		ExpectedPermitState: isolation.PermitState(lo.FromPtr(input.ExpectedPermitState)),
 		IsRecordedOffline:   lo.FromPtr(input.IsRecordedOffline),
@@ -50,7 +51,7 @@ func toIsolationAction(input api.Action, currentVersion int) isolation.Action {
 	return action
 }
 
-func toRequestDetails(action api.Action) requestDetails {
+func buildRequestDetails(action api.Action) requestDetails {
 	details := requestDetails{actionID: action.ActionID, deviceTime: &action.DeviceTime}
 	details.payload.IsRecordedOffline = action.IsRecordedOffline
 	if action.Type == api.ActionTypeStart {

@@ -41,7 +41,7 @@ func (s *Service) RecordAction(ctx context.Context, permitID uuid.UUID, action a
 			return err
 		}
 		if outcome.RefusalCode == "" {
-			result.Permit = toAPIPermit(permit.row)
+			result.Permit = convertPermit(permit.row)
 			result.OtherPermitNumbers = permit.details.payload.OtherPermitNumbers
 			result.Points, err = loadPoints(ctx, queries, permitID, outcome.PreviousVersion)
 		}
@@ -61,7 +61,7 @@ func (s *Service) RecordAction(ctx context.Context, permitID uuid.UUID, action a
 
 // prepareAction loads what this type of action needs besides the permit.
 func (p *lockedPermit) prepareAction(ctx context.Context, action api.Action) error {
-	p.details = toRequestDetails(action)
+	p.details = buildRequestDetails(action)
 	switch action.Type {
 	case api.ActionTypeLock, api.ActionTypeTest:
 		qualifications, err := user.LoadQualifications(ctx, p.queries, p.request.Actor.UserID)
@@ -73,7 +73,7 @@ func (p *lockedPermit) prepareAction(ctx context.Context, action api.Action) err
 			EquipmentID: p.row.EquipmentID,
 			PointID:     *action.PointID,
 		})
-		p.details.payload.OtherPermitNumbers = toOptionalList(numbers)
+		p.details.payload.OtherPermitNumbers = omitEmptyList(numbers)
 		return err
 	default:
 		return nil
@@ -85,7 +85,7 @@ func (p *lockedPermit) applyActionOnce(ctx context.Context, action api.Action, o
 	if err != nil {
 		return store.ActionOutcome{}, fmt.Errorf("load other permits' locks at point %s: %w", action.PointID, err)
 	}
-	isolationAction := toIsolationAction(action, p.row.Version)
+	isolationAction := buildIsolationAction(action, p.row.Version)
 	isolationAction.IsLockedInOtherPermit = isLockedInOtherPermit
 	if action.ActionID == nil {
 		return p.saveAction(ctx, action, p.rules.ApplyAction(p.request, isolationAction), otherPermitIDs)

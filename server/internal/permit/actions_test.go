@@ -14,6 +14,7 @@ import (
 )
 
 func TestLockReturnsOnlyChangedPoint(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 
 	points := decodeResult(f.worker.ApplyLock(f.createIsolatingPermit(), f.breaker.ID, apitest.Object{"lockNumber": " L-17 "})).Points
@@ -25,6 +26,7 @@ func TestLockReturnsOnlyChangedPoint(t *testing.T) {
 }
 
 func TestHistoryKeepsOriginOfReading(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	permit := f.createLockedPermit()
 	actionID, deviceTime := uuid.New(), apitest.StartTime.Add(-time.Hour)
@@ -43,6 +45,7 @@ func TestHistoryKeepsOriginOfReading(t *testing.T) {
 }
 
 func TestDeviceTimeDoesNotReviveExpiredCertificate(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	worker := f.CreateUser(apitest.LockerProfile)
 	f.AddTraining(worker, "2028-01-01", api.EnergyTypeElectrical)
@@ -55,6 +58,7 @@ func TestDeviceTimeDoesNotReviveExpiredCertificate(t *testing.T) {
 }
 
 func TestQualificationsExpireInTimeZoneOfSite(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	kiln := f.CreateEquipment(f.CreateSiteInZone("Auckland Works", "Pacific/Auckland"), "K-1")
 	isolator := f.CreateEnergyPoint(kiln, "Q-1", api.EnergyTypeElectrical)
@@ -67,6 +71,7 @@ func TestQualificationsExpireInTimeZoneOfSite(t *testing.T) {
 }
 
 func TestReadingAtDecimalLimitPasses(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	gauge := f.CreateTestPoint(f.breaker, "PG-1", apitest.Object{"expectedValue": 1.0, "tolerance": 0.1})
 	f.PublishTree(f.pump, gauge)
@@ -77,6 +82,7 @@ func TestReadingAtDecimalLimitPasses(t *testing.T) {
 }
 
 func TestIncompleteActionNamesField(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	permit := f.createLockedPermit()
 	tests := []struct {
@@ -96,12 +102,14 @@ func TestIncompleteActionNamesField(t *testing.T) {
 }
 
 func TestActionOnUnknownPermitIsNotFound(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 
 	f.worker.RecordTest(api.Permit{ID: uuid.New()}, f.voltage.ID, failingValue).RequireError(http.StatusNotFound, "not_found")
 }
 
 func TestScanConfirmsManualRecords(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	f.BindTag(f.breaker.ID, breakerTag)
 	unconfirmed := decodeResult(f.worker.RecordTest(f.createLockedPermit(), f.voltage.ID, passingValue)).Permit
@@ -116,6 +124,7 @@ func TestScanConfirmsManualRecords(t *testing.T) {
 }
 
 func TestTagReplacedAfterReleaseIdentifiesPoint(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	f.BindTag(f.breaker.ID, breakerTag)
 	permit := f.createIsolatingPermit()
@@ -126,6 +135,7 @@ func TestTagReplacedAfterReleaseIdentifiesPoint(t *testing.T) {
 }
 
 func TestLockQueuedBeforeCancellationIsListedAsRejected(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	permit := f.createIsolatingPermit()
 	requireOK(f.sendCommand(permit, "/cancel"))
@@ -138,6 +148,7 @@ func TestLockQueuedBeforeCancellationIsListedAsRejected(t *testing.T) {
 }
 
 func TestLockingAgainReplacesRejectedLock(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	permit := f.createIsolatingPermit()
 	f.worker.ApplyLock(permit, f.breaker.ID, apitest.Object{"expectedPermitState": "ready"}).RequireStatus(http.StatusConflict)
@@ -150,6 +161,7 @@ func TestLockingAgainReplacesRejectedLock(t *testing.T) {
 }
 
 func TestRemovalNamesPermitOfOtherEquipmentOnSamePoint(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	fanPermit := f.issuer.CreateReleasedPermit(f.createFan(f.voltage), f.worker)
 	requireOK(f.worker.ApplyLock(fanPermit, f.breaker.ID))

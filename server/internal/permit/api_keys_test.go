@@ -13,6 +13,7 @@ import (
 const writeScope = api.APIKeyScopePermitsWrite
 
 func TestKeyCannotStartIsolatingPermit(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	permit := f.createLockedPermit()
 	client := f.CreateKeyClient(f.issuer, writeScope)
@@ -24,6 +25,7 @@ func TestKeyCannotStartIsolatingPermit(t *testing.T) {
 }
 
 func TestKeyStartsReadyPermit(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	permit := f.createReadyPermit()
 
@@ -33,6 +35,7 @@ func TestKeyStartsReadyPermit(t *testing.T) {
 }
 
 func TestKeyWithoutUserReadsPointStates(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	path := apitest.BuildPermitPath(f.createLockedPermit(), "/points")
 
@@ -42,6 +45,7 @@ func TestKeyWithoutUserReadsPointStates(t *testing.T) {
 }
 
 func TestEventNamesKeyAndItsUser(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	permit := f.createIsolatingPermit()
 	key := f.CreateAPIKey(f.worker, writeScope)
@@ -54,6 +58,7 @@ func TestEventNamesKeyAndItsUser(t *testing.T) {
 }
 
 func TestKeyNeedsQualificationsOfItsUser(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	untrained := f.CreateUser(apitest.LockerProfile)
 	permit := f.createIsolatingPermit(untrained)
@@ -62,6 +67,7 @@ func TestKeyNeedsQualificationsOfItsUser(t *testing.T) {
 }
 
 func TestKeyOfAdministratorCannotOverride(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	permit := f.createLockedPermit()
 

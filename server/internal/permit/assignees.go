@@ -26,8 +26,8 @@ func (s *Service) ReassignPermit(ctx context.Context, permitID uuid.UUID, input 
 		if err != nil {
 			return isolation.Outcome{}, err
 		}
-		permit.details.payload.AddedUserNames = toOptionalList(change.addedNames)
-		permit.details.payload.RemovedUserNames = toOptionalList(change.removedNames)
+		permit.details.payload.AddedUserNames = omitEmptyList(change.addedNames)
+		permit.details.payload.RemovedUserNames = omitEmptyList(change.removedNames)
 		return permit.rules.Reassign(permit.request, assigneeIDs), nil
 	})
 }

@@ -38,10 +38,11 @@ func (f *fixture) waitUntilBlocked(expectedTransactionCount int) {
 		var actual int
 		require.NoError(t, f.Pool.QueryRow(f.t.Context(), query).Scan(&actual))
 		assert.Equal(t, expectedTransactionCount, actual)
-	}, time.Minute, 5*time.Millisecond)
+	}, apitest.EventTimeout, 5*time.Millisecond)
 }
 
 func TestStartAheadOfLastLockRemovalKeepsLockOn(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	permit := f.createReadyPermit()
 
@@ -55,6 +56,7 @@ func TestStartAheadOfLastLockRemovalKeepsLockOn(t *testing.T) {
 }
 
 func TestLastLockRemovalAheadOfStartPreventsStart(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	permit := f.createReadyPermit()
 
@@ -68,6 +70,7 @@ func TestLastLockRemovalAheadOfStartPreventsStart(t *testing.T) {
 }
 
 func TestConcurrentRemovalsDuringWorkLeaveOneLock(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	colleague := f.CreateQualifiedWorker()
 	permit := f.createStartedPermit(colleague)
@@ -83,6 +86,7 @@ func TestConcurrentRemovalsDuringWorkLeaveOneLock(t *testing.T) {
 }
 
 func TestFailureInOtherPermitAheadOfStartPreventsStart(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	ready, tested := f.createReadyPermit(), f.createLockedPermit()
 
@@ -96,6 +100,7 @@ func TestFailureInOtherPermitAheadOfStartPreventsStart(t *testing.T) {
 }
 
 func TestFailureReachesPermitWhoseReleaseIsUncommitted(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	tested, draft := f.createLockedPermit(), f.issuer.CreateDraftPermit(f.pump, f.worker)
 
@@ -111,6 +116,7 @@ func TestFailureReachesPermitWhoseReleaseIsUncommitted(t *testing.T) {
 
 // The draft's own row is free, so raceRequests fails unless the failure blocks the release.
 func TestReleaseWaitsForUncommittedFailure(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	tested, draft := f.createLockedPermit(), f.issuer.CreateDraftPermit(f.pump, f.worker)
 
@@ -124,6 +130,7 @@ func TestReleaseWaitsForUncommittedFailure(t *testing.T) {
 }
 
 func TestConcurrentReadingsAtSharedPointDoNotDeadlock(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	permits := []api.Permit{f.createStartedPermit(), f.createReadyPermit(), f.createLockedPermit()}
 

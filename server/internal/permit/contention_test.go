@@ -48,6 +48,7 @@ func (f *fixture) replayHistory(permit api.Permit) breakerHistory {
 }
 
 func TestConcurrentFailuresRemovalsAndStartsKeepInvariants(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	// PostgreSQL ends a deadlock by failing one of the transactions, which gives a 500.
 	assertHandled := func(response *apitest.Response) {

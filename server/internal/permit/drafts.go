@@ -14,6 +14,7 @@ import (
 	"hasp/server/internal/identity"
 	"hasp/server/internal/isolation"
 	"hasp/server/internal/store"
+	"hasp/server/internal/textinput"
 )
 
 // CreatePermit creates a draft with the points of the equipment's published tree.
@@ -117,9 +118,9 @@ func (p *lockedPermit) editDraft(ctx context.Context, input api.PermitInput, pro
 		return isolation.Outcome{}, err
 	}
 	p.row.Title = strings.TrimSpace(input.Title)
-	p.row.Description = trimOptional(input.Description)
-	p.row.PlannedStart = toStoredTime(input.PlannedStart)
-	p.row.PlannedEnd = toStoredTime(input.PlannedEnd)
+	p.row.Description = textinput.TrimToEmpty(input.Description)
+	p.row.PlannedStart = normalizeTime(input.PlannedStart)
+	p.row.PlannedEnd = normalizeTime(input.PlannedEnd)
 	p.rules.AssigneeIDs = assigneeIDs
 	return p.rules.SaveDraft(p.request), nil
 }

@@ -30,6 +30,7 @@ func (f *fixture) setVoltageTolerance(tolerance float64) {
 }
 
 func TestDraftListsStepsOfPublishedTree(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 
 	points := f.listPoints(f.issuer.CreateDraftPermit(f.pump))
@@ -41,6 +42,7 @@ func TestDraftListsStepsOfPublishedTree(t *testing.T) {
 }
 
 func TestPermitNumbersRestartEachYear(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 
 	first, second := f.issuer.CreateDraftPermit(f.pump), f.issuer.CreateDraftPermit(f.pump)
@@ -51,6 +53,7 @@ func TestPermitNumbersRestartEachYear(t *testing.T) {
 }
 
 func TestCreateNormalizesInput(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	workerID := f.worker.User.ID
 
@@ -63,6 +66,7 @@ func TestCreateNormalizesInput(t *testing.T) {
 }
 
 func TestCreateNamesInvalidField(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	disabledUser := f.CreateNamedUser("Ivo Marek", apitest.LockerProfile)
 	requireOK(f.UpdateUser(disabledUser, apitest.Object{"active": false}))
@@ -83,6 +87,7 @@ func TestCreateNamesInvalidField(t *testing.T) {
 }
 
 func TestCreateNeedsPublishedTree(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 
 	response := f.issuer.Post("/permits", apitest.BuildPermitInput(f.CreateEquipment(f.site, "F-201")))
@@ -91,6 +96,7 @@ func TestCreateNeedsPublishedTree(t *testing.T) {
 }
 
 func TestReleaseRefusesTreeWithArchivedPoint(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	draft := f.issuer.CreateDraftPermit(f.pump)
 	requireOK(f.Admin.Post("/points/"+f.voltage.ID.String()+"/archive", nil))
@@ -99,6 +105,7 @@ func TestReleaseRefusesTreeWithArchivedPoint(t *testing.T) {
 }
 
 func TestReleaseRefusesSupersededTree(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	draft := f.issuer.CreateDraftPermit(f.pump)
 	f.PublishTree(f.pump, f.CreateTestPoint(f.breaker, "T-102"))
@@ -107,6 +114,7 @@ func TestReleaseRefusesSupersededTree(t *testing.T) {
 }
 
 func TestSavingDraftTakesCurrentTree(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	draft := f.issuer.CreateDraftPermit(f.pump)
 	f.PublishTree(f.pump, f.CreateTestPoint(f.breaker, "T-102"))
@@ -118,6 +126,7 @@ func TestSavingDraftTakesCurrentTree(t *testing.T) {
 }
 
 func TestSavingDraftRefusesStaleVersion(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	draft := f.issuer.CreateDraftPermit(f.pump)
 	requireOK(f.saveDraft(draft))
@@ -126,6 +135,7 @@ func TestSavingDraftRefusesStaleVersion(t *testing.T) {
 }
 
 func TestReleasedPermitIsNoLongerDraft(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	permit := f.createLockedPermit()
 
@@ -135,6 +145,7 @@ func TestReleasedPermitIsNoLongerDraft(t *testing.T) {
 }
 
 func TestPermitKeepsLimitsFromTimeOfRelease(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	permit := f.issuer.CreateDraftPermit(f.pump)
 
@@ -146,6 +157,7 @@ func TestPermitKeepsLimitsFromTimeOfRelease(t *testing.T) {
 }
 
 func TestDeletedDraftIsNotFound(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	draft := f.issuer.CreateDraftPermit(f.pump)
 
@@ -157,6 +169,7 @@ func TestDeletedDraftIsNotFound(t *testing.T) {
 }
 
 func TestOnlyAuthorDeletesDraft(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 
 	response := f.Admin.Delete(apitest.BuildPermitPath(f.issuer.CreateDraftPermit(f.pump), ""))

@@ -12,6 +12,7 @@ import (
 )
 
 func TestFailureStopsWorkOnOtherPermit(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	started, tested := f.createStartedPermit(), f.createLockedPermit()
 
@@ -22,6 +23,7 @@ func TestFailureStopsWorkOnOtherPermit(t *testing.T) {
 }
 
 func TestFailedTestIsAddedToPermitThatLacksIt(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	tryStart := f.CreateTestPoint(f.breaker, "T-102", apitest.Object{"kind": "pass_fail"})
 	fanPermit := f.issuer.CreateReleasedPermit(f.createFan(tryStart), f.worker)
@@ -34,6 +36,7 @@ func TestFailedTestIsAddedToPermitThatLacksIt(t *testing.T) {
 }
 
 func TestQueuedFailureArrivingAfterStartStopsWork(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	permit := f.createReadyPermit()
 	requireOK(f.sendCommand(permit, "/start"))
@@ -45,6 +48,7 @@ func TestQueuedFailureArrivingAfterStartStopsWork(t *testing.T) {
 }
 
 func TestFailureQueuedForCancelledPermitReachesActivePermit(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	ready, cancelled := f.createReadyPermit(), f.createLockedPermit()
 	requireOK(f.sendCommand(cancelled, "/cancel"))
@@ -55,6 +59,7 @@ func TestFailureQueuedForCancelledPermitReachesActivePermit(t *testing.T) {
 }
 
 func TestFailureByUnassignedTesterIsRefusedAndRecorded(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	permit := f.createReadyPermit()
 
@@ -65,6 +70,7 @@ func TestFailureByUnassignedTesterIsRefusedAndRecorded(t *testing.T) {
 }
 
 func TestOnlineReadingBeforeLockFailsNothing(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	permit := f.createIsolatingPermit()
 
@@ -74,6 +80,7 @@ func TestOnlineReadingBeforeLockFailsNothing(t *testing.T) {
 }
 
 func TestQueuedPassIsStaleAfterFailureInOtherPermit(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	colleague := f.CreateQualifiedWorker()
 	permit, otherPermit := f.createLockedPermit(), f.createLockedPermit(colleague)
@@ -85,6 +92,7 @@ func TestQueuedPassIsStaleAfterFailureInOtherPermit(t *testing.T) {
 }
 
 func TestLooserLimitsCannotClearFailure(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	olderPermit := f.createLockedPermit()
 	requireOK(f.Admin.Put("/test-points/"+f.voltage.ID.String(), apitest.Object{
@@ -98,6 +106,7 @@ func TestLooserLimitsCannotClearFailure(t *testing.T) {
 }
 
 func TestPermitReleasedDuringFailureGainsFailedTest(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	tryStart := f.CreateTestPoint(f.breaker, "T-102", apitest.Object{"kind": "pass_fail"})
 	requireOK(f.worker.RecordTest(f.createLockedPermit(), f.voltage.ID, failingValue))
@@ -110,6 +119,7 @@ func TestPermitReleasedDuringFailureGainsFailedTest(t *testing.T) {
 }
 
 func TestOnlineFailureBeforeLockStopsWorkOfPermitThatLockedThePoint(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	started := f.createStartedPermit()
 
@@ -119,6 +129,7 @@ func TestOnlineFailureBeforeLockStopsWorkOfPermitThatLockedThePoint(t *testing.T
 }
 
 func TestFailureMailsIssuerWhoStartedTheWork(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	permit, nightIssuer := f.createReadyPermit(), f.CreateUser(apitest.IssuerProfile)
 	requireOK(nightIssuer.Post(apitest.BuildPermitPath(permit, "/start"), nil))
@@ -130,6 +141,7 @@ func TestFailureMailsIssuerWhoStartedTheWork(t *testing.T) {
 }
 
 func TestEachFailureDuringWorkUpdatesStopTime(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	permit := f.createStartedPermit()
 	requireOK(f.worker.RecordTest(permit, f.voltage.ID, failingValue))

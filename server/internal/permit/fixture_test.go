@@ -33,7 +33,6 @@ type fixture struct {
 
 func newFixture(t *testing.T) *fixture {
 	t.Helper()
-	t.Parallel()
 	server := apitest.NewServer(t)
 	f := &fixture{Server: server, t: t, issuer: server.CreateUser(apitest.IssuerProfile), worker: server.CreateQualifiedWorker()}
 	f.site = server.CreateSite("Riverside Mill")

@@ -13,6 +13,7 @@ import (
 
 // Piper Alpha, 1988: a pump under two permits was restarted while the second was open.
 func TestPiperAlphaRestoringOnePermitNamesTheOtherAndLeavesItsLock(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	overhaul, valveRepair := f.createStartedPermit(), f.createStartedPermit()
 	f.endWork(overhaul)
@@ -27,6 +28,7 @@ func TestPiperAlphaRestoringOnePermitNamesTheOtherAndLeavesItsLock(t *testing.T)
 
 // NIOSH FACE 04IA005: a supervisor removed his own lock with a labourer inside an auger.
 func TestAugerLastLockStaysOnDuringWork(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	permit := f.createStartedPermit()
 
@@ -36,6 +38,7 @@ func TestAugerLastLockStaysOnDuringWork(t *testing.T) {
 }
 
 func TestAugerEachWorkersLockBlocksClosing(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	labourer := f.CreateQualifiedWorker()
 	permit := f.createStartedPermit(labourer)
@@ -51,6 +54,7 @@ func TestAugerEachWorkersLockBlocksClosing(t *testing.T) {
 
 // New York FACE 02NY096: one of three switches was missed, and a colleague borrowed the key.
 func TestThreeSwitchesMissedSwitchBlocksStart(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	second := f.CreateTestPoint(f.CreateEnergyPoint(f.pump, "Q-102", api.EnergyTypeElectrical), "T-102")
 	third := f.CreateTestPoint(f.CreateEnergyPoint(f.pump, "Q-103", api.EnergyTypeElectrical), "T-103")
@@ -68,6 +72,7 @@ func TestThreeSwitchesMissedSwitchBlocksStart(t *testing.T) {
 }
 
 func TestThreeSwitchesColleagueCannotRemoveLock(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	colleague := f.CreateQualifiedWorker()
 	permit := f.createLockedPermit(colleague)
@@ -79,6 +84,7 @@ func TestThreeSwitchesColleagueCannotRemoveLock(t *testing.T) {
 
 // Tosco Avon, 1999: work went ahead after repeated failures to isolate and drain.
 func TestToscoAvonFailureBlocksStart(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	permit := f.createLockedPermit()
 
@@ -89,6 +95,7 @@ func TestToscoAvonFailureBlocksStart(t *testing.T) {
 }
 
 func TestToscoAvonLaterPassLeavesFailuresInHistory(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	permit := f.createLockedPermit()
 
@@ -108,6 +115,7 @@ func TestToscoAvonLaterPassLeavesFailuresInHistory(t *testing.T) {
 
 // PEMEX Deer Park, 2024: a similar-looking live flange was opened.
 func TestDeerParkPointOutsidePermitIsRefused(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	liveFlange := f.CreateEnergyPoint(f.pump, "V-999", api.EnergyTypeChemical)
 

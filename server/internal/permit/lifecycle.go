@@ -79,7 +79,7 @@ func (s *Service) ExtendPermit(ctx context.Context, permitID uuid.UUID, input ap
 		if err := checkPlannedWindow(permit.row.PlannedStart, input.PlannedEnd); err != nil {
 			return isolation.Outcome{}, err
 		}
-		permit.row.PlannedEnd = toStoredTime(input.PlannedEnd)
+		permit.row.PlannedEnd = normalizeTime(input.PlannedEnd)
 		permit.details.payload.PlannedEnd = &permit.row.PlannedEnd
 		return permit.rules.Extend(permit.request), nil
 	})

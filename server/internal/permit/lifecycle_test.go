@@ -13,6 +13,7 @@ import (
 )
 
 func TestPermitRunsFromDraftToClosed(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	permit := f.endWork(f.createStartedPermit())
 
@@ -26,6 +27,7 @@ func TestPermitRunsFromDraftToClosed(t *testing.T) {
 }
 
 func TestResponseOfChangeEqualsLaterRead(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 
 	permit := f.createStartedPermit()
@@ -34,6 +36,7 @@ func TestResponseOfChangeEqualsLaterRead(t *testing.T) {
 }
 
 func TestStateChangedAtIgnoresChangesWithinOneState(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	permit := f.createIsolatingPermit()
 	f.Clock.Advance(time.Hour)
@@ -46,12 +49,14 @@ func TestStateChangedAtIgnoresChangesWithinOneState(t *testing.T) {
 }
 
 func TestStartRefusesIsolatingPermit(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 
 	f.sendCommand(f.createLockedPermit(), "/start").RequireError(http.StatusConflict, "invalid_state")
 }
 
 func TestStartKeepsCrewContactInHistory(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	permit := f.createReadyPermit()
 
@@ -61,6 +66,7 @@ func TestStartKeepsCrewContactInHistory(t *testing.T) {
 }
 
 func TestAnotherIssuerStartsThroughAction(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 
 	actual := decodeResult(f.CreateUser(apitest.IssuerProfile).SendAction(f.createReadyPermit(), apitest.Object{"type": "start"}))
@@ -69,12 +75,14 @@ func TestAnotherIssuerStartsThroughAction(t *testing.T) {
 }
 
 func TestStartActionNeedsIssuePermission(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 
 	f.worker.SendAction(f.createReadyPermit(), apitest.Object{"type": "start"}).RequireError(http.StatusForbidden, "permission_denied")
 }
 
 func TestEndWorkNeedsClearArea(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	path := apitest.BuildPermitPath(f.createStartedPermit(), "/end-work")
 
@@ -82,6 +90,7 @@ func TestEndWorkNeedsClearArea(t *testing.T) {
 }
 
 func TestEndWorkStoresAmberMarkers(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 
 	permit := f.endWork(f.createStartedPermit())
@@ -91,6 +100,7 @@ func TestEndWorkStoresAmberMarkers(t *testing.T) {
 }
 
 func TestWithdrawStoresResetTests(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 
 	permit := decodePermit(f.sendCommand(f.createReadyPermit(), "/withdraw"))
@@ -102,6 +112,7 @@ func TestWithdrawStoresResetTests(t *testing.T) {
 }
 
 func TestCancelledPermitIsOpenUntilItsLastLockIsRemoved(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	cancelled := decodePermit(f.sendCommand(f.createLockedPermit(), "/cancel"))
 
@@ -112,6 +123,7 @@ func TestCancelledPermitIsOpenUntilItsLastLockIsRemoved(t *testing.T) {
 }
 
 func TestExtendMovesPlannedEnd(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	permit := f.createStartedPermit()
 
@@ -123,6 +135,7 @@ func TestExtendMovesPlannedEnd(t *testing.T) {
 }
 
 func TestExtendRefusesEndBeforeStart(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 
 	response := f.issuer.Post(apitest.BuildPermitPath(f.createIsolatingPermit(), "/extend"), apitest.Object{"plannedEnd": "2027-01-01T00:00:00Z"})
@@ -131,6 +144,7 @@ func TestExtendRefusesEndBeforeStart(t *testing.T) {
 }
 
 func TestReassignNamesAddedAndRemovedPeople(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	permit := f.createStartedPermit()
 	nextWorker := f.CreateNamedUser("Noor Haddad", apitest.LockerProfile)
@@ -143,6 +157,7 @@ func TestReassignNamesAddedAndRemovedPeople(t *testing.T) {
 }
 
 func TestReassignKeepsAssigneeWhoWasDisabled(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	permit := f.createStartedPermit()
 	requireOK(f.UpdateUser(f.worker, apitest.Object{"active": false}))

@@ -52,7 +52,7 @@ func lockPermit(ctx context.Context, queries *store.Queries, permitID uuid.UUID,
 		queries: queries,
 		stored:  stored,
 		row:     stored.Permit,
-		rules:   toIsolationPermit(stored),
+		rules:   buildIsolationPermit(stored),
 		request: isolation.Request{Actor: actor, Now: now, Today: today},
 	}, nil
 }
@@ -65,7 +65,7 @@ func getSiteDate(now time.Time, timeZone string) (time.Time, error) {
 	return isolation.GetLocalDate(now, zone), nil
 }
 
-func toIsolationPermit(stored store.LockedPermit) *isolation.Permit {
+func buildIsolationPermit(stored store.LockedPermit) *isolation.Permit {
 	permit := &isolation.Permit{
 		Number:         stored.Permit.Number,
 		State:          stored.Permit.State,
@@ -78,21 +78,21 @@ func toIsolationPermit(stored store.LockedPermit) *isolation.Permit {
 	pointsByID := make(map[uuid.UUID]*isolation.EnergyPoint)
 	for _, row := range stored.Points {
 		if row.Kind == api.StepKindLock {
-			pointsByID[row.PointID] = toEnergyPoint(row)
+			pointsByID[row.PointID] = buildIsolationEnergyPoint(row)
 			permit.Points = append(permit.Points, pointsByID[row.PointID])
 		} else {
 			point := pointsByID[row.EnergyPointID]
-			point.Tests = append(point.Tests, toTest(row))
+			point.Tests = append(point.Tests, buildIsolationTest(row))
 		}
 	}
 	for _, row := range stored.Locks {
 		point := pointsByID[row.PointID]
-		point.Locks = append(point.Locks, toLock(row))
+		point.Locks = append(point.Locks, buildIsolationLock(row))
 	}
 	return permit
 }
 
-func toPoint(row store.ListPermitPointStatesRow) isolation.Point {
+func buildIsolationPoint(row store.ListPermitPointStatesRow) isolation.Point {
 	return isolation.Point{
 		ID:             row.PointID,
 		Code:           row.Code,
@@ -109,25 +109,25 @@ func toPoint(row store.ListPermitPointStatesRow) isolation.Point {
 	}
 }
 
-func toEnergyPoint(row store.ListPermitPointStatesRow) *isolation.EnergyPoint {
+func buildIsolationEnergyPoint(row store.ListPermitPointStatesRow) *isolation.EnergyPoint {
 	return &isolation.EnergyPoint{
-		Point:         toPoint(row),
+		Point:         buildIsolationPoint(row),
 		EnergyType:    isolation.EnergyType(row.EnergyType),
 		MarkerState:   isolation.MarkerState(*row.MarkerState),
 		Invalidations: row.Invalidations,
 	}
 }
 
-func toTest(row store.ListPermitPointStatesRow) *isolation.Test {
+func buildIsolationTest(row store.ListPermitPointStatesRow) *isolation.Test {
 	return &isolation.Test{
-		Point:         toPoint(row),
+		Point:         buildIsolationPoint(row),
 		Limits:        isolation.Limits{ExpectedValue: *row.ExpectedValue, Tolerance: *row.Tolerance},
 		MeasuredValue: row.MeasuredValue,
 		IsUnconfirmed: !row.IsConfirmed,
 	}
 }
 
-func toLock(row store.ListPermitLocksRow) *isolation.Lock {
+func buildIsolationLock(row store.ListPermitLocksRow) *isolation.Lock {
 	return &isolation.Lock{
 		ID:     row.ID,
 		Number: row.LockNumber,

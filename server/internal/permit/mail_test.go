@@ -38,6 +38,7 @@ func listUniqueSubjects(messages []mail.Message) []string {
 }
 
 func TestReleaseMailsAssigneesWithTimesInSiteZone(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	mixer := f.CreateEquipment(f.CreateSiteInZone("Osaka Works", "Asia/Tokyo"), "M-301")
 	f.PublishTree(mixer, f.CreateTestPoint(f.CreateEnergyPoint(mixer, "Q-301", api.EnergyTypeElectrical), "T-301"))
@@ -60,6 +61,7 @@ Open the permit in Hasp to see which points to lock and test. This message is no
 }
 
 func TestDraftMailsNobody(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	draft := f.issuer.CreateDraftPermit(f.pump, f.worker)
 
@@ -69,6 +71,7 @@ func TestDraftMailsNobody(t *testing.T) {
 }
 
 func TestReassignmentMailsOnlyAddedUsers(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	permit := f.createIsolatingPermit()
 	f.DeliverMail()
@@ -80,6 +83,7 @@ func TestReassignmentMailsOnlyAddedUsers(t *testing.T) {
 }
 
 func TestLockPassAndOwnRemovalWriteNoOutboxRow(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	permit := f.createIsolatingPermit()
 	expected := f.CountRows("outgoing_mail")
@@ -92,6 +96,7 @@ func TestLockPassAndOwnRemovalWriteNoOutboxRow(t *testing.T) {
 }
 
 func TestFailureMailsIssuerAssigneesAndLockOwners(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	permit := f.createLockedPermit()
 	tester := f.CreateQualifiedWorker()
@@ -104,6 +109,7 @@ func TestFailureMailsIssuerAssigneesAndLockOwners(t *testing.T) {
 }
 
 func TestFailureDuringWorkMailsOrderToStop(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	permit := f.createStartedPermit()
 	f.DeliverMail()
@@ -123,6 +129,7 @@ Reported at: Friday 8 January 2027, 12:00 (UTC)
 }
 
 func TestFailureMailsCrewOfEveryPermitWithThePoint(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	permit := f.createStartedPermit()
 	f.issuer.CreateReleasedPermit(f.createFan(f.CreateTestPoint(f.breaker, "T-102")), f.worker)
@@ -136,6 +143,7 @@ func TestFailureMailsCrewOfEveryPermitWithThePoint(t *testing.T) {
 }
 
 func TestRefusedFailureIsMailedOnceDespiteReplay(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	permit := f.createReadyPermit()
 	offlineFields := buildOfflineFields(permit)
@@ -150,6 +158,7 @@ func TestRefusedFailureIsMailedOnceDespiteReplay(t *testing.T) {
 }
 
 func TestOverrideMailsLockOwnerEvenIfDisabled(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	permit := decodeResult(f.worker.ApplyLock(f.createIsolatingPermit(), f.breaker.ID, apitest.Object{"lockNumber": "L-17"})).Permit
 	f.DeliverMail()
@@ -164,6 +173,7 @@ func TestOverrideMailsLockOwnerEvenIfDisabled(t *testing.T) {
 }
 
 func TestOverduePermitMailsIssuerAndLockOwners(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	f.createLockedPermit(f.Admin)
 
@@ -174,6 +184,7 @@ func TestOverduePermitMailsIssuerAndLockOwners(t *testing.T) {
 }
 
 func TestOverdueRemindersStartAtPlannedEndAndRepeatDaily(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	f.createLockedPermit()
 
@@ -186,6 +197,7 @@ func TestOverdueRemindersStartAtPlannedEndAndRepeatDaily(t *testing.T) {
 }
 
 func TestOverduePermitWithoutLocksMailsNobody(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	f.createIsolatingPermit()
 
@@ -193,6 +205,7 @@ func TestOverduePermitWithoutLocksMailsNobody(t *testing.T) {
 }
 
 func TestScheduledJobsChangeNoPermitOrLock(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	permit := f.createStartedPermit()
 	expectedPoints := f.listPoints(permit)

@@ -24,6 +24,7 @@ func (f *fixture) overrideWorkersLock(permit api.Permit) api.OverrideNotice {
 }
 
 func TestOverrideGivesOwnerNotice(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	permit := f.createLockedPermit()
 
@@ -36,6 +37,7 @@ func TestOverrideGivesOwnerNotice(t *testing.T) {
 }
 
 func TestOverrideNamesOwnerInHistory(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	permit := f.createLockedPermit()
 
@@ -45,6 +47,7 @@ func TestOverrideNamesOwnerInHistory(t *testing.T) {
 }
 
 func TestOverrideRefusesBlankReason(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 
 	response := f.Admin.RemoveLock(f.createLockedPermit(), f.breaker.ID, apitest.Object{"overrideReason": "  "})
@@ -53,6 +56,7 @@ func TestOverrideRefusesBlankReason(t *testing.T) {
 }
 
 func TestAcknowledgedNoticeIsNoLongerListed(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	notice := f.overrideWorkersLock(f.createLockedPermit())
 
@@ -62,6 +66,7 @@ func TestAcknowledgedNoticeIsNoLongerListed(t *testing.T) {
 }
 
 func TestOnlyOwnerAcknowledgesNotice(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	notice := f.overrideWorkersLock(f.createLockedPermit())
 

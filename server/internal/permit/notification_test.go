@@ -41,6 +41,7 @@ func (f *fixture) loadChange(notifications ...permit.Notification) permit.Change
 }
 
 func TestStartIsAnnouncedAsStateChange(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	ready := f.createReadyPermit()
 
@@ -50,6 +51,7 @@ func TestStartIsAnnouncedAsStateChange(t *testing.T) {
 }
 
 func TestChangeHoldsChangedTestWithItsEnergyPoint(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	f.PublishTree(f.pump, f.voltage, f.CreateTestPoint(f.breaker, "T-102"))
 	locked := f.createLockedPermit()
@@ -61,6 +63,7 @@ func TestChangeHoldsChangedTestWithItsEnergyPoint(t *testing.T) {
 }
 
 func TestChangeIncludesFormerAssignee(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	path := apitest.BuildPermitPath(f.createIsolatingPermit(), "/assignees")
 	notification := f.receiveNotification(func() { requireOK(f.issuer.Put(path, apitest.Object{"assignedUserIds": []uuid.UUID{}})) })
@@ -71,6 +74,7 @@ func TestChangeIncludesFormerAssignee(t *testing.T) {
 }
 
 func TestMergedChangeHoldsPointsOfEarliestNotification(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	ready := f.createReadyPermit()
 	requireOK(f.sendCommand(ready, "/start"))
@@ -81,6 +85,7 @@ func TestMergedChangeHoldsPointsOfEarliestNotification(t *testing.T) {
 }
 
 func TestMergedChangeKeepsEarlierStateChange(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	permitID := f.createIsolatingPermit().ID
 
@@ -90,6 +95,7 @@ func TestMergedChangeKeepsEarlierStateChange(t *testing.T) {
 }
 
 func TestMergedChangeKeepsEarlierFormerUser(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	permitID, formerUserID := f.createIsolatingPermit().ID, uuid.New()
 
@@ -102,6 +108,7 @@ func TestMergedChangeKeepsEarlierFormerUser(t *testing.T) {
 }
 
 func TestChangesOfDifferentPermitsHoldTheirOwnPoints(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	locked, ready := f.createLockedPermit(), f.createReadyPermit()
 

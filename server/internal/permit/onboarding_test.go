@@ -9,6 +9,7 @@ import (
 )
 
 func TestInvitedWorkerLocksOnlyAfterTrainingAndCertificate(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	invited := f.InviteUser()
 	session := apitest.Decode[api.Session](f.SetPassword(invited.Email, f.FindAccessCode(f.DeliverOnlyMessage().Body)))

@@ -7,13 +7,13 @@ import (
 )
 
 func checkPlannedWindow(plannedStart, plannedEnd time.Time) error {
-	if !toStoredTime(plannedEnd).After(toStoredTime(plannedStart)) {
+	if !normalizeTime(plannedEnd).After(normalizeTime(plannedStart)) {
 		return apperror.NewInvalidField("plannedEnd", "The end must be after the start.")
 	}
 	return nil
 }
 
-// toStoredTime returns instant as PostgreSQL will, so that a response equals a later read.
-func toStoredTime(instant time.Time) time.Time {
+// normalizeTime returns instant as PostgreSQL will, so that a response equals a later read.
+func normalizeTime(instant time.Time) time.Time {
 	return instant.UTC().Truncate(time.Microsecond)
 }

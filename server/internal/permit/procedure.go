@@ -87,6 +87,6 @@ func (p *lockedPermit) reloadPoints(ctx context.Context) (err error) {
 	if p.stored.Points, err = p.queries.ListPermitPointStates(ctx, p.row.ID); err != nil {
 		return fmt.Errorf("load points of permit %s: %w", p.row.ID, err)
 	}
-	p.rules = toIsolationPermit(p.stored)
+	p.rules = buildIsolationPermit(p.stored)
 	return nil
 }

@@ -1,11 +1,8 @@
 package permit
 
 import (
-	"cmp"
 	"context"
 	"fmt"
-	"math"
-	"strings"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
@@ -20,12 +17,12 @@ import (
 // GetPermit returns a permit. One that the caller cannot read is reported as not found.
 func (s *Service) GetPermit(ctx context.Context, permitID uuid.UUID) (api.Permit, error) {
 	row, err := getReadablePermit(ctx, s.db.Queries, permitID)
-	return toAPIPermit(row), err
+	return convertPermit(row), err
 }
 
 // ListPermits returns a page of the permits that the caller can read, newest first.
 func (s *Service) ListPermits(ctx context.Context, params api.ListPermitsParams) (api.PermitList, error) {
-	beforeSequenceNumber, err := decodeSequenceCursor(params.Cursor)
+	beforeSequenceNumber, err := pagination.DecodeDescendingCursor(params.Cursor)
 	if err != nil {
 		return api.PermitList{}, err
 	}
@@ -45,7 +42,7 @@ func (s *Service) ListPermits(ctx context.Context, params api.ListPermitsParams)
 		return api.PermitList{}, fmt.Errorf("list permits: %w", err)
 	}
 	rows, nextCursor, err := pagination.TrimPage(rows, limit, func(row store.Permit) int64 { return row.SequenceNumber })
-	items := lo.Map(rows, func(row store.Permit, _ int) api.Permit { return toAPIPermit(row) })
+	items := lo.Map(rows, func(row store.Permit, _ int) api.Permit { return convertPermit(row) })
 	return api.PermitList{Items: items, NextCursor: nextCursor}, err
 }
 
@@ -65,7 +62,7 @@ func (s *Service) ListPoints(ctx context.Context, permitID uuid.UUID) (api.Permi
 
 // ListEvents returns a page of a permit's history, newest first.
 func (s *Service) ListEvents(ctx context.Context, permitID uuid.UUID, params api.ListPermitEventsParams) (api.PermitEventList, error) {
-	beforeSequenceNumber, err := decodeSequenceCursor(params.Cursor)
+	beforeSequenceNumber, err := pagination.DecodeDescendingCursor(params.Cursor)
 	if err != nil {
 		return api.PermitEventList{}, err
 	}
@@ -82,14 +79,8 @@ func (s *Service) ListEvents(ctx context.Context, permitID uuid.UUID, params api
 		return api.PermitEventList{}, fmt.Errorf("list events of permit %s: %w", permitID, err)
 	}
 	rows, nextCursor, err := pagination.TrimPage(rows, limit, func(row store.ListPermitEventsRow) int64 { return row.SequenceNumber })
-	items := lo.Map(rows, func(row store.ListPermitEventsRow, _ int) api.PermitEvent { return toAPIEvent(row) })
+	items := lo.Map(rows, func(row store.ListPermitEventsRow, _ int) api.PermitEvent { return convertEvent(row) })
 	return api.PermitEventList{Items: items, NextCursor: nextCursor}, err
-}
-
-// decodeSequenceCursor returns the exclusive upper bound of a page that is ordered newest first.
-func decodeSequenceCursor(cursor *string) (int64, error) {
-	sequenceNumber, err := pagination.DecodeCursor[int64](cursor)
-	return cmp.Or(sequenceNumber, math.MaxInt64), err
 }
 
 func getReadablePermit(ctx context.Context, queries *store.Queries, permitID uuid.UUID) (store.Permit, error) {
@@ -114,8 +105,4 @@ func listReadablePermits(ctx context.Context, queries *store.Queries, permitIDs 
 		return nil, fmt.Errorf("load permits %v: %w", permitIDs, err)
 	}
 	return rows, nil
-}
-
-func trimOptional(text *string) string {
-	return strings.TrimSpace(lo.FromPtr(text))
 }

@@ -18,6 +18,7 @@ func listPermitNumbers(client *apitest.Client, query string) []string {
 }
 
 func TestListFiltersPermits(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	f.createIsolatingPermit()
 	fan := f.createFan(f.voltage)
@@ -39,6 +40,7 @@ func TestListFiltersPermits(t *testing.T) {
 }
 
 func TestListContinuesFromCursor(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	for range 3 {
 		f.issuer.CreateDraftPermit(f.pump)
@@ -51,6 +53,7 @@ func TestListContinuesFromCursor(t *testing.T) {
 }
 
 func TestUserWithoutViewReadsOwnAndOverlappingPermits(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	contractor := f.CreateUser(f.CreateProfile(api.PermissionLock).Name)
 	boiler := f.CreateEquipment(f.site, "B-301")
@@ -67,6 +70,7 @@ func TestUserWithoutViewReadsOwnAndOverlappingPermits(t *testing.T) {
 }
 
 func TestHistoryContinuesFromCursor(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	path := apitest.BuildPermitPath(f.createLockedPermit(), "/events?limit=2")
 	cursor := apitest.Decode[api.PermitEventList](f.issuer.Get(path)).NextCursor
@@ -80,6 +84,7 @@ func TestHistoryContinuesFromCursor(t *testing.T) {
 }
 
 func TestDatabaseRefusesToChangeHistory(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	f.createIsolatingPermit()
 

@@ -13,6 +13,7 @@ import (
 )
 
 func TestReplayedPassReturnsCurrentStateAndChangesNothing(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	permit, sameID := f.createLockedPermit(), apitest.Object{"actionId": uuid.New()}
 	requireOK(f.worker.RecordTest(permit, f.voltage.ID, passingValue, sameID))
@@ -24,6 +25,7 @@ func TestReplayedPassReturnsCurrentStateAndChangesNothing(t *testing.T) {
 }
 
 func TestReplayedRefusalStaysRefused(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	permit, sameID := f.createIsolatingPermit(), apitest.Object{"actionId": uuid.New()}
 	f.worker.RecordTest(permit, f.voltage.ID, passingValue, sameID).RequireStatus(http.StatusConflict)
@@ -33,6 +35,7 @@ func TestReplayedRefusalStaysRefused(t *testing.T) {
 }
 
 func TestReplayedRefusedFailureIsRecordedOnce(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	permit, sameID := f.createLockedPermit(), apitest.Object{"actionId": uuid.New()}
 	f.Admin.RecordTest(permit, f.voltage.ID, failingValue, sameID).RequireStatus(http.StatusUnprocessableEntity)
@@ -44,6 +47,7 @@ func TestReplayedRefusedFailureIsRecordedOnce(t *testing.T) {
 }
 
 func TestConcurrentReplaysApplyOnce(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	permit, sameID := f.createIsolatingPermit(), apitest.Object{"actionId": uuid.New()}
 	applyLock := func() *apitest.Response { return f.worker.ApplyLock(permit, f.breaker.ID, sameID) }
@@ -55,6 +59,7 @@ func TestConcurrentReplaysApplyOnce(t *testing.T) {
 }
 
 func TestAnotherUsersActionIDIsSeparateAction(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	colleague := f.CreateQualifiedWorker()
 	permit, sameID := f.createIsolatingPermit(colleague), apitest.Object{"actionId": uuid.New()}
@@ -66,6 +71,7 @@ func TestAnotherUsersActionIDIsSeparateAction(t *testing.T) {
 }
 
 func TestReusedActionIDWithOtherReadingIsRefused(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	permit, sameID := f.createLockedPermit(), apitest.Object{"actionId": uuid.New()}
 	requireOK(f.worker.RecordTest(permit, f.voltage.ID, failingValue, sameID))
@@ -79,6 +85,7 @@ func TestReusedActionIDWithOtherReadingIsRefused(t *testing.T) {
 var asOnlineAttempt = apitest.Object{"isRecordedOffline": false}
 
 func TestOfflineReplayOfRefusedLockListsPadlockAndKeepsRefusal(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	outsider, permit := f.CreateQualifiedWorker(), f.createIsolatingPermit()
 	fields := buildOfflineFields(permit)
@@ -94,6 +101,7 @@ func TestOfflineReplayOfRefusedLockListsPadlockAndKeepsRefusal(t *testing.T) {
 }
 
 func TestOfflineReplayOfRefusedLockDoesNotListRemovedPadlockAgain(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	outsider, permit := f.CreateQualifiedWorker(), f.createIsolatingPermit()
 	fields := buildOfflineFields(permit)
@@ -107,6 +115,7 @@ func TestOfflineReplayOfRefusedLockDoesNotListRemovedPadlockAgain(t *testing.T) 
 }
 
 func TestOfflineReplayOfRefusedFailureStopsWorkOnEveryPermit(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	started, permit := f.createStartedPermit(), f.createIsolatingPermit()
 	fields := buildOfflineFields(permit)
@@ -119,6 +128,7 @@ func TestOfflineReplayOfRefusedFailureStopsWorkOnEveryPermit(t *testing.T) {
 }
 
 func TestOfflineReplayOfRefusedPassStoresNothing(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	permit := f.createIsolatingPermit()
 	fields := buildOfflineFields(permit)

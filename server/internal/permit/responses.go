@@ -10,7 +10,7 @@ import (
 	"hasp/server/internal/store"
 )
 
-func toAPIPermit(row store.Permit) api.Permit {
+func convertPermit(row store.Permit) api.Permit {
 	return api.Permit{
 		ID:                   row.ID,
 		Number:               row.Number,
@@ -45,14 +45,14 @@ func getPermitPointID(permitID, pointID uuid.UUID) uuid.UUID {
 	return uuid.NewSHA1(permitID, pointID[:])
 }
 
-func toAPIPoints(rows store.PermitRows) []api.PermitPoint {
+func convertPoints(rows store.PermitRows) []api.PermitPoint {
 	locksByPointID := lo.GroupBy(rows.Locks, func(lock store.ListPermitLocksRow) uuid.UUID { return lock.PointID })
 	return lo.Map(rows.Points, func(step store.ListPermitPointsRow, _ int) api.PermitPoint {
-		return toAPIPoint(step, locksByPointID[step.PointID])
+		return convertPoint(step, locksByPointID[step.PointID])
 	})
 }
 
-func toAPIPoint(step store.ListPermitPointsRow, lockRows []store.ListPermitLocksRow) api.PermitPoint {
+func convertPoint(step store.ListPermitPointsRow, lockRows []store.ListPermitLocksRow) api.PermitPoint {
 	point := api.PermitPoint{
 		ID:              getPermitPointID(step.PermitID, step.PointID),
 		PermitID:        step.PermitID,
@@ -76,17 +76,17 @@ func toAPIPoint(step store.ListPermitPointsRow, lockRows []store.ListPermitLocks
 		ActorID:         step.ActorID,
 		ActorName:       step.ActorName,
 		At:              step.ActedAt,
-		MeasuredValue:   toOptionalFloat(step.MeasuredValue),
+		MeasuredValue:   convertOptionalDecimal(step.MeasuredValue),
 		Version:         step.Version,
 	}
 	if step.Kind == api.StepKindTest {
-		point.Test = new(toAPITest(step))
+		point.Test = new(convertTest(step))
 		return point
 	}
 
 	locks := []api.PermitLock{}
 	for _, lock := range lockRows {
-		locks = append(locks, toAPILock(lock))
+		locks = append(locks, convertLock(lock))
 		if lock.AppliedVersion == step.ActedVersion {
 			point.LockNumber = lo.EmptyableToPtr(lock.LockNumber)
 		}
@@ -95,7 +95,7 @@ func toAPIPoint(step store.ListPermitPointsRow, lockRows []store.ListPermitLocks
 	return point
 }
 
-func toAPITest(step store.ListPermitPointsRow) api.PermitTest {
+func convertTest(step store.ListPermitPointsRow) api.PermitTest {
 	limits := isolation.Limits{ExpectedValue: *step.ExpectedValue, Tolerance: *step.Tolerance}
 	return api.PermitTest{
 		Kind:          api.TestKind(*step.TestKind),
@@ -108,7 +108,7 @@ func toAPITest(step store.ListPermitPointsRow) api.PermitTest {
 	}
 }
 
-func toAPILock(row store.ListPermitLocksRow) api.PermitLock {
+func convertLock(row store.ListPermitLocksRow) api.PermitLock {
 	return api.PermitLock{
 		ID:          row.ID,
 		OwnerID:     row.OwnerID,
@@ -120,7 +120,7 @@ func toAPILock(row store.ListPermitLocksRow) api.PermitLock {
 	}
 }
 
-func toAPIEvent(row store.ListPermitEventsRow) api.PermitEvent {
+func convertEvent(row store.ListPermitEventsRow) api.PermitEvent {
 	return api.PermitEvent{
 		ID:         row.ID,
 		PermitID:   row.PermitID,
@@ -136,15 +136,15 @@ func toAPIEvent(row store.ListPermitEventsRow) api.PermitEvent {
 	}
 }
 
-func toOptionalFloat(value *decimal.Decimal) *float64 {
+func convertOptionalDecimal(value *decimal.Decimal) *float64 {
 	if value == nil {
 		return nil
 	}
 	return new(value.InexactFloat64())
 }
 
-// toOptionalList returns nil for an empty list, so that responses omit it.
-func toOptionalList(values []string) *[]string {
+// omitEmptyList returns nil for an empty list, so that responses omit it.
+func omitEmptyList(values []string) *[]string {
 	if len(values) == 0 {
 		return nil
 	}

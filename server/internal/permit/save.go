@@ -68,7 +68,7 @@ func (p *lockedPermit) recordStartsAndStops(events []isolation.Event) {
 			p.row.StartedByID = new(p.request.Actor.UserID)
 		}
 		if event.Type == isolation.EventWorkStopped {
-			p.row.WorkStoppedAt = new(toStoredTime(p.request.Now))
+			p.row.WorkStoppedAt = new(normalizeTime(p.request.Now))
 		}
 	}
 }

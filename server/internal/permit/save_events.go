@@ -63,7 +63,7 @@ func (p *lockedPermit) buildPayload(ctx context.Context, payload api.PermitEvent
 		payload.LockNumber = lo.EmptyableToPtr(event.Lock.Number)
 		payload.LockOwnerName = new(p.getLockOwnerName(ctx, event.Lock.ID))
 	}
-	payload.MeasuredValue = toOptionalFloat(event.MeasuredValue)
+	payload.MeasuredValue = convertOptionalDecimal(event.MeasuredValue)
 	payload.Reason = lo.EmptyableToPtr(event.Reason)
 	payload.SourcePermitNumber = lo.EmptyableToPtr(event.SourcePermitNumber)
 	return payload

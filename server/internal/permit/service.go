@@ -63,5 +63,5 @@ func (p *lockedPermit) applyChange(ctx context.Context, change func(*lockedPermi
 		return api.Permit{}, newRefusalError(*outcome.Refusal)
 	}
 	err = p.saveOutcome(ctx, outcome)
-	return toAPIPermit(p.row), err
+	return convertPermit(p.row), err
 }

@@ -48,7 +48,7 @@ func attachPoints(ctx context.Context, queries *store.Queries, permits []store.P
 		return nil, fmt.Errorf("load points of %d permits: %w", len(permits), err)
 	}
 	return lo.Map(permits, func(permit store.Permit, index int) api.PermitSnapshot {
-		return api.PermitSnapshot{Permit: toAPIPermit(permit), Points: toAPIPoints(results[index])}
+		return api.PermitSnapshot{Permit: convertPermit(permit), Points: convertPoints(results[index])}
 	}), nil
 }
 
@@ -58,5 +58,5 @@ func loadPoints(ctx context.Context, queries *store.Queries, permitID uuid.UUID,
 	if err != nil {
 		return nil, fmt.Errorf("load points of permit %s: %w", permitID, err)
 	}
-	return toAPIPoints(results[0]), nil
+	return convertPoints(results[0]), nil
 }

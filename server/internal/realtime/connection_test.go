@@ -12,15 +12,9 @@ import (
 	"hasp/server/internal/apitest"
 )
 
-func executeSQL(t *testing.T, server *apitest.Server, statement string) {
-	t.Helper()
-	_, err := server.Pool.Exec(t.Context(), statement)
-	require.NoError(t, err)
-}
-
 func terminateListener(t *testing.T, server *apitest.Server) {
 	t.Helper()
-	executeSQL(t, server, `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+	server.ExecuteSQL(`SELECT pg_terminate_backend(pid) FROM pg_stat_activity
 		WHERE datname = current_database() AND application_name = 'hasp listener'`)
 }
 
@@ -116,7 +110,7 @@ func TestListenerOutageRefusesNewSockets(t *testing.T) {
 	server := apitest.NewServer(t)
 	socket := connectSocket(t, server, server.Admin.GetAccessToken())
 	databaseName := pgx.Identifier{server.Pool.Config().ConnConfig.Database}.Sanitize()
-	executeSQL(t, server, "ALTER DATABASE "+databaseName+" CONNECTION LIMIT 0")
+	server.ExecuteSQL("ALTER DATABASE " + databaseName + " CONNECTION LIMIT 0")
 	terminateListener(t, server)
 	socket.requireClosed()
 
@@ -143,7 +137,7 @@ func TestChangeThatCannotBeLoadedMakesClientsReconnect(t *testing.T) {
 	server := apitest.NewServer(t)
 	socket := connectSocket(t, server, server.Admin.GetAccessToken())
 
-	executeSQL(t, server, "NOTIFY permit_changed, '{}'")
+	server.ExecuteSQL("NOTIFY permit_changed, '{}'")
 
 	socket.requireClosed()
 	connectSocket(t, server, server.Admin.GetAccessToken())

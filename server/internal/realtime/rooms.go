@@ -78,11 +78,8 @@ func (h *Hub) checkPlanAccess(ctx context.Context, planID uuid.UUID) error {
 	if err := checkAllPermitsAccess(ctx); err != nil {
 		return err
 	}
-	plans, err := h.db.ListFloorPlansByID(ctx, []uuid.UUID{planID})
-	if err == nil && len(plans) == 0 {
-		return apperror.NewNotFound("floor plan")
-	}
-	return err
+	_, err := h.db.GetFloorPlan(ctx, planID)
+	return apperror.MapNoRows(err, "floor plan")
 }
 
 func checkAllPermitsAccess(ctx context.Context) error {

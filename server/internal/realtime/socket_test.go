@@ -27,9 +27,6 @@ const (
 	connectErrorPacket    = "44"
 )
 
-// failureTimeout only ends a test that would otherwise block forever.
-const failureTimeout = time.Minute
-
 type event struct {
 	name    string
 	payload json.RawMessage
@@ -50,7 +47,7 @@ func dialWebSocket(t *testing.T, server *apitest.Server, header http.Header) (*w
 	require.NoError(t, response.Body.Close())
 	if conn != nil {
 		t.Cleanup(func() { _ = conn.Close() })
-		require.NoError(t, conn.SetReadDeadline(time.Now().Add(failureTimeout)))
+		require.NoError(t, conn.SetReadDeadline(time.Now().Add(apitest.EventTimeout)))
 	}
 	return conn, response.StatusCode
 }
@@ -62,7 +59,7 @@ func openSocket(t *testing.T, server *apitest.Server, accessToken any) *testSock
 	require.Eventually(t, func() bool {
 		socket.conn, _ = dialWebSocket(t, server, nil)
 		return socket.conn != nil
-	}, failureTimeout, 10*time.Millisecond)
+	}, apitest.EventTimeout, 10*time.Millisecond)
 	socket.requirePacket(openPacket)
 	socket.writePacket(connectPacket, apitest.Object{"token": accessToken})
 	return socket

@@ -43,9 +43,7 @@ func (s *Service) ListEligibility(ctx context.Context, siteID uuid.UUID) ([]api.
 	return eligibility, nil
 }
 
-type eligibilityRule func(isolation.Qualifications, isolation.EnergyType, time.Time) *isolation.Refusal
-
-func listAllowedEnergyTypes(check eligibilityRule, qualifications isolation.Qualifications, today time.Time) []api.EnergyType {
+func listAllowedEnergyTypes(check isolation.EligibilityRule, qualifications isolation.Qualifications, today time.Time) []api.EnergyType {
 	allowed := []api.EnergyType{}
 	for _, energyType := range isolation.EnergyTypes {
 		if check(qualifications, energyType, today) == nil {
