@@ -115,24 +115,19 @@ export const floorPlan = {
   },
   deletion: {
     action: 'Delete plan',
-    title: 'Delete {{name}}?',
     message_zero: 'This can’t be undone.',
     message_one:
       'Its point stays in the catalogue but loses its position. This can’t be undone.',
     message_other:
       'Its {{count}} points stay in the catalogue but lose their positions. This can’t be undone.',
-    done: '{{name}} deleted',
   },
   form: {
     editTitle: 'Name and drawing',
     fields: { name: 'Name', locationId: 'Location', imageUrl: 'Drawing' },
     namePlaceholder: 'Ground floor',
-    locationPlaceholder: 'Choose a location',
-    noLocations: 'Add a site on the Plant tab first.',
     imageHint: 'A PNG or JPEG of the layout, up to 30 MB.',
     replaceHint:
       'Markers keep their positions on a new drawing. You are asked to check them.',
-    locationRequired: 'Choose a location.',
     imageRequired: 'Add a drawing.',
   },
   field: {

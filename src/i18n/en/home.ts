@@ -35,7 +35,6 @@ export const home = {
     release: 'Release permit for {{name}}',
     expectedReading: 'Expect {{reading}}',
     ineligible: 'You can’t do this: {{reason}}',
-    passOrFail: 'Pass or fail',
   },
   permits: {
     own: 'Your permits',
@@ -61,5 +60,4 @@ export const home = {
     instruction:
       'It no longer protects you. Do not work on this equipment until you have spoken to the issuer.',
   },
-  acknowledge: 'I understand',
 } as const;

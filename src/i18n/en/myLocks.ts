@@ -1,9 +1,6 @@
 export const myLocks = {
   title: 'My locks',
   search: 'Lock number, point or permit',
-  lockNumber: 'Lock {{lockNumber}}',
-  rejected: 'Not accepted',
-  unconfirmed: 'Confirm by scan',
   removeHint: 'Work has ended. Remove your locks in this order.',
   cancelledHint: 'The permit was cancelled. Remove your locks in this order.',
   emptyTitle: 'You have no locks on',

@@ -54,15 +54,12 @@ export const panorama = {
     open: 'More actions',
     rename: 'Rename view',
     delete: 'Delete view',
-    deleteTitle: 'Delete {{name}}?',
     deleteMessage:
       'The image and its hotspots are deleted. The points stay in the catalogue.',
-    deleted: '{{name}} deleted',
   },
   form: {
     title: 'Add 360° view',
     name: 'Name',
-    nameRequired: 'Enter a name for this view.',
     image: '360° image',
     imageHint: 'A photo from a 360° camera, up to 30 MB.',
     imageRequired: 'Choose a 360° image.',

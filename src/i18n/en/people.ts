@@ -40,7 +40,6 @@ export const people = {
     sendMail: 'Send e-mail',
     mailFailed: 'This phone has no mail app. The address is {{email}}.',
     locks: 'Locks on equipment',
-    lockNumber: 'Lock {{lockNumber}}',
     showAllLocks: 'Show all {{lockCount}} locks',
     access: 'Access',
     disabledNotice: {

@@ -33,8 +33,6 @@ export const permitDetail = {
     blockedTitle: 'Work cannot start yet',
     failedTitle: 'Energy is still present. Keep clear.',
     queuedFailureTitle: 'A test failed on this phone',
-    queuedFailureMessage:
-      'Nobody else knows yet. Stop the work and call the issuer.',
     inProgressTitle: 'Work started {{time}}',
     inProgressMessage:
       'Every point stays locked until an issuer ends the work. This phone can warn you of a failed test only while Hasp is open.',
@@ -73,15 +71,11 @@ export const permitDetail = {
     untagged_other: '{{count}} points have no tag to scan',
   },
   points: {
-    lock: 'Lock {{lockNumber}}',
-    unnumberedLock: 'Lock',
-    rejectedLock: 'Not accepted',
     reading: '{{code}} read {{reading}}',
     failedReading: '{{code}} failed at {{reading}}',
     passed: '{{code}} passed',
     failed: '{{code}} failed',
     nextTest: 'Next: test {{code}}',
-    unconfirmed: 'Scan to confirm',
     normalState: 'Normal state: {{normalState}}',
     removed: 'Unlocked',
   },

@@ -103,6 +103,5 @@ export const permitLifecycle = {
     title: 'Stop work',
     message:
       'Get everyone clear of {{equipmentCode}} now. Leave every lock on.',
-    acknowledge: 'I understand',
   },
 } as const;

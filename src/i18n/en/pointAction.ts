@@ -5,8 +5,6 @@ export const pointAction = {
     message: 'This point is not part of the permit. Treat it as live.',
   },
   stepPosition: 'Step {{stepNumber}} of {{stepCount}}',
-  numberedLock: 'Lock {{lockNumber}}',
-  unnumberedLock: 'Lock',
   order: {
     title: 'Do this step out of order?',
     message:
@@ -113,7 +111,6 @@ export const pointAction = {
     failedMessage: 'Keep everyone clear. Warn the crew and call the issuer.',
     queuedFailureMessage:
       'Nobody else knows yet. Stop the work and call the issuer.',
-    call: 'Call {{name}}',
     restore: 'Return it to its normal position: {{state}}.',
     restoreUnchecked:
       'This phone could not check for other permits. Ask the issuer before you re-energise.',

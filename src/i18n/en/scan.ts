@@ -4,7 +4,6 @@ export const scan = {
   scanTag: 'Scan tag',
   scanAgain: 'Scan again',
   chooseManually: 'Choose the point from a list',
-  openSettings: 'Open NFC settings',
   syncAndRetry: 'Sync and check again',
   viewPoint: 'View {{code}}',
   otherPoint: 'This is {{scannedCode}}, not {{intendedCode}}.',

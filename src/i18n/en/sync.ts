@@ -64,7 +64,6 @@ export const sync = {
       failure:
         'The failure is not on record. Warn the crew and call the issuer.',
     },
-    acknowledge: 'I understand',
     recordRemoval: 'I have taken it off',
     keepPadlock: 'Leave it on for now',
     removalRecorded: 'Removal from {{pointCode}} recorded.',

@@ -76,8 +76,8 @@ export function FloorPlanFormScreen({
           name="locationId"
           icon="location-outline"
           label={labels.locationId}
-          placeholder={t('floorPlan.form.locationPlaceholder')}
-          emptyMessage={t('floorPlan.form.noLocations')}
+          placeholder={t('catalogueForms.equipment.locationPlaceholder')}
+          emptyMessage={t('catalogueForms.equipment.noLocations')}
           options={locationOptions}
         />
       )}

@@ -39,7 +39,7 @@ export function describeEventDetails({
 
   return joinDetails(
     formatDateTime(at),
-    lockNumber && i18n.t('permitDetail.points.lock', { lockNumber }),
+    lockNumber && i18n.t('common.numberedLock', { lockNumber }),
     measuredValue !== undefined &&
       payload.testKind !== 'pass_fail' &&
       formatReading(measuredValue, payload.unit),

@@ -23,15 +23,11 @@ function describeLock({
   isRejected,
 }: PermitLock): PointLine {
   const name = lockNumber
-    ? i18n.t('permitDetail.points.lock', { lockNumber })
-    : i18n.t('permitDetail.points.unnumberedLock');
+    ? i18n.t('common.numberedLock', { lockNumber })
+    : i18n.t('common.unnumberedLock');
   return isRejected
     ? {
-        text: joinDetails(
-          name,
-          ownerName,
-          i18n.t('permitDetail.points.rejectedLock'),
-        ),
+        text: joinDetails(name, ownerName, i18n.t('common.rejectedLock')),
         tone: 'danger',
       }
     : { text: joinDetails(name, ownerName, formatTimestamp(appliedAt)) };

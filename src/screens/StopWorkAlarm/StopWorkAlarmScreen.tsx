@@ -83,7 +83,7 @@ export function StopWorkAlarmScreen({
         {issuerCall && <AlarmButton icon="call" {...issuerCall} />}
         <AlarmButton
           isFilled
-          label={t('permitLifecycle.alarm.acknowledge')}
+          label={t('common.acknowledge')}
           onPress={onAcknowledge}
         />
       </View>

@@ -34,7 +34,7 @@ export function OverrideCard({
       icon="lock-open"
       title={t('home.override.title', { pointCode })}
       subtitle={joinDetails(
-        lockNumber && t('myLocks.lockNumber', { lockNumber }),
+        lockNumber && t('common.numberedLock', { lockNumber }),
         notice.permitNumber,
         formatTimestamp(notice.at),
       )}
@@ -46,7 +46,7 @@ export function OverrideCard({
     >
       <Button
         variant="secondary"
-        label={t('home.acknowledge')}
+        label={t('common.acknowledge')}
         disabledReason={offlineReason}
         onPress={sendAcknowledgement}
       />

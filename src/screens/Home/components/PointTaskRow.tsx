@@ -23,7 +23,7 @@ function describePoint({ name, test }: PointView): string | undefined {
     return name;
   }
   return test.kind === 'pass_fail'
-    ? i18n.t('home.tasks.passOrFail')
+    ? i18n.t('catalogue.passFail')
     : i18n.t('home.tasks.expectedReading', {
         reading: formatReading(test.expectedValue, test.unit),
       });

@@ -6,31 +6,18 @@ import { Badge } from '../../../components/Badge';
 import { GroupedRow } from '../../../components/GroupedRow';
 import { IconCircle } from '../../../components/IconCircle';
 import { ListRow } from '../../../components/ListRow';
+import { getLockBadge } from '../../../components/lockBadge';
 import { StateMarker } from '../../../components/StateMarker';
-import { isPermitActive, type LockView } from '../../../domain/permitView';
-import { i18n } from '../../../i18n';
+import { isPermitActive } from '../../../domain/permitView';
 import { formatTimestamp, joinDetails } from '../../../i18n/format';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectAreOwnPointsLive } from '../../../redux/live/selectors';
 import type { PlacedLock } from '../../../redux/permits/lockSelectors';
-import type { Tone } from '../../../theme/colors';
 import { styles } from '../styles';
 
 interface LockRowProps {
   placedLock: PlacedLock;
   isLast: boolean;
-}
-
-function getBadge(lock: LockView): { label: string; tone: Tone } | undefined {
-  if (lock.isRejected) {
-    return { label: i18n.t('myLocks.rejected'), tone: 'danger' };
-  }
-  if (lock.isPendingSync) {
-    return { label: i18n.t('common.pendingSync'), tone: 'neutral' };
-  }
-  return lock.isConfirmed
-    ? undefined
-    : { label: i18n.t('myLocks.unconfirmed'), tone: 'warning' };
 }
 
 export function LockRow({ placedLock, isLast }: LockRowProps): ReactElement {
@@ -40,10 +27,11 @@ export function LockRow({ placedLock, isLast }: LockRowProps): ReactElement {
   const isLive = useAppSelector(state =>
     selectAreOwnPointsLive(state, permit.id),
   );
-  const badge = getBadge(lock);
+  const badge = getLockBadge(lock);
   const title = joinDetails(point.code, point.name);
   const subtitle = joinDetails(
-    lock.lockNumber && t('myLocks.lockNumber', { lockNumber: lock.lockNumber }),
+    lock.lockNumber &&
+      t('common.numberedLock', { lockNumber: lock.lockNumber }),
     formatTimestamp(lock.appliedAt),
   );
   const isScanDue =

@@ -31,7 +31,7 @@ export function PermitNotices(permitProps: PermitProps): ReactElement {
           tone="danger"
           icon="warning"
           title={t('permitDetail.status.queuedFailureTitle')}
-          message={t('permitDetail.status.queuedFailureMessage')}
+          message={t('pointAction.result.queuedFailureMessage')}
           action={issuerCall}
         />
       ) : (

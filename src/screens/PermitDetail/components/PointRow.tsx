@@ -46,7 +46,7 @@ export function PointRow({
   }
   if (unconfirmedStep) {
     badges.push({
-      label: t('permitDetail.points.unconfirmed'),
+      label: t('common.scanToConfirm'),
       icon: 'radio-outline',
       tone: 'warning',
     });

@@ -33,7 +33,7 @@ export function LockList({ locks }: { locks: UserLock[] }): ReactElement {
               key={id}
               title={joinDetails(
                 pointCode,
-                lockNumber && t('people.person.lockNumber', { lockNumber }),
+                lockNumber && t('common.numberedLock', { lockNumber }),
               )}
               subtitle={joinDetails(permitNumber, formatTimestamp(appliedAt))}
               leading={<IconCircle icon="lock-closed" tone="warning" />}

@@ -19,8 +19,8 @@ export function LockRow({ lock, onRemove }: LockRowProps): ReactElement {
     <ListRow
       title={
         lockNumber
-          ? t('pointAction.numberedLock', { lockNumber })
-          : t('pointAction.unnumberedLock')
+          ? t('common.numberedLock', { lockNumber })
+          : t('common.unnumberedLock')
       }
       subtitle={joinDetails(
         ownerName,

@@ -6,6 +6,7 @@ import { Avatar } from '../../../components/Avatar';
 import { HiddenLocksNotice } from '../../../components/HiddenLocksNotice';
 import { IconCircle } from '../../../components/IconCircle';
 import { ListRow } from '../../../components/ListRow';
+import { getLockBadge } from '../../../components/lockBadge';
 import { RowGroup } from '../../../components/RowGroup';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Badge } from '../../../components/Badge';
@@ -55,7 +56,7 @@ export function PointLocks({
             title={lock.ownerName}
             subtitle={joinDetails(
               lock.lockNumber &&
-                t('catalogue.point.lockNumber', { number: lock.lockNumber }),
+                t('common.numberedLock', { lockNumber: lock.lockNumber }),
               formatTimestamp(lock.appliedAt),
               permits.length > 1 && permit.number,
             )}
@@ -87,14 +88,6 @@ export function PointLocks({
 }
 
 function LockBadge({ lock }: Pick<PlacedLock, 'lock'>): ReactElement | null {
-  const { t } = useTranslation();
-  if (lock.isPendingSync) {
-    return <Badge label={t('common.pendingSync')} />;
-  }
-  if (lock.isRejected) {
-    return <Badge tone="danger" label={t('catalogue.point.rejectedLock')} />;
-  }
-  return lock.isConfirmed ? null : (
-    <Badge tone="warning" label={t('catalogue.point.unconfirmedLock')} />
-  );
+  const badge = getLockBadge(lock);
+  return badge ? <Badge {...badge} /> : null;
 }

@@ -19,10 +19,7 @@ export function PointPosition({ point }: { point: EnergyPoint }): ReactElement {
         <SectionHeader title={t('catalogue.point.position', { code })} />
       )}
       {photoUrl && (
-        <ZoomablePhoto
-          url={photoUrl}
-          label={t('catalogue.point.photo', { code })}
-        />
+        <ZoomablePhoto url={photoUrl} label={t('media.pointPhoto', { code })} />
       )}
       <PointPlanRow pointId={point.id} />
       {panoramaId && (

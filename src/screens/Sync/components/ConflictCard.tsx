@@ -46,7 +46,7 @@ export function ConflictCard({ entry }: { entry: QueueEntry }): ReactElement {
       ) : (
         <Button
           variant="secondary"
-          label={t('sync.conflict.acknowledge')}
+          label={t('common.acknowledge')}
           onPress={() => dispatch(acknowledgeConflict(entry))}
         />
       )}

@@ -27,7 +27,7 @@ function formatRecordedValue({
 }: QueueEntry): string | undefined {
   const { lockNumber, measuredValue } = action;
   if (measuredValue === undefined) {
-    return lockNumber && i18n.t('pointAction.numberedLock', { lockNumber });
+    return lockNumber && i18n.t('common.numberedLock', { lockNumber });
   }
   // A pass/fail test has no unit.
   return unit

@@ -22,7 +22,7 @@ export function UnreadableFileCard({
     >
       <Button
         variant="secondary"
-        label={t('sync.conflict.acknowledge')}
+        label={t('common.acknowledge')}
         onPress={() => dispatch(acknowledgeUnreadableFile(fileName))}
       />
     </AttentionCard>
