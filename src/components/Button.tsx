@@ -8,7 +8,7 @@ import { Icon, type IconName } from './Icon';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
 
-export type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'text';
+type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'text';
 
 const appearances: Record<
   ButtonVariant | 'disabled',

@@ -1,4 +1,4 @@
-export type HapticEffect = 'tap' | 'success' | 'warning' | 'error';
+type HapticEffect = 'tap' | 'success' | 'warning' | 'error';
 
 export interface Haptics {
   play(effect: HapticEffect): void;

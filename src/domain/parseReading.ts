@@ -1,4 +1,4 @@
-export type ReadingError =
+type ReadingError =
   'empty' | 'not_a_number' | 'ambiguous' | 'too_large' | 'too_precise';
 
 export type ParsedReading =

@@ -1,4 +1,4 @@
-export type ServerUrlError = 'empty' | 'malformed' | 'insecure';
+type ServerUrlError = 'empty' | 'malformed' | 'insecure';
 
 export type ServerUrlResult =
   | { url: string; error?: undefined }

@@ -8,7 +8,7 @@ import {
   type PermitWithPoints,
 } from './permitView';
 
-export interface PointTask extends PermitStep {
+export interface StepTask extends PermitStep {
   permit: PermitView;
 }
 
@@ -18,7 +18,7 @@ export interface IssuerTask {
   point?: undefined;
 }
 
-export type Task = PointTask | IssuerTask;
+export type Task = StepTask | IssuerTask;
 
 interface TaskOwner {
   userId: string | undefined;
@@ -38,10 +38,10 @@ const taskPriorities: Record<Task['type'], number> = {
   release: 6,
 };
 
-function listPointTasks(
+function listStepTasks(
   { permit, points = [] }: PermitWithPoints,
   { userId, permissions }: TaskOwner,
-): PointTask[] {
+): StepTask[] {
   const isAssigned = isPermitAssignee(permit, userId);
   const lockedPointIds = new Set(
     points.filter(row => row.state === 'locked').map(row => row.pointId),
@@ -108,7 +108,7 @@ export function listTasks(
   return permits
     .flatMap((view): Task[] => [
       ...listIssuerTasks(view.permit, owner, now),
-      ...listPointTasks(view, owner),
+      ...listStepTasks(view, owner),
     ])
     .sort((a, b) => taskPriorities[a.type] - taskPriorities[b.type]);
 }

@@ -9,12 +9,12 @@ import {
   type UserList,
 } from './api';
 
-export interface PageParam {
+interface PageParam {
   cursor?: string;
 }
 
 /** `infiniteQueryOptions` for any list that returns `nextCursor`. The first page has no cursor. */
-export const cursorPagination = {
+const cursorPagination = {
   initialPageParam: {},
   getNextPageParam: ({
     nextCursor,

@@ -8,6 +8,7 @@ import {
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
+import pLimit from 'p-limit';
 import type { FileStore } from '../FileStore';
 import { decodeBase64Text, encodeBase64Text } from './base64Text';
 
@@ -77,13 +78,7 @@ async function removeFile(path: string): Promise<void> {
 }
 
 export function createNativeFileStore(): FileStore {
-  let lastOperation: Promise<unknown> = Promise.resolve();
-
-  function runSerially<T>(operation: () => Promise<T>): Promise<T> {
-    const result = lastOperation.then(operation);
-    lastOperation = result.catch(() => undefined);
-    return result;
-  }
+  const runSerially = pLimit(1);
 
   return {
     read: path => runSerially(() => readContent(resolvePath(path))),

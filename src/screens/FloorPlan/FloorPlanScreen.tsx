@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { PlanNotFound } from '../../components/plan/PlanNotFound';
 import { Screen } from '../../components/Screen';
-import { useCanEditPlans } from '../../hooks/useCanEditPlans';
+import { useCanEditLocations } from '../../hooks/useCanEditLocations';
 import type { AppScreenProps } from '../../navigation/types';
 import { selectFloorPlan } from '../../redux/catalogue/selectors';
 import {
@@ -20,7 +20,7 @@ export function FloorPlanScreen({
   route: { params = {} },
 }: AppScreenProps<'FloorPlan'>): ReactElement {
   const { t } = useTranslation();
-  const canEdit = useCanEditPlans();
+  const canEdit = useCanEditLocations();
   const [planId, setPlanId] = useState(params.planId);
   const [filter, setFilter] = useState(params.permitId);
   const highlightedPoint = useAppSelector(state =>

@@ -8,7 +8,7 @@ import { ListRow } from '../../components/ListRow';
 import { LocationIcon } from '../../components/LocationIcon';
 import { MissingRecordScreen } from '../../components/MissingRecordScreen';
 import { Screen } from '../../components/Screen';
-import { useHasPermission } from '../../hooks/useHasPermission';
+import { useCanEditLocations } from '../../hooks/useCanEditLocations';
 import { formatLocationKind } from '../../i18n/formatLocationKind';
 import type { AppScreenProps } from '../../navigation/types';
 import {
@@ -32,7 +32,7 @@ export function LocationScreen({
   const { locationId } = route.params;
   const location = useAppSelector(state => selectLocation(state, locationId));
   const locations = useAppSelector(selectAllLocations);
-  const canEdit = useHasPermission('manage_users', 'manage_catalogue');
+  const canEdit = useCanEditLocations();
 
   if (!location) {
     return (

@@ -5,7 +5,7 @@ import { CatalogueFallback } from '../../components/CatalogueFallback';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
-import { useHasPermission } from '../../hooks/useHasPermission';
+import { useCanEditLocations } from '../../hooks/useCanEditLocations';
 import { selectAllLocations } from '../../redux/catalogue/selectors';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { syncNow } from '../../redux/sync/thunks';
@@ -16,7 +16,7 @@ import { PlantTree } from './components/PlantTree';
 export function PlantScreen(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const canEdit = useHasPermission('manage_users', 'manage_catalogue');
+  const canEdit = useCanEditLocations();
   const firstSite = useAppSelector(state => selectAllLocations(state)[0]);
   const [query, setQuery] = useState('');
   const refreshPlant = (): unknown => dispatch(syncNow());

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { AppState, Platform } from 'react-native';
 import NfcManager from 'react-native-nfc-manager';
 import type { ScannedTag } from '../../../domain/tagRecord';
@@ -43,15 +44,7 @@ export function createNativeTagIO(): TagIO {
   const driver =
     Platform.OS === 'ios' ? createIosDriver() : createAndroidDriver();
   const runDriverSession = createSessionRunner(driver);
-  let lastTask: Promise<unknown> = Promise.resolve();
-
-  function runExclusively<Result>(
-    task: () => Promise<Result>,
-  ): Promise<Result> {
-    const result = lastTask.then(task);
-    lastTask = result.catch(() => undefined);
-    return result;
-  }
+  const runExclusively = pLimit(1);
 
   async function startManager(
     onLaunchTag: (tag: ScannedTag) => void,

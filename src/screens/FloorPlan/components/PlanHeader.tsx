@@ -6,7 +6,7 @@ import { Button } from '../../../components/Button';
 import { Header } from '../../../components/Header';
 import { HeaderButton } from '../../../components/HeaderButton';
 import { PlanSheet } from '../../../components/plan/PlanSheet';
-import { useCanEditPlans } from '../../../hooks/useCanEditPlans';
+import { useCanEditLocations } from '../../../hooks/useCanEditLocations';
 import { selectAllFloorPlans } from '../../../redux/catalogue/selectors';
 import { useAppSelector } from '../../../redux/hooks';
 import type { FloorPlan } from '../../../services/api';
@@ -22,7 +22,7 @@ export function PlanHeader({
 }: PlanHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const canEdit = useCanEditPlans();
+  const canEdit = useCanEditLocations();
   const plans = useAppSelector(selectAllFloorPlans);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 

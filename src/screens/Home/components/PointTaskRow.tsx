@@ -8,7 +8,7 @@ import { PressableScale } from '../../../components/PressableScale';
 import { StateMarker } from '../../../components/StateMarker';
 import { Text } from '../../../components/Text';
 import type { PointView } from '../../../domain/permitView';
-import type { PointTask } from '../../../domain/tasks';
+import type { StepTask } from '../../../domain/tasks';
 import { useEligibility } from '../../../hooks/useEligibility';
 import { i18n } from '../../../i18n';
 import { formatReading, joinDetails } from '../../../i18n/format';
@@ -29,7 +29,7 @@ function describePoint({ name, test }: PointView): string | undefined {
       });
 }
 
-export function PointTaskRow({ task }: { task: PointTask }): ReactElement {
+export function PointTaskRow({ task }: { task: StepTask }): ReactElement {
   const { type, permit, point } = task;
   const { t } = useTranslation();
   const styles = useStyles();

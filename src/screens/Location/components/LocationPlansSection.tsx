@@ -8,7 +8,7 @@ import { ListRow } from '../../../components/ListRow';
 import { PlanThumbnail } from '../../../components/plan/PlanThumbnail';
 import { RowGroup } from '../../../components/RowGroup';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { useCanEditPlans } from '../../../hooks/useCanEditPlans';
+import { useCanEditLocations } from '../../../hooks/useCanEditLocations';
 import { selectAllFloorPlans } from '../../../redux/catalogue/selectors';
 import { selectPlanPoints } from '../../../redux/floorPlans/selectors';
 import { useAppSelector } from '../../../redux/hooks';
@@ -21,7 +21,7 @@ export function LocationPlansSection({
 }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const canEdit = useCanEditPlans();
+  const canEdit = useCanEditLocations();
   const plans = useAppSelector(selectAllFloorPlans).filter(
     plan => plan.locationId === locationId,
   );

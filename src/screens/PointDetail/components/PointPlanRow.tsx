@@ -6,7 +6,7 @@ import { IconCircle } from '../../../components/IconCircle';
 import { ListRow } from '../../../components/ListRow';
 import { PlanThumbnail } from '../../../components/plan/PlanThumbnail';
 import { RowGroup } from '../../../components/RowGroup';
-import { useCanEditPlans } from '../../../hooks/useCanEditPlans';
+import { useCanEditLocations } from '../../../hooks/useCanEditLocations';
 import { isPointArchived } from '../../../redux/catalogue/isPointArchived';
 import { selectCatalogue } from '../../../redux/catalogue/selectors';
 import {
@@ -24,7 +24,7 @@ export function PointPlanRow({
 }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const canEdit = useCanEditPlans();
+  const canEdit = useCanEditLocations();
   const catalogue = useAppSelector(selectCatalogue);
   const point = useAppSelector(state => selectMarkerPoint(state, pointId));
   const plan = useAppSelector(state => selectPointPlan(state, pointId));

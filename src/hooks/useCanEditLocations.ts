@@ -1,5 +1,6 @@
 import { useHasPermission } from './useHasPermission';
 
-export function useCanEditPlans(): boolean {
+/** Whether the user can edit locations and their floor plans. */
+export function useCanEditLocations(): boolean {
   return useHasPermission('manage_users', 'manage_catalogue');
 }
