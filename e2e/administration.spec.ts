@@ -3,8 +3,8 @@ import {
   fillField,
   issueAccessCode,
   openFromMore,
-  pressButton,
 } from './support/administration';
+import { pressButton } from './support/controls';
 import { openApp, signIn } from './support/device';
 import { expect, test } from './support/fixtures';
 import { openPermit, pressSheetButton } from './support/permits';

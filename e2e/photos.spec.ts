@@ -1,9 +1,9 @@
 import { demoLogins } from '../dev/demo/logins';
+import { pressButton } from './support/controls';
 import { restartApp, setOffline, signIn } from './support/device';
 import { expect, test } from './support/fixtures';
 import { createImage, openPhotoReplacement, pickImage } from './support/images';
 import { openPermit } from './support/permits';
-import { pressButton } from './support/plant';
 import { scanInPermit } from './support/pointActions';
 
 test('a failed photo upload is retried and saved', async ({

@@ -1,8 +1,9 @@
 import { demoLogins } from '../dev/demo/logins';
+import { pressButton } from './support/controls';
 import { openTab, signIn } from './support/device';
 import { expect, test } from './support/fixtures';
 import { openPermit, pressSheetButton } from './support/permits';
-import { addFirstEquipment, fillFields, pressButton } from './support/plant';
+import { addFirstEquipment, fillFields } from './support/plant';
 import { applyLock } from './support/pointActions';
 import { tapSampleTag, tapTag } from './support/tags';
 import { openPumpAsPlanner } from './support/tagWriter';

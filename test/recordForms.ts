@@ -14,11 +14,6 @@ export async function fillFields(textsByLabel: Record<string, string>) {
   await act(flushPromises);
 }
 
-export async function pressRadio(name: string) {
-  fireEvent.press(screen.getByRole('radio', { name }));
-  await act(flushPromises);
-}
-
 /** Another user has saved version 2: the next sync returns `changes`, and version 1 is refused. */
 export function simulateRemoteEdit(
   apiClient: FakeApiClient,

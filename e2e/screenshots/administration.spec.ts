@@ -1,10 +1,7 @@
 import { demoLogins } from '../../dev/demo/logins';
-import {
-  fillField,
-  openFromMore,
-  pressButton,
-} from '../support/administration';
+import { fillField, openFromMore } from '../support/administration';
 import { captureScreen } from '../support/captureScreen';
+import { pressButton } from '../support/controls';
 import { openTab, signIn } from '../support/device';
 import { test } from '../support/fixtures';
 import { pressSheetButton } from '../support/permits';

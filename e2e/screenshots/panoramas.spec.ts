@@ -1,6 +1,7 @@
 import { demoLogins } from '../../dev/demo/logins';
 import { readPumpHouseImage, seedPanorama } from '../../dev/demo/seedPanorama';
 import { captureScreen } from '../support/captureScreen';
+import { pressButton } from '../support/controls';
 import { setOffline, signIn } from '../support/device';
 import { expect, test } from '../support/fixtures';
 import { chooseImage, createImage } from '../support/images';
@@ -11,7 +12,6 @@ import {
   openPumpHouse,
   waitForImage,
 } from '../support/panoramas';
-import { pressButton } from '../support/plant';
 
 test('viewer', async ({ page, demoPlant: _demoPlant }) => {
   await signIn(page, demoLogins.planner);

@@ -4,9 +4,9 @@ import {
   issueAccessCode,
   openFromMore,
   openPerson,
-  pressButton,
 } from '../support/administration';
 import { captureScreen } from '../support/captureScreen';
+import { pressButton } from '../support/controls';
 import { setOffline, signIn } from '../support/device';
 import { test } from '../support/fixtures';
 import { chooseImage, createImage } from '../support/images';

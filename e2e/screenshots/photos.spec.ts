@@ -2,11 +2,11 @@ import { renderSvg } from '../../dev/demo/images';
 import { demoLogins } from '../../dev/demo/logins';
 import { drawPointPicture } from '../../dev/demo/pictures/drawPointPicture';
 import { captureScreen } from '../support/captureScreen';
+import { pressButton } from '../support/controls';
 import { signIn } from '../support/device';
 import { expect, test } from '../support/fixtures';
 import { openPhotoReplacement, pickImage } from '../support/images';
 import { openPermit } from '../support/permits';
-import { pressButton } from '../support/plant';
 import { scanInPermit } from '../support/pointActions';
 
 async function captureField(page, name, text) {

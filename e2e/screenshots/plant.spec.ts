@@ -1,8 +1,9 @@
 import { demoLogins } from '../../dev/demo/logins';
 import { captureScreen } from '../support/captureScreen';
+import { pressButton } from '../support/controls';
 import { openTab, setOffline, signIn } from '../support/device';
 import { expect, test } from '../support/fixtures';
-import { fillFields, pressButton } from '../support/plant';
+import { fillFields } from '../support/plant';
 
 async function captureWithText(page, name, text) {
   const element = page.getByText(text).filter({ visible: true }).last();

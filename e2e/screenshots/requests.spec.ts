@@ -1,10 +1,7 @@
 import { demoLogins } from '../../dev/demo/logins';
-import {
-  fillField,
-  openFromMore,
-  pressButton,
-} from '../support/administration';
+import { fillField, openFromMore } from '../support/administration';
 import { captureScreen } from '../support/captureScreen';
+import { pressButton } from '../support/controls';
 import {
   openApp,
   openTab,
@@ -13,7 +10,6 @@ import {
   submitCredentials,
 } from '../support/device';
 import { test } from '../support/fixtures';
-import { openPermit } from '../support/permits';
 
 /** Captures the screen while its request is pending, and after the server has failed it. */
 async function captureRequest(page, name, url, sendRequest) {

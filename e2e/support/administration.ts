@@ -1,15 +1,8 @@
 import type { Page } from '@playwright/test';
 
+import { pressButton } from './controls';
 import { openTab } from './device';
 import { pressSheetButton } from './permits';
-
-/** A string must match the whole name. */
-export async function pressButton(
-  page: Page,
-  name: string | RegExp,
-): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
-}
 
 export async function fillField(
   page: Page,

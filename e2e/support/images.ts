@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { renderSvg } from '../../dev/demo/images';
+import { pressButton } from './controls';
 import { openTab } from './device';
-import { pressButton } from './plant';
 
 /** Returns a PNG of a circle on a plain background. */
 export function createImage(width: number, height: number): Promise<Buffer> {

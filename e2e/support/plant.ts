@@ -1,11 +1,6 @@
 import type { Page } from '@playwright/test';
 
-export async function pressButton(
-  page: Page,
-  name: string | RegExp,
-): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
-}
+import { pressButton } from './controls';
 
 /** A key may omit the label's "(optional)". */
 export async function fillFields(

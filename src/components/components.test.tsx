@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { createFormControl, useForm } from 'react-hook-form';
 import { AccessibilityInfo, BackHandler, StyleSheet } from 'react-native';
 
+import { pressButton } from '../../test/pressButton';
 import { renderScreen } from '../../test/renderScreen';
 import { useConfirmation } from '../hooks/useConfirmation';
 import { useToast } from '../hooks/useToast';
@@ -20,10 +21,6 @@ import { StateMarker } from './StateMarker';
 import { Text } from './Text';
 
 const GREEN_FILL = { backgroundColor: '#0E8A4B' };
-
-async function pressButton(name) {
-  await fireEventAsync.press(screen.getByRole('button', { name }));
-}
 
 describe('Button', () => {
   it('ignores a second press while its action is pending', async () => {

@@ -9,12 +9,9 @@ import {
 } from '../../../test/builders';
 import { buildMedia } from '../../../test/builders/media';
 import { locations, planner } from '../../../test/builders/plant';
+import { pressOption } from '../../../test/fillForm';
 import { pressButton } from '../../../test/pressButton';
-import {
-  fillFields,
-  pressRadio,
-  simulateRemoteEdit,
-} from '../../../test/recordForms';
+import { fillFields, simulateRemoteEdit } from '../../../test/recordForms';
 import { renderScreen } from '../../../test/renderScreen';
 import { EnergyPointFormScreen } from './EnergyPointFormScreen';
 
@@ -37,7 +34,7 @@ function renderForm({ point, ...options } = {}) {
 
 async function fillBreaker() {
   await fillFields({ Code: 'Q-140' });
-  await pressRadio('Electrical');
+  await pressOption('radio', 'Electrical');
   await pressButton('Circuit breaker');
 }
 
@@ -77,7 +74,7 @@ describe('a preset', () => {
   it('replaces the text of another preset', async () => {
     await renderForm();
     await fillBreaker();
-    await pressRadio('Hydraulic');
+    await pressOption('radio', 'Hydraulic');
 
     await pressButton('Ball valve');
 

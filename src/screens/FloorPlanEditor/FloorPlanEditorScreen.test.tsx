@@ -132,12 +132,20 @@ it('ends the review when the positions are confirmed', async () => {
   expect(screen.queryByText('The drawing was replaced')).toBeNull();
 });
 
-it('deletes the plan after a confirmation that names it', async () => {
+it('names the plan in the deletion’s confirmation', async () => {
+  await renderEditor();
+
+  await pressButton('Plan actions');
+  await pressButton('Delete plan');
+
+  expect(screen.getByText('Delete Pump house?')).toBeOnTheScreen();
+});
+
+it('goes back after deleting the plan', async () => {
   const { apiClient, getCurrentRoute } = await renderEditor();
   apiClient.respondWith('deleteFloorPlan');
   await pressButton('Plan actions');
   await pressButton('Delete plan');
-  expect(screen.getByText('Delete Pump house?')).toBeOnTheScreen();
 
   await pressButton('Delete plan');
 

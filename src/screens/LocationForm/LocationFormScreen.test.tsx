@@ -7,8 +7,9 @@ import {
   site,
   utilities,
 } from '../../../test/builders/plant';
+import { pressOption } from '../../../test/fillForm';
 import { pressButton } from '../../../test/pressButton';
-import { fillFields, pressRadio } from '../../../test/recordForms';
+import { fillFields } from '../../../test/recordForms';
 import { renderScreen } from '../../../test/renderScreen';
 import { LocationFormScreen } from './LocationFormScreen';
 
@@ -61,7 +62,7 @@ it.each(['sao paulo', 'rio de janeiro'])(
 it('creates a location under its parent', async () => {
   const { apiClient } = await renderForm({ parentId: utilities.id });
   await fillFields({ Name: 'MCC room' });
-  await pressRadio('Room');
+  await pressOption('radio', 'Room');
 
   await pressButton('Save');
 

@@ -1,15 +1,12 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildLockedRow, buildSnapshot, ids } from '../../../test/builders';
 import { buildAdministratorAccount } from '../../../test/builders/administration';
+import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/renderScreen';
 import { submitAction } from '../../redux/queue/submitAction';
 import { selectSessionStatus } from '../../redux/session/selectors';
 import { MoreScreen } from './MoreScreen';
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 it('names the signed-in user', async () => {
   await renderScreen(MoreScreen);

@@ -351,6 +351,24 @@ describe('editing', () => {
     ).toBeOnTheScreen();
   });
 
+  it('keeps a screen that the user opened during the deletion', async () => {
+    const { apiClient, getCurrentRoute, navigation } =
+      await renderLoadedPanorama({ account: planner });
+    const respond = apiClient.leavePending('deletePanorama');
+    await pressButton('More actions');
+    await pressButton('Delete view');
+    await pressButton('Delete');
+    await act(async () => navigation.navigate('PointDetail'));
+
+    await act(async () => {
+      respond(null);
+      await flushPromises();
+    });
+
+    expect(navigation.getRootState().routes).toHaveLength(3);
+    expect(getCurrentRoute().name).toBe('PointDetail');
+  });
+
   it('goes back after deleting the view', async () => {
     const { apiClient, getCurrentRoute } = await renderLoadedPanorama({
       account: planner,

@@ -15,6 +15,7 @@ import {
   buildTestRow,
   ids,
 } from '../../../test/builders';
+import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/renderScreen';
 import { PointActionScreen } from './PointActionScreen';
 
@@ -62,12 +63,6 @@ async function renderSheet({
         .getRequests('recordAction')
         .map(request => request.body),
   };
-}
-
-async function pressButton(name) {
-  await act(async () => {
-    fireEvent.press(screen.getByRole('button', { name }));
-  });
 }
 
 function enterText(label, text) {
@@ -461,6 +456,14 @@ describe('removal', () => {
     enterText('Reason for the override', 'Left with the key');
     await pressButton('Override lock');
     expect(getActions()).toEqual([]);
+  });
+
+  it('states the length limit of an override’s reason', async () => {
+    await renderSheet({ snapshot: colleagueSnapshot, account: administrator });
+    await pressButton(/Remove Marcus Lee’s lock/);
+    enterText('Reason for the override', 'x'.repeat(2001));
+    await pressButton('Override lock');
+    expect(screen.getByText('Use at most 2000 characters.')).toBeOnTheScreen();
   });
 
   it('sends an administrator’s override with its reason', async () => {

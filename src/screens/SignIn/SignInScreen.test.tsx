@@ -1,11 +1,6 @@
-import {
-  act,
-  fireEvent,
-  screen,
-  userEvent,
-  waitFor,
-} from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/renderScreen';
 import { serverUrlChanged } from '../../redux/session/slice';
 import { endSession } from '../../redux/session/thunks';
@@ -13,10 +8,6 @@ import { SignInScreen } from './SignInScreen';
 
 function renderSignIn() {
   return renderScreen(SignInScreen, { account: null });
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function submitCredentials(

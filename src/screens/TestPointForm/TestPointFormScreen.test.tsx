@@ -7,8 +7,9 @@ import {
   ids,
 } from '../../../test/builders';
 import { planner } from '../../../test/builders/plant';
+import { pressOption } from '../../../test/fillForm';
 import { pressButton } from '../../../test/pressButton';
-import { fillFields, pressRadio } from '../../../test/recordForms';
+import { fillFields } from '../../../test/recordForms';
 import { renderScreen } from '../../../test/renderScreen';
 import { TestPointFormScreen } from './TestPointFormScreen';
 
@@ -54,7 +55,7 @@ it('creates a measurement from a preset and a tolerance with a decimal comma', a
 it('ignores the limits of a pass or fail check', async () => {
   const { apiClient } = await renderForm();
   await fillFields({ 'Test method': 'Press start.', Tolerance: 'none' });
-  await pressRadio('Pass or fail');
+  await pressOption('radio', 'Pass or fail');
 
   await pressButton('Save');
 
