@@ -3,12 +3,12 @@ import { useEffect, useState } from 'react';
 import { useDependencies } from '../device/DependenciesContext';
 import { resolveTag } from '../domain/resolveTag';
 import type { ScannedTag } from '../domain/tagRecord';
+import { createScanCache } from '../redux/catalogue/createScanCache';
 import { selectIsCatalogueLoaded } from '../redux/catalogue/selectors';
 import { useAppDispatch, useAppSelector } from '../redux/hooks';
 import { selectSessionStatus } from '../redux/session/selectors';
 import { syncNow } from '../redux/sync/thunks';
 import type { AppThunk } from '../redux/types';
-import { createScanCache } from '../screens/Scan/createScanCache';
 import { navigationRef } from './navigationRef';
 
 /** A phone that stays near the tag it has just scanned detects that tag again. */

@@ -2,9 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { joinDetails } from '../../i18n/format';
 import { formatEnergy, formatPointName } from '../../i18n/formatPoint';
+import { findPointEquipment } from '../../redux/catalogue/findPointEquipment';
 import { selectCatalogue } from '../../redux/catalogue/selectors';
 import { useAppSelector } from '../../redux/hooks';
-import { findPointEquipment } from '../../screens/Scan/findPointEquipment';
 import type { EnergyPoint, TestPoint } from '../../services/api';
 import { ListRow } from '../ListRow';
 import { PointIcon } from '../PointIcon';

@@ -6,6 +6,7 @@ import { Header } from '../../components/Header';
 import { HeaderSummary } from '../../components/HeaderSummary';
 import { MissingRecordScreen } from '../../components/MissingRecordScreen';
 import { Screen } from '../../components/Screen';
+import { useEquipmentPoints } from '../../hooks/useEquipmentPoints';
 import { useHasPermission } from '../../hooks/useHasPermission';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
 import type { AppScreenProps } from '../../navigation/types';
@@ -18,7 +19,6 @@ import {
 import { useAppSelector } from '../../redux/hooks';
 import { EquipmentMenu } from './components/EquipmentMenu';
 import { PointList } from './components/PointList';
-import { useEquipmentPoints } from './useEquipmentPoints';
 
 export function EquipmentDetailScreen({
   navigation,

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
+import { ScanActions } from '../../components/nfc/ScanActions';
+import { ScanStatus } from '../../components/nfc/ScanStatus';
 import { OptionSheet } from '../../components/OptionSheet';
 import { ShowOnPlanButton } from '../../components/plan/ShowOnPlanButton';
 import { PointIcon } from '../../components/PointIcon';
@@ -11,6 +13,7 @@ import { Screen } from '../../components/Screen';
 import type { ScanDestination } from '../../domain/resolveScan';
 import type { ScannedTag } from '../../domain/tagRecord';
 import { usePermitWatch } from '../../hooks/useLiveWatch';
+import { useScanFlow } from '../../hooks/useScanFlow';
 import { useToast } from '../../hooks/useToast';
 import type { AppScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../redux/hooks';
@@ -18,9 +21,6 @@ import {
   selectPermit,
   selectPermitPoints,
 } from '../../redux/permits/selectors';
-import { ScanActions } from '../Scan/components/ScanActions';
-import { ScanStatus } from '../Scan/components/ScanStatus';
-import { useScanFlow } from '../Scan/useScanFlow';
 import { ScanTarget } from './components/ScanTarget';
 import { WrongPointAlert } from './components/WrongPointAlert';
 import { formatStepTitle } from './formatStepTitle';

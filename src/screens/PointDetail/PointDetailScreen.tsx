@@ -18,9 +18,8 @@ import {
   selectPoint,
 } from '../../redux/catalogue/selectors';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { selectMatchingPermits } from '../../redux/permits/selectMatchingPermits';
 import { syncNow } from '../../redux/sync/thunks';
-import { selectMatchingPermits } from '../Scan/selectMatchingPermits';
-import { TagSection } from '../TagWriter/components/TagSection';
 import { PointLocks } from './components/PointLocks';
 import { PointMenu } from './components/PointMenu';
 import { PointPosition } from './components/PointPosition';
@@ -28,6 +27,7 @@ import { PointProcedure } from './components/PointProcedure';
 import { PointRelations } from './components/PointRelations';
 import { PointStateBadge } from './components/PointStateBadge';
 import { ScanPointButton } from './components/ScanPointButton';
+import { TagSection } from './components/TagSection';
 
 export function PointDetailScreen({
   navigation,

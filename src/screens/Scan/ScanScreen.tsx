@@ -3,6 +3,8 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Header } from '../../components/Header';
+import { ScanActions } from '../../components/nfc/ScanActions';
+import { ScanStatus } from '../../components/nfc/ScanStatus';
 import { PermitChooser } from '../../components/PermitChooser';
 import { Screen } from '../../components/Screen';
 import {
@@ -11,14 +13,12 @@ import {
   type ScanDestination,
 } from '../../domain/resolveScan';
 import type { ScannedTag } from '../../domain/tagRecord';
+import { useScanFlow } from '../../hooks/useScanFlow';
 import type { TabScreenProps } from '../../navigation/types';
+import { createScanCache } from '../../redux/catalogue/createScanCache';
 import { selectPoint } from '../../redux/catalogue/selectors';
 import { useAppStore } from '../../redux/hooks';
 import { CataloguePointPicker } from './components/CataloguePointPicker';
-import { ScanActions } from './components/ScanActions';
-import { ScanStatus } from './components/ScanStatus';
-import { createScanCache } from './createScanCache';
-import { useScanFlow } from './useScanFlow';
 
 export function ScanScreen(): ReactElement {
   const navigation = useNavigation();

@@ -7,10 +7,10 @@ import { RowGroup } from '../../../components/RowGroup';
 import { Text } from '../../../components/Text';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { joinDetails } from '../../../i18n/format';
+import { findPointEquipment } from '../../../redux/catalogue/findPointEquipment';
 import { selectCatalogue } from '../../../redux/catalogue/selectors';
 import { useAppSelector } from '../../../redux/hooks';
 import type { EnergyPoint, Permit, TestPoint } from '../../../services/api';
-import { findPointEquipment } from '../../Scan/findPointEquipment';
 import { useStyles } from '../styles';
 
 interface WrongPointAlertProps {

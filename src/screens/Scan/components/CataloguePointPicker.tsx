@@ -7,16 +7,15 @@ import { LazyOptionSheet } from '../../../components/OptionSheet';
 import { PointIcon } from '../../../components/PointIcon';
 import { joinDetails } from '../../../i18n/format';
 import { formatPointName } from '../../../i18n/formatPoint';
+import { findPointEquipment } from '../../../redux/catalogue/findPointEquipment';
 import { isPointArchived } from '../../../redux/catalogue/isPointArchived';
+import { selectMyPoints } from '../../../redux/catalogue/selectMyPoints';
 import {
   selectCatalogue,
   selectIsCatalogueUnread,
-  selectPoint,
 } from '../../../redux/catalogue/selectors';
-import { selectMyPoints } from '../../../redux/catalogue/selectMyPoints';
 import { useAppSelector } from '../../../redux/hooks';
 import type { EnergyPoint, TestPoint } from '../../../services/api';
-import { findPointEquipment } from '../findPointEquipment';
 
 type Point = EnergyPoint | TestPoint;
 

@@ -1,8 +1,8 @@
+import { useEquipmentPoints } from '../../../hooks/useEquipmentPoints';
 import { isPointArchived } from '../../../redux/catalogue/isPointArchived';
 import { selectCatalogue } from '../../../redux/catalogue/selectors';
 import { useAppSelector } from '../../../redux/hooks';
 import type { EnergyPoint, TestPoint } from '../../../services/api';
-import { useEquipmentPoints } from '../../EquipmentDetail/useEquipmentPoints';
 
 /** Lists the points of `equipmentId` that are not archived. */
 export function useActivePoints(

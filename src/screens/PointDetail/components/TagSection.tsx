@@ -18,7 +18,7 @@ import {
 } from '../../../redux/catalogue/selectors';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectIsOnline } from '../../../redux/sync/selectors';
-import { useRetireTag } from '../hooks/useRetireTag';
+import { useRetireTag } from '../useRetireTag';
 
 /** A point's tag status and, with `manage_catalogue`, the actions on its tag. */
 export function TagSection({

@@ -1,22 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 
-import { useDependencies } from '../../device/DependenciesContext';
+import { useDependencies } from '../device/DependenciesContext';
 import {
   isScanFailure,
   resolveScan,
   type ScanDestination,
   type ScanFailure,
   type ScanIntent,
-} from '../../domain/resolveScan';
-import { resolveTag } from '../../domain/resolveTag';
-import type { ScannedTag } from '../../domain/tagRecord';
-import { useTagScanner, type TagScanner } from '../../hooks/useTagScanner';
-import { loadCatalogueCache } from '../../redux/cache/thunks';
-import { selectIsCatalogueUnread } from '../../redux/catalogue/selectors';
-import { useAppStore } from '../../redux/hooks';
-import { syncNow } from '../../redux/sync/thunks';
-import { createScanCache } from './createScanCache';
+} from '../domain/resolveScan';
+import { resolveTag } from '../domain/resolveTag';
+import type { ScannedTag } from '../domain/tagRecord';
+import { loadCatalogueCache } from '../redux/cache/thunks';
+import { createScanCache } from '../redux/catalogue/createScanCache';
+import { selectIsCatalogueUnread } from '../redux/catalogue/selectors';
+import { useAppStore } from '../redux/hooks';
+import { syncNow } from '../redux/sync/thunks';
+import { useTagScanner, type TagScanner } from './useTagScanner';
 
 interface ScanFlowOptions {
   intent?: ScanIntent;

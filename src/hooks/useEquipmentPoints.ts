@@ -3,9 +3,9 @@ import { shallowEqual } from 'react-redux';
 import {
   selectEnergyPointTests,
   selectEquipmentEnergyPoints,
-} from '../../redux/catalogue/selectors';
-import { useAppSelector } from '../../redux/hooks';
-import type { EnergyPoint, TestPoint } from '../../services/api';
+} from '../redux/catalogue/selectors';
+import { useAppSelector } from '../redux/hooks';
+import type { EnergyPoint, TestPoint } from '../services/api';
 
 /** Lists each energy point of `equipmentId`, followed by its test points. */
 export function useEquipmentPoints(

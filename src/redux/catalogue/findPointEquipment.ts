@@ -1,5 +1,5 @@
-import type { selectCatalogue } from '../../redux/catalogue/selectors';
 import type { EnergyPoint, Equipment, TestPoint } from '../../services/api';
+import type { selectCatalogue } from './selectors';
 
 export function findPointEquipment(
   catalogue: ReturnType<typeof selectCatalogue>,

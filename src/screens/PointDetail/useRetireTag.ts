@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
-import { useConfirmation } from '../../../hooks/useConfirmation';
-import { useOutcomeToast } from '../../../hooks/useOutcomeToast';
-import { formatList } from '../../../i18n/format';
-import { useAppStore } from '../../../redux/hooks';
-import { selectOpenPermitsAtPoint } from '../../../redux/permits/selectors';
+import { useConfirmation } from '../../hooks/useConfirmation';
+import { useOutcomeToast } from '../../hooks/useOutcomeToast';
+import { formatList } from '../../i18n/format';
+import { useAppStore } from '../../redux/hooks';
+import { selectOpenPermitsAtPoint } from '../../redux/permits/selectors';
 import {
   useUnbindTagMutation,
   type EnergyPoint,
   type TestPoint,
-} from '../../../services/api';
+} from '../../services/api';
 
 interface TagRetirement {
   retireTag: (point: EnergyPoint | TestPoint) => Promise<void>;

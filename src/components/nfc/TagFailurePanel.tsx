@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../components/Button';
-import type { IconName } from '../../../components/Icon';
-import { ResultPanel } from '../../../components/ResultPanel';
-import type { TagFailure } from '../../../domain/resolveScan';
-import { useOfflineReason } from '../../../hooks/useOfflineReason';
-import type { Tone } from '../../../theme/colors';
+import type { TagFailure } from '../../domain/resolveScan';
+import { useOfflineReason } from '../../hooks/useOfflineReason';
+import type { Tone } from '../../theme/colors';
+import { Button } from '../Button';
+import type { IconName } from '../Icon';
+import { ResultPanel } from '../ResultPanel';
 
 interface FailureAppearance {
   icon: IconName;

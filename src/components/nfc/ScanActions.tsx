@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../components/Button';
-import { NfcSettingsButton } from '../../../components/nfc/NfcSettingsButton';
-import type { ScanFlow } from '../useScanFlow';
+import type { ScanFlow } from '../../hooks/useScanFlow';
+import { Button } from '../Button';
+import { NfcSettingsButton } from './NfcSettingsButton';
 
 interface ScanActionsProps {
   flow: ScanFlow;

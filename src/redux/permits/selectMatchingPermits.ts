@@ -1,9 +1,6 @@
-import {
-  selectMyPermits,
-  selectOpenPermitsAtPoint,
-} from '../../redux/permits/selectors';
-import type { RootState } from '../../redux/types';
 import type { Permit } from '../../services/api';
+import type { RootState } from '../types';
+import { selectMyPermits, selectOpenPermitsAtPoint } from './selectors';
 
 /** Selects the open permits that contain `pointId` and involve the current user. */
 export function selectMatchingPermits(

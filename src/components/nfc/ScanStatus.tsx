@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ScanPulse } from '../../../components/nfc/ScanPulse';
-import { Notice } from '../../../components/Notice';
-import { ResultPanel } from '../../../components/ResultPanel';
-import { Text } from '../../../components/Text';
-import { spacing } from '../../../theme/tokens';
-import type { ScanFlow } from '../useScanFlow';
+import type { ScanFlow } from '../../hooks/useScanFlow';
+import { spacing } from '../../theme/tokens';
+import { Notice } from '../Notice';
+import { ResultPanel } from '../ResultPanel';
+import { Text } from '../Text';
+import { ScanPulse } from './ScanPulse';
 import { TagFailurePanel } from './TagFailurePanel';
 
 /** The last tag's failure, the reason that NFC is unavailable, or the prompt to scan. */

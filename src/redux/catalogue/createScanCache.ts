@@ -1,14 +1,14 @@
 import type { ScanCache } from '../../domain/resolveScan';
 import { toPointReference } from '../../domain/tagRecord';
-import { isPointArchived } from '../../redux/catalogue/isPointArchived';
+import { selectMatchingPermits } from '../permits/selectMatchingPermits';
+import { selectPermitPoints } from '../permits/selectors';
+import type { RootState } from '../types';
+import { isPointArchived } from './isPointArchived';
 import {
   selectCatalogue,
   selectIsCatalogueLoaded,
   selectScannablePoint,
-} from '../../redux/catalogue/selectors';
-import { selectPermitPoints } from '../../redux/permits/selectors';
-import type { RootState } from '../../redux/types';
-import { selectMatchingPermits } from './selectMatchingPermits';
+} from './selectors';
 
 export function createScanCache(state: RootState): ScanCache {
   return {
