@@ -23,6 +23,9 @@ export const components = {
     keepEditing: 'Keep editing',
   },
   connection: {
+    live: 'Live',
+    notLive: 'Not live',
+    asOf: 'As of {{time}}',
     offline: 'Offline',
     paused: 'Live updates paused',
     lastSynced: 'Last synced {{time}}',

@@ -13,9 +13,6 @@ export const floorPlan = {
   position: '{{x}}% across, {{y}}% down',
   onPlan: 'On {{name}}',
   notPlaced: 'Not on a plan',
-  live: 'Live',
-  notLive: 'Not live',
-  asOf: 'As of {{time}}',
   markerLabel_one: '{{label}}, {{state}}',
   markerLabel_other: '{{label}}, worst state: {{state}}',
   crosshair: {

@@ -10,8 +10,6 @@ export const panorama = {
     title: 'View not found',
     message: 'This 360° view has been deleted.',
   },
-  live: 'Live',
-  notLive: 'Not live',
   motion: {
     label: 'Motion',
     hint: 'Look around by turning the phone.',

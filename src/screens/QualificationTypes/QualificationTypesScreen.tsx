@@ -14,7 +14,7 @@ import {
   useListQualificationTypesQuery,
   type QualificationType,
 } from '../../services/api';
-import { NoQualificationTypes } from './components/NoQualificationTypes';
+import { NoQualificationTypes } from '../../components/people/NoQualificationTypes';
 
 export function QualificationTypesScreen({
   navigation,

@@ -7,6 +7,7 @@ import { FormScreen } from '../../components/form/FormScreen';
 import { PhotoField } from '../../components/form/PhotoField';
 import { SelectField } from '../../components/form/SelectField';
 import { IconCircle } from '../../components/IconCircle';
+import { NoQualificationTypes } from '../../components/people/NoQualificationTypes';
 import { PersonCard } from '../../components/people/PersonCard';
 import { QueryContent } from '../../components/QueryContent';
 import { toCalendarDate } from '../../domain/calendarDate';
@@ -20,7 +21,6 @@ import {
   useListQualificationTypesQuery,
   type QualificationType,
 } from '../../services/api';
-import { NoQualificationTypes } from '../QualificationTypes/components/NoQualificationTypes';
 import { trainingSchema } from './schema';
 
 export function TrainingFormScreen({

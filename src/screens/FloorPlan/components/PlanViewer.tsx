@@ -2,14 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge } from '../../../components/Badge';
 import { HiddenLocksNotice } from '../../../components/HiddenLocksNotice';
+import { LiveBadge } from '../../../components/LiveBadge';
 import { Notice } from '../../../components/Notice';
 import { PlanCanvas } from '../../../components/plan/PlanCanvas';
 import { usePlanViewport } from '../../../components/plan/usePlanViewport';
 import { useCanReadAllPermits } from '../../../hooks/useCanReadAllPermits';
 import { usePlanWatch } from '../../../hooks/useLiveWatch';
-import { formatTimestamp } from '../../../i18n/format';
 import type { FloorPlan } from '../../../services/api';
 import {
   MaxFontScaleContext,
@@ -41,19 +40,12 @@ export function PlanViewer({
   const scope = usePlanScope(plan, requestedFilter, highlightedPointId);
   const viewport = usePlanViewport(plan);
   const canReadAllPermits = useCanReadAllPermits();
-  const staleLabel = syncedAt
-    ? t('floorPlan.asOf', { time: formatTimestamp(syncedAt) })
-    : t('floorPlan.notLive');
 
   return (
     <MaxFontScaleContext value={maxFontScales.imageControls}>
       <View style={styles.toolbar}>
         <PermitFilter scope={scope} onChange={onFilterChange} />
-        {isLive ? (
-          <Badge tone="primary" icon="pulse" label={t('floorPlan.live')} />
-        ) : (
-          <Badge isOutlined icon="pause" label={staleLabel} />
-        )}
+        <LiveBadge isLive={isLive} syncedAt={syncedAt} />
       </View>
       {!canReadAllPermits && (
         <View style={styles.notice}>

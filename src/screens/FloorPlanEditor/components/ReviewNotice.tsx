@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Notice } from '../../../components/Notice';
-import { useToast } from '../../../hooks/useToast';
+import { useOutcomeToast } from '../../../hooks/useOutcomeToast';
 import {
   useConfirmFloorPlanReviewMutation,
   type FloorPlan,
 } from '../../../services/api';
-import { getErrorMessage } from '../../../services/errorMessages';
 import {
   MaxFontScaleContext,
   maxFontScales,
@@ -18,7 +17,7 @@ import { useStyles } from '../styles';
 export function ReviewNotice({ plan }: { plan: FloorPlan }): ReactElement {
   const { t } = useTranslation(undefined, { keyPrefix: 'floorPlan' });
   const styles = useStyles();
-  const showToast = useToast();
+  const showOutcome = useOutcomeToast();
   const [confirmReview, { isLoading }] = useConfirmFloorPlanReviewMutation();
 
   async function confirmPositions(): Promise<void> {
@@ -26,11 +25,7 @@ export function ReviewNotice({ plan }: { plan: FloorPlan }): ReactElement {
       id: plan.id,
       versioned: { version: plan.version },
     });
-    showToast(
-      error
-        ? { tone: 'danger', message: getErrorMessage(error) }
-        : { message: t('review.done') },
-    );
+    showOutcome(error, t('review.done'));
   }
 
   return (

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '../../../components/Badge';
 import { Header } from '../../../components/Header';
+import { LiveBadge } from '../../../components/LiveBadge';
 import { PanoramaCanvas } from '../../../components/panorama/PanoramaCanvas';
 import { usePageMarkers } from '../../../components/panorama/usePageMarkers';
 import { Screen } from '../../../components/Screen';
@@ -109,13 +109,7 @@ export function PanoramaViewer({
         aimedPointId={aimedPoint?.id}
         onAim={setAimDirection}
         onMarkerPress={openPoint}
-        badge={
-          isLive ? (
-            <Badge label={t('panorama.live')} tone="primary" icon="pulse" />
-          ) : (
-            <Badge label={t('panorama.notLive')} icon="pause" isOutlined />
-          )
-        }
+        badge={<LiveBadge isLive={isLive} />}
       />
       {mode === 'choosing' && (
         <PointChooser

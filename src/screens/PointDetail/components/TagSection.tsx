@@ -9,6 +9,7 @@ import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { useHasPermission } from '../../../hooks/useHasPermission';
+import { useOfflineReason } from '../../../hooks/useOfflineReason';
 import { formatDate } from '../../../i18n/format';
 import { isPointArchived } from '../../../redux/catalogue/isPointArchived';
 import {
@@ -17,7 +18,6 @@ import {
   selectPoint,
 } from '../../../redux/catalogue/selectors';
 import { useAppSelector } from '../../../redux/hooks';
-import { selectIsOnline } from '../../../redux/sync/selectors';
 import { useRetireTag } from '../useRetireTag';
 
 /** A point's tag status and, with `manage_catalogue`, the actions on its tag. */
@@ -38,7 +38,7 @@ export function TagSection({
     state =>
       point !== undefined && isPointArchived(selectCatalogue(state), point),
   );
-  const isOnline = useAppSelector(selectIsOnline);
+  const offlineReason = useOfflineReason();
   const canManageTag = useHasPermission('manage_catalogue');
   const { retireTag, isRetiring } = useRetireTag();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -48,7 +48,6 @@ export function TagSection({
   }
 
   const hasTag = point.tagUid !== undefined;
-  const offlineReason = isOnline ? undefined : t('common.needsConnection');
   const openWriter = (): void =>
     navigation.navigate('TagWriter', { pointIds: [pointId] });
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '../../../components/EmptyState';
+import { EmptyState } from '../EmptyState';
 
 export function NoQualificationTypes(): ReactElement {
   const { t } = useTranslation(undefined, {
