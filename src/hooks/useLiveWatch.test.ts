@@ -11,7 +11,7 @@ import { createTestStore } from '../../test/createTestStore';
 import { flushPromises } from '../../test/flushPromises';
 import { renderStoreHook } from '../../test/renderStoreHook';
 import { selectIsPermitLive } from '../redux/live/selectors';
-import { selectMarkerState } from '../redux/permits/lockSelectors';
+import { selectMarkerState } from '../redux/permits/markerSelectors';
 import { selectPermit } from '../redux/permits/selectors';
 import { foregroundChanged, reachabilityChanged } from '../redux/sync/slice';
 import {

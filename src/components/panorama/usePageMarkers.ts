@@ -7,7 +7,7 @@ import { usePointsWatch } from '../../hooks/useLiveWatch';
 import { formatMarkerState } from '../../i18n/formatMarkerState';
 import { formatPointName } from '../../i18n/formatPoint';
 import { useAppSelector } from '../../redux/hooks';
-import { selectMarkerState } from '../../redux/permits/lockSelectors';
+import { selectMarkerState } from '../../redux/permits/markerSelectors';
 
 /** Subscribes to the live state of `points`, and returns a marker for each. */
 export function usePageMarkers(

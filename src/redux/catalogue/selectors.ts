@@ -113,15 +113,6 @@ export const selectEnergyPointTests = createIndexSelector(
   point => point.energyPointId,
 );
 
-const selectEnergyPointsByTagUid = createIndexSelector(
-  selectEnergyPointTable,
-  point => point.tagUid,
-);
-const selectTestPointsByTagUid = createIndexSelector(
-  selectTestPointTable,
-  point => point.tagUid,
-);
-
 const selectMyPoint = createRecordSelector(
   state => state.catalogue.myPoints ?? {},
 );
@@ -134,9 +125,3 @@ export const selectPoint: KeySelector<EnergyPoint | TestPoint | undefined> = (
 /** Like selectPoint, but finds the points of the user's permits before the catalogue is read. */
 export const selectScannablePoint: typeof selectPoint = (state, id) =>
   selectPoint(state, id) ?? selectMyPoint(state, id);
-
-export const selectPointByTagUid: KeySelector<
-  EnergyPoint | TestPoint | undefined
-> = (state, tagUid) =>
-  selectEnergyPointsByTagUid(state, tagUid)[0] ??
-  selectTestPointsByTagUid(state, tagUid)[0];

@@ -5,7 +5,7 @@ import { getWorstMarkerState, type PointView } from '../../domain/permitView';
 import type { PlacedPoint } from '../../domain/planPosition';
 import type { EnergyPoint, FloorPlan, MarkerState } from '../../services/api';
 import { selectCatalogue } from '../catalogue/selectors';
-import { collectMarkerStates } from '../permits/lockSelectors';
+import { collectMarkerStates } from '../permits/markerSelectors';
 import { selectOpenViews } from '../permits/selectors';
 import type { RootState } from '../types';
 import { selectPlanPoints, selectUnplacedPoints } from './selectors';

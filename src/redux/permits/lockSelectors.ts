@@ -1,11 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
 import {
-  getWorstMarkerState,
   type LockView,
   type PermitView,
   type PointView,
 } from '../../domain/permitView';
-import type { MarkerState } from '../../services/api';
 import { selectUserId } from '../session/selectors';
 import type { RootState } from '../types';
 import { selectIdArgument, selectOpenViews, selectPermit } from './selectors';
@@ -39,7 +37,7 @@ export const selectLocksAtPoint = createSelector(
 );
 
 /** The locks of other open permits on the same energy point or equipment. */
-export const selectOtherPermitLocks = createSelector(
+const selectOtherPermitLocks = createSelector(
   [
     selectAllLocks,
     selectPermit,
@@ -59,31 +57,3 @@ export const selectOtherPermitNumbers = createSelector(
   [selectOtherPermitLocks],
   locks => [...new Set(locks.map(({ permit }) => permit.number))],
 );
-
-/** The worst marker of each energy point across permits, given the rows of each. */
-export function collectMarkerStates(
-  rowLists: (PointView[] | undefined)[],
-): Map<string, MarkerState> {
-  const markerStates = new Map<string, MarkerState>();
-  for (const rows of rowLists) {
-    for (const { energyPointId, markerState } of rows ?? []) {
-      if (markerState) {
-        markerStates.set(
-          energyPointId,
-          getWorstMarkerState(markerState, markerStates.get(energyPointId)),
-        );
-      }
-    }
-  }
-  return markerStates;
-}
-
-const selectMarkerStates = createSelector([selectOpenViews], views =>
-  collectMarkerStates(views.map(view => view.points)),
-);
-
-/** Undefined if no open permit contains the point. */
-export const selectMarkerState = (
-  state: RootState,
-  energyPointId: string,
-): MarkerState | undefined => selectMarkerStates(state).get(energyPointId);

@@ -13,11 +13,8 @@ import {
 } from '../../../test/builders';
 import { createTestStore } from '../../../test/createTestStore';
 import { submitAction } from '../queue/submitAction';
-import {
-  selectMarkerState,
-  selectMyLocks,
-  selectOtherPermitLocks,
-} from './lockSelectors';
+import { selectMyLocks, selectOtherPermitNumbers } from './lockSelectors';
+import { selectMarkerState } from './markerSelectors';
 import {
   selectMyTasks,
   selectNextStep,
@@ -175,12 +172,12 @@ describe('across permits', () => {
   });
 
   it.each([
-    ['the point', ids.energyPoint, buildId(4), 1],
-    ['the equipment', buildId(3), ids.equipment, 1],
-    ['neither', buildId(3), buildId(4), 0],
+    ['the point', ids.energyPoint, buildId(4), ['WP-2027-0137']],
+    ['the equipment', buildId(3), ids.equipment, ['WP-2027-0137']],
+    ['neither', buildId(3), buildId(4), []],
   ])(
-    'counts the locks of another permit that shares %s',
-    async (_name, pointId, equipmentId, expectedCount) => {
+    'lists the other locked permits when one shares %s',
+    async (_name, pointId, equipmentId, expected) => {
       const other = buildSnapshot({ ...otherPermit, equipmentId }, [
         buildLockedRow({ pointId }),
       ]);
@@ -188,8 +185,8 @@ describe('across permits', () => {
       const state = await buildState([buildReadySnapshot(), other]);
 
       expect(
-        selectOtherPermitLocks(state, ids.permit, ids.energyPoint),
-      ).toHaveLength(expectedCount);
+        selectOtherPermitNumbers(state, ids.permit, ids.energyPoint),
+      ).toEqual(expected);
     },
   );
 });

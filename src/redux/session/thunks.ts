@@ -6,12 +6,11 @@ import {
 } from '../../services/api';
 import { toApiError, type ApiError } from '../../services/apiError';
 import {
-  readServerUrl,
   readSession,
-  writeServerUrl,
   writeSession,
   type StoredSession,
 } from '../../services/sessionStorage';
+import { readServerUrl, writeServerUrl } from '../../services/settingsStorage';
 import { loadPermitCache, saveCache } from '../cache/thunks';
 import { loadQueue } from '../queue/thunks';
 import { syncNow } from '../sync/thunks';

@@ -14,8 +14,8 @@ import { flushPromises } from '../../../test/flushPromises';
 import { api } from '../../services/api';
 import {
   selectAllEquipment,
+  selectEnergyPoint,
   selectEquipment,
-  selectPointByTagUid,
 } from '../catalogue/selectors';
 import { watchRoom } from '../live/thunks';
 import { selectPermit } from '../permits/selectors';
@@ -126,7 +126,9 @@ describe('catalogue', () => {
     );
     await flushPromises();
 
-    expect(selectPointByTagUid(store.getState(), tagUid).code).toBe('Q-101');
+    expect(selectEnergyPoint(store.getState(), ids.energyPoint).tagUid).toBe(
+      tagUid,
+    );
     expect(apiClient.getRequests('getChanges')).toHaveLength(1);
   });
 });

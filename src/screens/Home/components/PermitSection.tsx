@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { PermitCard } from '../../../components/PermitCard';
 import { SectionHeader } from '../../../components/SectionHeader';
 import type { PermitView } from '../../../domain/permitView';
-import { usePermitListWatch } from '../../../hooks/useLiveWatch';
 
 const MAX_CARD_COUNT = 5;
 
@@ -19,12 +18,6 @@ function getPriority(permit: PermitView): number {
     return 0;
   }
   return permit.isOpen ? 1 : 2;
-}
-
-/** Keeps other people's permits live while it is mounted. */
-export function PermitListWatcher(): null {
-  usePermitListWatch();
-  return null;
 }
 
 export function PermitSection({

@@ -7,7 +7,7 @@ import { useChangeAnnouncement } from '../../../hooks/useChangeAnnouncement';
 import { usePointsWatch } from '../../../hooks/useLiveWatch';
 import { formatMarkerState } from '../../../i18n/formatMarkerState';
 import { useAppSelector } from '../../../redux/hooks';
-import { selectMarkerState } from '../../../redux/permits/lockSelectors';
+import { selectMarkerState } from '../../../redux/permits/markerSelectors';
 
 /** Subscribes to the energy point's live updates, and displays its worst state across open permits. */
 export function PointStateBadge({
