@@ -1,11 +1,12 @@
 import { useEffect, useState } from 'react';
-import type { Changes, EnergyPoint, TestPoint } from '../../src/services/api';
+import type { CataloguePoint } from '../../src/domain/cataloguePoint';
+import type { Changes } from '../../src/services/api';
 import type { ApiClient } from '../../src/services/ApiClient';
 import { API_PREFIX } from '../preview/apiProxy.mts';
 
 const POLL_INTERVAL_MS = 2_000;
 
-export type TaggedPoint = (EnergyPoint | TestPoint) & { tagUid: string };
+export type TaggedPoint = CataloguePoint & { tagUid: string };
 
 /** Uses fetch, which the offline switch does not affect: tags exist without a network. */
 async function fetchChanges(
@@ -24,7 +25,7 @@ export function useInstalledTags(apiClient: ApiClient): TaggedPoint[] {
   const [taggedPoints, setTaggedPoints] = useState<TaggedPoint[]>([]);
 
   useEffect(() => {
-    const pointsById = new Map<string, EnergyPoint | TestPoint>();
+    const pointsById = new Map<string, CataloguePoint>();
     let cursor: string | undefined;
 
     const interval = setInterval(async () => {

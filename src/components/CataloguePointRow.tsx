@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { CataloguePoint } from '../domain/cataloguePoint';
 import {
   formatEnergy,
   formatPointName,
@@ -14,14 +15,13 @@ import {
   selectEnergyPoint,
 } from '../redux/catalogue/selectors';
 import { useAppSelector } from '../redux/hooks';
-import type { EnergyPoint, TestPoint } from '../services/api';
 import { Badge } from './Badge';
 import { ListRow } from './ListRow';
 import { PointIcon } from './PointIcon';
 import { Text } from './Text';
 
 interface CataloguePointRowProps {
-  point: EnergyPoint | TestPoint;
+  point: CataloguePoint;
 }
 
 /** A point with the status of its tag. Opens the point's detail. */

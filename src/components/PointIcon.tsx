@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 
-import type { EnergyPoint, PermitPoint, TestPoint } from '../services/api';
+import type { CataloguePoint } from '../domain/cataloguePoint';
+import type { PermitPoint } from '../services/api';
 import { EnergyTypeIcon } from './EnergyTypeIcon';
 import { IconCircle } from './IconCircle';
 import { Thumbnail } from './Thumbnail';
 
 interface PointIconProps {
-  point: EnergyPoint | TestPoint | PermitPoint;
+  point: CataloguePoint | PermitPoint;
 }
 
 /** The photo or energy type of an energy point or lock step; a gauge for a test point or test step. */

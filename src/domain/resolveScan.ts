@@ -1,19 +1,13 @@
-import type {
-  EnergyPoint,
-  Permit,
-  PermitPoint,
-  TestPoint,
-} from '../services/api';
+import type { Permit, PermitPoint } from '../services/api';
+import type { CataloguePoint } from './cataloguePoint';
 import { resolveTag } from './resolveTag';
 import type { PointType, ScannedTag } from './tagRecord';
-
-type Point = EnergyPoint | TestPoint;
 
 /** The cached data that a scan is resolved against. */
 export interface ScanCache {
   /** Whether the catalogue has been downloaded completely. */
   isLoaded: boolean;
-  findPoint(pointType: PointType, pointId: string): Point | undefined;
+  findPoint(pointType: PointType, pointId: string): CataloguePoint | undefined;
   /** Returns undefined if the permit's points are not cached. */
   findPermitPoints(permitId: string): readonly PermitPoint[] | undefined;
   /** Lists the open permits that contain `pointId` and involve the current user. */
@@ -28,7 +22,7 @@ export interface ScanIntent {
 
 /** The tag identifies no point that is in use. */
 export type TagFailure =
-  | { outcome: 'uid_mismatch' | 'archived'; point: Point }
+  | { outcome: 'uid_mismatch' | 'archived'; point: CataloguePoint }
   | {
       outcome:
         | 'blank'
@@ -39,17 +33,17 @@ export type TagFailure =
     };
 
 export type ScanFailure =
-  TagFailure | { outcome: 'not_in_permit'; point: Point };
+  TagFailure | { outcome: 'not_in_permit'; point: CataloguePoint };
 
 export interface PermitChoice {
   outcome: 'choose_permit';
-  point: Point;
+  point: CataloguePoint;
   permits: readonly Permit[];
 }
 
 export type ScanDestination =
-  | { outcome: 'open_action'; permitId: string; point: Point }
-  | { outcome: 'open_detail'; point: Point }
+  | { outcome: 'open_action'; permitId: string; point: CataloguePoint }
+  | { outcome: 'open_detail'; point: CataloguePoint }
   | PermitChoice;
 
 export type ScanResult = ScanDestination | ScanFailure;
@@ -85,7 +79,7 @@ export function resolveScan(
 
 /** Selects the destination for a point that was scanned or selected outside any permit. */
 export function findDestination(
-  point: Point,
+  point: CataloguePoint,
   cache: ScanCache,
 ): ScanDestination {
   const permits = cache.listMatchingPermits(point.id);
@@ -99,7 +93,7 @@ export function findDestination(
 }
 
 function resolvePointInPermit(
-  point: Point,
+  point: CataloguePoint,
   cache: ScanCache,
   permitId: string,
 ): ScanResult {
@@ -114,10 +108,10 @@ function resolvePointInPermit(
 
 /** A test point that has no tag is identified by the tag of its energy point. */
 function findIntendedTestPoint(
-  scannedPoint: Point,
+  scannedPoint: CataloguePoint,
   cache: ScanCache,
   intent: ScanIntent,
-): Point | undefined {
+): CataloguePoint | undefined {
   const testPoint = intent.pointId
     ? cache.findPoint('test', intent.pointId)
     : undefined;

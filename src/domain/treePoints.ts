@@ -1,4 +1,4 @@
-import type { EnergyPoint, TestPoint } from '../services/api';
+import type { CataloguePoint } from './cataloguePoint';
 import { MAX_CODE_LENGTH } from './fieldSchemas';
 import { nestStep } from './treeMoves';
 import type { Outline } from './treeOutline';
@@ -6,7 +6,7 @@ import type { Outline } from './treeOutline';
 /** Appends a step per point. A test goes under the lock of its energy point, if there is one. */
 export function addPointSteps(
   outline: Outline,
-  points: readonly (EnergyPoint | TestPoint)[],
+  points: readonly CataloguePoint[],
   createId: () => string,
 ): Outline {
   let result = outline;

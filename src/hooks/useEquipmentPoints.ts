@@ -1,16 +1,14 @@
 import { shallowEqual } from 'react-redux';
 
+import type { CataloguePoint } from '../domain/cataloguePoint';
 import {
   selectEnergyPointTests,
   selectEquipmentEnergyPoints,
 } from '../redux/catalogue/selectors';
 import { useAppSelector } from '../redux/hooks';
-import type { EnergyPoint, TestPoint } from '../services/api';
 
 /** Lists each energy point of `equipmentId`, followed by its test points. */
-export function useEquipmentPoints(
-  equipmentId: string,
-): (EnergyPoint | TestPoint)[] {
+export function useEquipmentPoints(equipmentId: string): CataloguePoint[] {
   return useAppSelector(
     state =>
       selectEquipmentEnergyPoints(state, equipmentId).flatMap(point => [

@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import type { CataloguePoint } from '../domain/cataloguePoint';
 import type { AppNavigation } from '../navigation/types';
-import type { EnergyPoint, TestPoint } from '../services/api';
 import { useToast } from './useToast';
-
-type Point = EnergyPoint | TestPoint;
 
 interface PointFormActions {
   saveAndClose: () => Promise<void>;
@@ -17,13 +15,13 @@ interface PointFormActions {
 /** The ways to leave a point form. `saveRecord` comes from useRecordForm. */
 export function usePointFormActions(
   equipmentId: string,
-  saveRecord: (onSaved: (point: Point) => void) => Promise<void>,
+  saveRecord: (onSaved: (point: CataloguePoint) => void) => Promise<void>,
 ): PointFormActions {
   const { t } = useTranslation();
   const navigation = useNavigation<AppNavigation>();
   const showToast = useToast();
 
-  function openNextForm(point: Point): void {
+  function openNextForm(point: CataloguePoint): void {
     showToast({ message: t('catalogueForms.saved', { code: point.code }) });
     if ('energyPointId' in point) {
       navigation.replace('EnergyPointForm', { equipmentId });

@@ -28,12 +28,12 @@ export function describeLockEligibility(
       eligibility.testableEnergyTypes.includes(type),
     );
     return i18n.t(
-      canTest ? 'permits.crew.mayTestOnly' : 'permits.crew.mayLockNone',
+      canTest ? 'permits.crew.mayTestOnly' : 'permits.crew.canLockNone',
     );
   }
   return lockableTypes.length === energyTypes.length
-    ? i18n.t('permits.crew.mayLockAll')
-    : i18n.t('permits.crew.mayLock', {
+    ? i18n.t('permits.crew.canLockAll')
+    : i18n.t('permits.crew.canLock', {
         energyTypes: formatEnergyTypePhrase(lockableTypes, 'and'),
       });
 }

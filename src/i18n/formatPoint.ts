@@ -1,9 +1,10 @@
+import type { CataloguePoint } from '../domain/cataloguePoint';
 import type { EnergyPoint, PermitTest, TestPoint } from '../services/api';
 import { formatReading, joinDetails } from './format';
 import { i18n } from './index';
 
 /** "Motor breaker", or "Zero-energy test" for a test point. */
-export function formatPointName(point: EnergyPoint | TestPoint): string {
+export function formatPointName(point: CataloguePoint): string {
   return 'energyPointId' in point
     ? i18n.t('catalogue.zeroEnergyTest')
     : point.name || point.device;

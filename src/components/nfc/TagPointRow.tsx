@@ -1,16 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import type { CataloguePoint } from '../../domain/cataloguePoint';
 import { joinDetails } from '../../i18n/format';
 import { formatEnergy, formatPointName } from '../../i18n/formatPoint';
 import { findPointEquipment } from '../../redux/catalogue/findPointEquipment';
 import { selectCatalogue } from '../../redux/catalogue/selectors';
 import { useAppSelector } from '../../redux/hooks';
-import type { EnergyPoint, TestPoint } from '../../services/api';
 import { ListRow } from '../ListRow';
 import { PointIcon } from '../PointIcon';
 
 interface TagPointRowProps {
-  point: EnergyPoint | TestPoint;
+  point: CataloguePoint;
   trailing?: ReactNode;
 }
 

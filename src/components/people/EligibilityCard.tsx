@@ -8,30 +8,30 @@ import { ChecklistRow } from '../ChecklistRow';
 import { EnergyTypeBadges } from '../EnergyTypeBadges';
 import { Text } from '../Text';
 
-type Obstacle = keyof typeof qualifications.eligibility.obstacles;
+type IneligibilityReason = keyof typeof qualifications.eligibility.reasons;
 
 /** Explains why the server reports no lockable energy type. */
-function listObstacles({
+function listIneligibilityReasons({
   user,
   permissions,
   trainings,
   health,
   today,
-}: UserDetail): Obstacle[] {
+}: UserDetail): IneligibilityReason[] {
   if (!user.active) {
     return ['disabled'];
   }
   if (!permissions.includes('lock')) {
     return ['permission'];
   }
-  const obstacles: Obstacle[] = [];
+  const reasons: IneligibilityReason[] = [];
   if (health.status !== 'valid') {
-    obstacles.push(health.status);
+    reasons.push(health.status);
   }
   if (trainings.every(training => training.expiresAt < today)) {
-    obstacles.push('training');
+    reasons.push('training');
   }
-  return obstacles;
+  return reasons;
 }
 
 export function EligibilityCard({
@@ -56,11 +56,11 @@ export function EligibilityCard({
       {canLock ? (
         <EnergyTypeBadges energyTypes={lockableEnergyTypes} tone="success" />
       ) : (
-        listObstacles(detail).map(obstacle => (
+        listIneligibilityReasons(detail).map(reason => (
           <ChecklistRow
-            key={obstacle}
-            status={obstacle === 'permission' ? 'warning' : 'failed'}
-            label={t(`obstacles.${obstacle}`)}
+            key={reason}
+            status={reason === 'permission' ? 'warning' : 'failed'}
+            label={t(`reasons.${reason}`)}
           />
         ))
       )}

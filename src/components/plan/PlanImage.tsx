@@ -38,11 +38,11 @@ export function PlanImage({
     1 / PixelRatio.get(),
   );
   const transformStyle = useAnimatedStyle(() => {
-    const centre = toViewportOffset({ x: 0.5, y: 0.5 }, camera.get(), layout);
+    const center = toViewportOffset({ x: 0.5, y: 0.5 }, camera.get(), layout);
     return {
       transform: [
-        { translateX: centre.x - size.width / 2 },
-        { translateY: centre.y - size.height / 2 },
+        { translateX: center.x - size.width / 2 },
+        { translateY: center.y - size.height / 2 },
         { scale: (layout.image.width * camera.get().zoom) / size.width },
       ],
     };

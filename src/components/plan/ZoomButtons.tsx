@@ -21,9 +21,9 @@ export function ZoomButtons({
   function multiplyZoom(factor: number): void {
     const camera = viewport.getCamera();
     const zoom = camera.zoom * factor;
-    const shouldRecentre = zoom <= MIN_ZOOM && !viewport.hasCrosshair;
+    const shouldRecenter = zoom <= MIN_ZOOM && !viewport.hasCrosshair;
     viewport.animateCamera(
-      shouldRecentre ? OVERVIEW_CAMERA : { ...camera, zoom },
+      shouldRecenter ? OVERVIEW_CAMERA : { ...camera, zoom },
     );
   }
 

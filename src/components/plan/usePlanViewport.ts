@@ -59,13 +59,13 @@ export function usePlanViewport(
   }: ViewportOptions = {},
 ): PlanViewport {
   const [size, setSize] = useState<Size>({ width: 0, height: 0 });
-  const centreX = useSharedValue(initialCamera.x * UNITS_PER_IMAGE);
-  const centreY = useSharedValue(initialCamera.y * UNITS_PER_IMAGE);
+  const centerX = useSharedValue(initialCamera.x * UNITS_PER_IMAGE);
+  const centerY = useSharedValue(initialCamera.y * UNITS_PER_IMAGE);
   const zoom = useSharedValue(initialCamera.zoom);
   const panEndTime = useSharedValue(0);
   const camera = useDerivedValue(() => ({
-    x: centreX.get() / UNITS_PER_IMAGE,
-    y: centreY.get() / UNITS_PER_IMAGE,
+    x: centerX.get() / UNITS_PER_IMAGE,
+    y: centerY.get() / UNITS_PER_IMAGE,
     zoom: zoom.get(),
   }));
 
@@ -90,8 +90,8 @@ export function usePlanViewport(
     function getCamera(): Camera {
       'worklet';
       return {
-        x: centreX.get() / UNITS_PER_IMAGE,
-        y: centreY.get() / UNITS_PER_IMAGE,
+        x: centerX.get() / UNITS_PER_IMAGE,
+        y: centerY.get() / UNITS_PER_IMAGE,
         zoom: zoom.get(),
       };
     }
@@ -99,16 +99,16 @@ export function usePlanViewport(
     function setCamera(requested: Camera): void {
       'worklet';
       const target = clampCamera(requested, layout);
-      centreX.set(target.x * UNITS_PER_IMAGE);
-      centreY.set(target.y * UNITS_PER_IMAGE);
+      centerX.set(target.x * UNITS_PER_IMAGE);
+      centerY.set(target.y * UNITS_PER_IMAGE);
       zoom.set(target.zoom);
     }
 
     function animateCamera(requested: Camera): void {
       'worklet';
       const target = clampCamera(requested, layout);
-      centreX.set(withTiming(target.x * UNITS_PER_IMAGE));
-      centreY.set(withTiming(target.y * UNITS_PER_IMAGE));
+      centerX.set(withTiming(target.x * UNITS_PER_IMAGE));
+      centerY.set(withTiming(target.y * UNITS_PER_IMAGE));
       zoom.set(withTiming(target.zoom));
     }
 
@@ -126,8 +126,8 @@ export function usePlanViewport(
     function startFling(velocity: Vector): void {
       'worklet';
       panEndTime.set(Date.now());
-      centreX.set(createDecay(velocity.x, 'width'));
-      centreY.set(createDecay(velocity.y, 'height'));
+      centerX.set(createDecay(velocity.x, 'width'));
+      centerY.set(createDecay(velocity.y, 'height'));
     }
 
     return {
@@ -148,8 +148,8 @@ export function usePlanViewport(
     heightPx,
     hasCrosshair,
     camera,
-    centreX,
-    centreY,
+    centerX,
+    centerY,
     zoom,
     panEndTime,
   ]);

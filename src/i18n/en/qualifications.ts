@@ -3,7 +3,7 @@ export const qualifications = {
     canLock: 'May lock today',
     cannotLock: 'May not lock today',
     testOnly: 'May test, but not lock',
-    obstacles: {
+    reasons: {
       disabled: 'The account is disabled',
       permission: 'The profile does not allow locking',
       training: 'No valid training',

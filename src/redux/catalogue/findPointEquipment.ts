@@ -1,9 +1,10 @@
-import type { EnergyPoint, Equipment, TestPoint } from '../../services/api';
+import type { CataloguePoint } from '../../domain/cataloguePoint';
+import type { Equipment } from '../../services/api';
 import type { selectCatalogue } from './selectors';
 
 export function findPointEquipment(
   catalogue: ReturnType<typeof selectCatalogue>,
-  point: EnergyPoint | TestPoint,
+  point: CataloguePoint,
 ): Equipment | undefined {
   const energyPoint =
     'energyPointId' in point

@@ -1,10 +1,10 @@
-import type { EnergyPoint, TestPoint } from '../../services/api';
+import type { CataloguePoint } from '../../domain/cataloguePoint';
 import type { CatalogueTables } from './slice';
 
 /** Archiving a parent archives the points below it without setting their `archived` field. */
 export function isPointArchived(
   catalogue: CatalogueTables,
-  point: EnergyPoint | TestPoint,
+  point: CataloguePoint,
 ): boolean {
   if (point.archived) {
     return true;

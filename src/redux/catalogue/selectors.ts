@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
+import type { CataloguePoint } from '../../domain/cataloguePoint';
 import { sortNaturally } from '../../domain/naturalOrder';
-import type { EnergyPoint, TestPoint } from '../../services/api';
 import type { RootState } from '../types';
 import type { RecordsById } from '../versionedRecords';
 import type { CatalogueTables } from './slice';
@@ -117,7 +117,7 @@ const selectMyPoint = createRecordSelector(
   state => state.catalogue.myPoints ?? {},
 );
 
-export const selectPoint: KeySelector<EnergyPoint | TestPoint | undefined> = (
+export const selectPoint: KeySelector<CataloguePoint | undefined> = (
   state,
   id,
 ) => selectEnergyPoint(state, id) ?? selectTestPoint(state, id);

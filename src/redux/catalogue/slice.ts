@@ -1,11 +1,6 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
-import {
-  api,
-  type Changes,
-  type EnergyPoint,
-  type EntityType,
-  type TestPoint,
-} from '../../services/api';
+import type { CataloguePoint } from '../../domain/cataloguePoint';
+import { api, type Changes, type EntityType } from '../../services/api';
 import { signedOut } from '../session/slice';
 import { upsertByVersion, type RecordsById } from '../versionedRecords';
 
@@ -27,7 +22,7 @@ export type CatalogueTables = {
   [Name in TableName]: RecordsById<Changes[Name][number]>;
 };
 
-export type PointTable = RecordsById<EnergyPoint | TestPoint>;
+export type PointTable = RecordsById<CataloguePoint>;
 
 interface CatalogueState {
   /** `missing` means that the cache was read and held no complete catalogue. */

@@ -8,7 +8,7 @@ import { selectUserId } from '../session/selectors';
 import type { RootState } from '../types';
 import { selectIdArgument, selectOpenViews, selectPermit } from './selectors';
 
-export interface PlacedLock {
+export interface AppliedLock {
   permit: PermitView;
   point: PointView;
   lock: LockView;
@@ -17,7 +17,7 @@ export interface PlacedLock {
 /** Includes rejected locks, whose padlocks may still be on the device. */
 const selectAllLocks = createSelector(
   [selectOpenViews],
-  (views): PlacedLock[] =>
+  (views): AppliedLock[] =>
     views.flatMap(({ permit, points = [] }) =>
       points.flatMap(
         point => point.locks?.map(lock => ({ permit, point, lock })) ?? [],

@@ -19,7 +19,7 @@ function renderItem({ item }: { item: ListItem }): ReactElement {
   return item.type === 'permit' ? (
     <PermitRow permit={item.permit} />
   ) : (
-    <LockRow placedLock={item.placedLock} isLast={item.isLast} />
+    <LockRow appliedLock={item.appliedLock} isLast={item.isLast} />
   );
 }
 

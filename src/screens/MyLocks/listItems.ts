@@ -1,13 +1,16 @@
 import { isPermitActive, type PermitView } from '../../domain/permitView';
 import { matchesQuery } from '../../domain/search';
-import type { PlacedLock } from '../../redux/permits/lockSelectors';
+import type { AppliedLock } from '../../redux/permits/lockSelectors';
 
 export type ListItem =
   | { type: 'permit'; key: string; permit: PermitView }
-  | { type: 'lock'; key: string; placedLock: PlacedLock; isLast: boolean };
+  | { type: 'lock'; key: string; appliedLock: AppliedLock; isLast: boolean };
 
 /** Groups the locks that match `query` by permit, those due for removal first. */
-export function buildListItems(locks: PlacedLock[], query: string): ListItem[] {
+export function buildListItems(
+  locks: AppliedLock[],
+  query: string,
+): ListItem[] {
   const matchingLocks = locks.filter(({ permit, point, lock }) =>
     matchesQuery(query, [
       lock.lockNumber,
@@ -29,10 +32,10 @@ export function buildListItems(locks: PlacedLock[], query: string): ListItem[] {
     }
     return [
       { type: 'permit', key: permit.id, permit },
-      ...permitLocks.map((placedLock, index): ListItem => ({
+      ...permitLocks.map((appliedLock, index): ListItem => ({
         type: 'lock',
-        key: placedLock.lock.id,
-        placedLock,
+        key: appliedLock.lock.id,
+        appliedLock,
         isLast: index === permitLocks.length - 1,
       })),
     ];

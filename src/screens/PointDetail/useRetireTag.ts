@@ -1,18 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
+import type { CataloguePoint } from '../../domain/cataloguePoint';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { useOutcomeToast } from '../../hooks/useOutcomeToast';
 import { formatList } from '../../i18n/format';
 import { useAppStore } from '../../redux/hooks';
 import { selectOpenPermitsAtPoint } from '../../redux/permits/selectors';
-import {
-  useUnbindTagMutation,
-  type EnergyPoint,
-  type TestPoint,
-} from '../../services/api';
+import { useUnbindTagMutation } from '../../services/api';
 
 interface TagRetirement {
-  retireTag: (point: EnergyPoint | TestPoint) => Promise<void>;
+  retireTag: (point: CataloguePoint) => Promise<void>;
   isRetiring: boolean;
 }
 
@@ -26,7 +23,7 @@ export function useRetireTag(): TagRetirement {
   async function retireTag({
     id,
     code: pointCode,
-  }: EnergyPoint | TestPoint): Promise<void> {
+  }: CataloguePoint): Promise<void> {
     const permitNumbers = selectOpenPermitsAtPoint(store.getState(), id).map(
       permit => permit.number,
     );

@@ -15,13 +15,13 @@ import { TagStatusPanel } from '../../components/nfc/TagStatusPanel';
 import { Notice } from '../../components/Notice';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
+import type { CataloguePoint } from '../../domain/cataloguePoint';
 import { i18n } from '../../i18n';
-import type { EnergyPoint, TestPoint } from '../../services/api';
 import { useTagProtection, type TagProtection } from './useTagProtection';
 
 interface PointTagProtectionProps {
   header: ReactNode;
-  point: EnergyPoint | TestPoint;
+  point: CataloguePoint;
   tagUid: string;
 }
 

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useDependencies } from '../../device/DependenciesContext';
 import type { TagErrorCode } from '../../device/TagError';
 import { protectTag, type TagSessionStage } from '../../device/tagOperations';
+import type { CataloguePoint } from '../../domain/cataloguePoint';
 import { toPointReference } from '../../domain/tagRecord';
 import type { NfcAvailabilityState } from '../../hooks/useNfcAvailability';
 import { useTagSession } from '../../hooks/useTagSession';
-import type { EnergyPoint, TestPoint } from '../../services/api';
 
 type ProtectionState =
   | { status: 'unconfirmed' | 'protecting' | 'protected' }
@@ -21,7 +21,7 @@ export interface TagProtection {
 }
 
 export function useTagProtection(
-  point: EnergyPoint | TestPoint,
+  point: CataloguePoint,
   tagUid: string,
 ): TagProtection {
   const { t } = useTranslation();

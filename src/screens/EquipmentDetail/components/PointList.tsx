@@ -9,25 +9,24 @@ import { GroupedList, type Section } from '../../../components/GroupedList';
 import { NoResultsState } from '../../../components/NoResultsState';
 import { NoTestsRow } from '../../../components/NoTestsRow';
 import { SearchField } from '../../../components/SearchField';
+import type { CataloguePoint } from '../../../domain/cataloguePoint';
 import { useSearchResults } from '../../../hooks/useSearchResults';
 import { formatPointName } from '../../../i18n/formatPoint';
 import { useAppDispatch } from '../../../redux/hooks';
 import { syncNow } from '../../../redux/sync/thunks';
-import type { EnergyPoint, Equipment, TestPoint } from '../../../services/api';
+import type { Equipment } from '../../../services/api';
 import { styles } from '../styles';
 import { EquipmentOverview } from './EquipmentOverview';
 
 const MIN_SEARCHABLE_POINT_COUNT = 16;
 
-type Point = EnergyPoint | TestPoint;
-
 interface PointListProps {
   equipment: Equipment;
-  points: Point[];
+  points: CataloguePoint[];
   canAddPoints: boolean;
 }
 
-function getSearchFields(point: Point): string[] {
+function getSearchFields(point: CataloguePoint): string[] {
   return [point.code, formatPointName(point)];
 }
 
@@ -57,12 +56,12 @@ export function PointList({
     });
   }
 
-  const energySection: Section<Point> = {
+  const energySection: Section<CataloguePoint> = {
     id: 'energy',
     title: t('catalogue.equipment.energyPoints'),
     items: matches.filter(point => 'equipmentId' in point),
   };
-  const testSection: Section<Point> = {
+  const testSection: Section<CataloguePoint> = {
     id: 'test',
     title: t('catalogue.equipment.testPoints'),
     items: matches.filter(point => 'energyPointId' in point),

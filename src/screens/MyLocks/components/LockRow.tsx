@@ -12,16 +12,16 @@ import { isPermitActive } from '../../../domain/permitView';
 import { formatTimestamp, joinDetails } from '../../../i18n/format';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectAreOwnPointsLive } from '../../../redux/live/selectors';
-import type { PlacedLock } from '../../../redux/permits/lockSelectors';
+import type { AppliedLock } from '../../../redux/permits/lockSelectors';
 import { styles } from '../styles';
 
 interface LockRowProps {
-  placedLock: PlacedLock;
+  appliedLock: AppliedLock;
   isLast: boolean;
 }
 
-export function LockRow({ placedLock, isLast }: LockRowProps): ReactElement {
-  const { permit, point, lock } = placedLock;
+export function LockRow({ appliedLock, isLast }: LockRowProps): ReactElement {
+  const { permit, point, lock } = appliedLock;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isLive = useAppSelector(state =>

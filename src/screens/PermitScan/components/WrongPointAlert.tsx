@@ -5,16 +5,17 @@ import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { RowGroup } from '../../../components/RowGroup';
 import { Text } from '../../../components/Text';
+import type { CataloguePoint } from '../../../domain/cataloguePoint';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { joinDetails } from '../../../i18n/format';
 import { findPointEquipment } from '../../../redux/catalogue/findPointEquipment';
 import { selectCatalogue } from '../../../redux/catalogue/selectors';
 import { useAppSelector } from '../../../redux/hooks';
-import type { EnergyPoint, Permit, TestPoint } from '../../../services/api';
+import type { Permit } from '../../../services/api';
 import { useStyles } from '../styles';
 
 interface WrongPointAlertProps {
-  point: EnergyPoint | TestPoint;
+  point: CataloguePoint;
   permit: Permit;
 }
 

@@ -16,7 +16,7 @@ import { formatTimestamp, joinDetails } from '../../../i18n/format';
 import { useAppSelector } from '../../../redux/hooks';
 import {
   selectLocksAtPoint,
-  type PlacedLock,
+  type AppliedLock,
 } from '../../../redux/permits/lockSelectors';
 import { selectOpenPermitsAtPoint } from '../../../redux/permits/selectors';
 
@@ -87,7 +87,7 @@ export function PointLocks({
   );
 }
 
-function LockBadge({ lock }: Pick<PlacedLock, 'lock'>): ReactElement | null {
+function LockBadge({ lock }: Pick<AppliedLock, 'lock'>): ReactElement | null {
   const badge = getLockBadge(lock);
   return badge ? <Badge {...badge} /> : null;
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { MenuAction } from '../../../components/ActionMenu';
 import { HeaderMenu } from '../../../components/HeaderMenu';
+import type { CataloguePoint } from '../../../domain/cataloguePoint';
 import { useRecordActions } from '../../../hooks/useRecordActions';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectOpenPermitsAtPoint } from '../../../redux/permits/selectors';
@@ -11,12 +12,10 @@ import {
   useArchivePointMutation,
   useDeletePointMutation,
   useRestorePointMutation,
-  type EnergyPoint,
-  type TestPoint,
 } from '../../../services/api';
 
 interface PointMenuProps {
-  point: EnergyPoint | TestPoint;
+  point: CataloguePoint;
   equipmentId: string;
   /** Whether the point or one of its parents is archived. */
   isArchived: boolean;

@@ -5,14 +5,14 @@ import { DetailRow } from '../../../components/DetailRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Text } from '../../../components/Text';
+import type { CataloguePoint } from '../../../domain/cataloguePoint';
 import { formatTestLimits } from '../../../i18n/formatPoint';
-import type { EnergyPoint, TestPoint } from '../../../services/api';
 import { styles } from '../styles';
 
 export function PointProcedure({
   point,
 }: {
-  point: EnergyPoint | TestPoint;
+  point: CataloguePoint;
 }): ReactElement {
   const { t } = useTranslation();
   const method = (

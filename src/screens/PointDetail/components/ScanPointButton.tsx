@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
 import { PermitChooser } from '../../../components/PermitChooser';
-import type { EnergyPoint, Permit, TestPoint } from '../../../services/api';
+import type { CataloguePoint } from '../../../domain/cataloguePoint';
+import type { Permit } from '../../../services/api';
 
 interface ScanPointButtonProps {
-  point: EnergyPoint | TestPoint;
+  point: CataloguePoint;
   permits: readonly Permit[];
 }
 

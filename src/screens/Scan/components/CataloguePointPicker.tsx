@@ -5,6 +5,7 @@ import { shallowEqual } from 'react-redux';
 
 import { LazyOptionSheet } from '../../../components/OptionSheet';
 import { PointIcon } from '../../../components/PointIcon';
+import type { CataloguePoint } from '../../../domain/cataloguePoint';
 import { joinDetails } from '../../../i18n/format';
 import { formatPointName } from '../../../i18n/formatPoint';
 import { findPointEquipment } from '../../../redux/catalogue/findPointEquipment';
@@ -15,9 +16,6 @@ import {
   selectIsCatalogueUnread,
 } from '../../../redux/catalogue/selectors';
 import { useAppSelector } from '../../../redux/hooks';
-import type { EnergyPoint, TestPoint } from '../../../services/api';
-
-type Point = EnergyPoint | TestPoint;
 
 interface CataloguePointPickerProps {
   onSelect: (pointId: string) => void;
@@ -51,7 +49,7 @@ export function CataloguePointPicker({
 
   const testName = t('catalogue.zeroEnergyTest');
   const getOption = useCallback(
-    (point: Point) => {
+    (point: CataloguePoint) => {
       const equipment = findPointEquipment(catalogue, point);
       return {
         value: point.id,

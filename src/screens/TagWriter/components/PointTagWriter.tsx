@@ -7,7 +7,7 @@ import { TagStatusPanel } from '../../../components/nfc/TagStatusPanel';
 import { Notice } from '../../../components/Notice';
 import { RowGroup } from '../../../components/RowGroup';
 import { Screen } from '../../../components/Screen';
-import type { EnergyPoint, TestPoint } from '../../../services/api';
+import type { CataloguePoint } from '../../../domain/cataloguePoint';
 import { getErrorMessage } from '../../../services/errorMessages';
 import { useTagWriter } from '../hooks/useTagWriter';
 import { getWriterStatus } from '../writerStatus';
@@ -16,7 +16,7 @@ import { WriterActions, type Batch } from './WriterActions';
 
 interface PointTagWriterProps {
   header: ReactNode;
-  point: EnergyPoint | TestPoint;
+  point: CataloguePoint;
   /** Omitted when a single point is written. */
   batch?: Batch;
 }

@@ -10,17 +10,14 @@ import {
   type TagSessionStage,
   type WriteTagResult,
 } from '../../../device/tagOperations';
+import type { CataloguePoint } from '../../../domain/cataloguePoint';
 import { toPointReference } from '../../../domain/tagRecord';
 import type { NfcAvailabilityState } from '../../../hooks/useNfcAvailability';
 import { useTagSession } from '../../../hooks/useTagSession';
 import { selectCatalogue } from '../../../redux/catalogue/selectors';
 import { useAppSelector, useAppStore } from '../../../redux/hooks';
 import { selectIsOnline } from '../../../redux/sync/selectors';
-import {
-  useBindTagMutation,
-  type EnergyPoint,
-  type TestPoint,
-} from '../../../services/api';
+import { useBindTagMutation } from '../../../services/api';
 import { toApiError, type ApiError } from '../../../services/apiError';
 
 /** The statuses that need a tag in the field. */
@@ -50,7 +47,7 @@ export interface TagWriter {
 const INITIAL_STATE: SessionState = { status: 'writing' };
 
 /** Writes a tag for `point`, verifies it, and only then binds it on the server. */
-export function useTagWriter(point: EnergyPoint | TestPoint): TagWriter {
+export function useTagWriter(point: CataloguePoint): TagWriter {
   const { t } = useTranslation();
   const { haptics } = useDependencies();
   const store = useAppStore();

@@ -6,6 +6,7 @@ import { IconCircle } from '../../../components/IconCircle';
 import { OptionSheet, type Option } from '../../../components/OptionSheet';
 import { PointIcon } from '../../../components/PointIcon';
 import { describePointStep } from '../../../components/tree/useStepItems';
+import type { CataloguePoint } from '../../../domain/cataloguePoint';
 import type { Outline } from '../../../domain/treeOutline';
 import { listUnusedPoints } from '../../../domain/treePoints';
 import {
@@ -13,14 +14,14 @@ import {
   selectCatalogue,
 } from '../../../redux/catalogue/selectors';
 import { useAppSelector } from '../../../redux/hooks';
-import type { EnergyPoint, Equipment, TestPoint } from '../../../services/api';
+import type { Equipment } from '../../../services/api';
 import { useActivePoints } from '../hooks/useActivePoints';
 
 interface AddStepsSheetProps {
   equipment: Equipment;
   outline: Outline;
   /** Receives the points in the order of their selection. */
-  onAdd: (points: (EnergyPoint | TestPoint)[]) => void;
+  onAdd: (points: CataloguePoint[]) => void;
   onClose: () => void;
 }
 
@@ -54,7 +55,7 @@ export function AddStepsSheet({
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const points = listUnusedPoints(outline, useActivePoints(sourceId));
   const { code } = catalogue.equipment[sourceId] ?? equipment;
-  const selectedPoints = selectedIds.flatMap<EnergyPoint | TestPoint>(
+  const selectedPoints = selectedIds.flatMap<CataloguePoint>(
     id => catalogue.energyPoints[id] ?? catalogue.testPoints[id] ?? [],
   );
 

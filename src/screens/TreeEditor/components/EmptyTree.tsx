@@ -3,12 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../../components/EmptyState';
-import type { EnergyPoint, Equipment, TestPoint } from '../../../services/api';
+import type { CataloguePoint } from '../../../domain/cataloguePoint';
+import type { Equipment } from '../../../services/api';
 import { useActivePoints } from '../hooks/useActivePoints';
 
 interface EmptyTreeProps {
   equipment: Equipment;
-  onAddPoints: (points: (EnergyPoint | TestPoint)[]) => void;
+  onAddPoints: (points: CataloguePoint[]) => void;
 }
 
 export function EmptyTree({

@@ -1,13 +1,11 @@
+import type { CataloguePoint } from '../../../domain/cataloguePoint';
 import { useEquipmentPoints } from '../../../hooks/useEquipmentPoints';
 import { isPointArchived } from '../../../redux/catalogue/isPointArchived';
 import { selectCatalogue } from '../../../redux/catalogue/selectors';
 import { useAppSelector } from '../../../redux/hooks';
-import type { EnergyPoint, TestPoint } from '../../../services/api';
 
 /** Lists the points of `equipmentId` that are not archived. */
-export function useActivePoints(
-  equipmentId: string,
-): (EnergyPoint | TestPoint)[] {
+export function useActivePoints(equipmentId: string): CataloguePoint[] {
   const catalogue = useAppSelector(selectCatalogue);
   return useEquipmentPoints(equipmentId).filter(
     point => !isPointArchived(catalogue, point),

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { v7 as createUuid } from 'uuid';
 
 import type { ButtonProps } from '../../../components/Button';
+import type { CataloguePoint } from '../../../domain/cataloguePoint';
 import { nestStep } from '../../../domain/treeMoves';
 import { MAX_STEP_COUNT, type OutlineStep } from '../../../domain/treeOutline';
 import { addPointSteps, createCheckCode } from '../../../domain/treePoints';
@@ -15,7 +16,6 @@ import { useAppStore } from '../../../redux/hooks';
 import {
   useCreateTestPointMutation,
   type EnergyPoint,
-  type TestPoint,
 } from '../../../services/api';
 import { getErrorMessage } from '../../../services/errorMessages';
 import type { TreeDraft } from './useTreeDraft';
@@ -24,7 +24,7 @@ type QuickFix = Pick<ButtonProps, 'label' | 'onPress'>;
 
 interface StepInsertion {
   /** Returns false, and adds nothing, if the tree would exceed MAX_STEP_COUNT. */
-  addPoints: (points: readonly (EnergyPoint | TestPoint)[]) => boolean;
+  addPoints: (points: readonly CataloguePoint[]) => boolean;
   /** Returns the action that gives `lock` a test. It prefers an existing test point to a new one. */
   getMissingTestFix: (lock: OutlineStep) => QuickFix | undefined;
 }
@@ -49,7 +49,7 @@ export function useStepInsertion({
     return total <= MAX_STEP_COUNT;
   }
 
-  function addPoints(points: readonly (EnergyPoint | TestPoint)[]): boolean {
+  function addPoints(points: readonly CataloguePoint[]): boolean {
     const hasCapacity = checkCapacity(points.length);
     if (hasCapacity) {
       updateOutline(current => addPointSteps(current, points, createUuid));

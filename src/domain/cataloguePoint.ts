@@ -1,0 +1,3 @@
+import type { EnergyPoint, TestPoint } from '../services/api';
+
+export type CataloguePoint = EnergyPoint | TestPoint;
