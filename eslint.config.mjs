@@ -7,7 +7,7 @@ import typescript from 'typescript-eslint';
 // Directories of src/, from top to bottom. A layer imports no value from the
 // layers above it.
 const layers = [
-  ['screens'],
+  ['screens', 'navigation'],
   ['components', 'hooks'],
   ['redux'],
   ['services', 'device'],
@@ -22,6 +22,13 @@ const developmentImports = {
 const nativeAdapterImports = {
   regex: '/device/native/',
   message: 'Only index.js imports native adapters; call useDependencies().',
+};
+
+// Only a screen's directory has a capitalised name.
+const crossScreenImports = {
+  regex: '^(\\.\\./)+(screens/)?[A-Z]\\w*/',
+  caseSensitive: true,
+  message: 'Move a part that several screens use to components/ or hooks/.',
 };
 
 // These work in Jest and in the preview, and would fail only on a phone.
@@ -151,6 +158,7 @@ export default defineConfig(
     },
   },
   restrictImports(['App.tsx', 'src/**/*.{ts,tsx}']),
+  restrictImports(['src/screens/**/*.{ts,tsx}'], crossScreenImports),
   layerConfigs,
   {
     // Playwright requires a fixture's first parameter to be an object pattern.
