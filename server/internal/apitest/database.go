@@ -6,6 +6,7 @@ import (
 	"database/sql"
 	"os"
 	"strconv"
+	"sync"
 	"testing"
 
 	"github.com/jackc/pgx/v5"
@@ -18,14 +19,22 @@ import (
 
 const defaultDatabaseURL = "postgres://localhost:5432/postgres"
 
+// loadConnectionConfig connects once per process, to check that TEST_DATABASE_URL is usable.
+var loadConnectionConfig = sync.OnceValues(func() (*pgx.ConnConfig, error) {
+	ctx := context.Background()
+	conn, err := pgx.Connect(ctx, cmp.Or(os.Getenv("TEST_DATABASE_URL"), defaultDatabaseURL))
+	if err != nil {
+		return nil, err
+	}
+	return conn.Config(), conn.Close(ctx)
+})
+
 // CreateDatabase returns the URL of a new, migrated database, which is dropped if the test passes.
 // TEST_DATABASE_URL names the PostgreSQL server and a superuser.
 func CreateDatabase(t testing.TB) string {
 	t.Helper()
-	conn, err := pgx.Connect(t.Context(), cmp.Or(os.Getenv("TEST_DATABASE_URL"), defaultDatabaseURL))
+	config, err := loadConnectionConfig()
 	require.NoError(t, err, "set TEST_DATABASE_URL to a running PostgreSQL server and a superuser")
-	config := conn.Config()
-	require.NoError(t, conn.Close(t.Context()))
 
 	return pgtestdb.Custom(t, pgtestdb.Config{
 		DriverName: "pgx",
@@ -34,7 +43,8 @@ func CreateDatabase(t testing.TB) string {
 		User:       config.User,
 		Password:   config.Password,
 		Database:   config.Database,
-		Options:    "sslmode=disable",
+		// A temporary database need not survive a crash, so commits do not wait for the disk.
+		Options: "sslmode=disable&synchronous_commit=off",
 
 		ForceTerminateConnections: true,
 	}, migrator{}).URL()
