@@ -5,6 +5,7 @@ import (
 	"strings"
 
 	"github.com/jackc/pgx/v5"
+
 	"hasp/server/internal/textinput"
 )
 
