@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { EmptyState } from './EmptyState';
 
 interface ErrorStateProps {
@@ -13,11 +14,13 @@ export function ErrorState({
   onRetry,
 }: ErrorStateProps): ReactElement {
   const { t } = useTranslation();
+  const title = t('components.loadFailed');
+  useAnnouncement([title, message]);
   return (
     <EmptyState
       icon="cloud-offline-outline"
       tone="warning"
-      title={t('components.loadFailed')}
+      title={title}
       message={message}
       action={{ label: t('common.retry'), icon: 'refresh', onPress: onRetry }}
     />

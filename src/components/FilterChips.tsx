@@ -1,6 +1,10 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import {
+  MaxFontScaleContext,
+  maxFontScales,
+} from '../theme/MaxFontScaleContext';
 import { spacing } from '../theme/tokens';
 import { Chip } from './Chip';
 import type { SingleChoiceProps } from './choices';
@@ -19,15 +23,17 @@ export function FilterChips<Value extends string>({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
-        {options.map(option => (
-          <Chip
-            key={option.value}
-            role="radio"
-            label={option.label}
-            isSelected={option.value === value}
-            onPress={() => onChange(option.value)}
-          />
-        ))}
+        <MaxFontScaleContext value={maxFontScales.header}>
+          {options.map(option => (
+            <Chip
+              key={option.value}
+              role="radio"
+              label={option.label}
+              isSelected={option.value === value}
+              onPress={() => onChange(option.value)}
+            />
+          ))}
+        </MaxFontScaleContext>
       </ScrollView>
     </View>
   );

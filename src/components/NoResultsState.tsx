@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { EmptyState } from './EmptyState';
 
 interface NoResultsStateProps {
@@ -9,11 +10,13 @@ interface NoResultsStateProps {
 
 export function NoResultsState({ onClear }: NoResultsStateProps): ReactElement {
   const { t } = useTranslation();
+  const title = t('components.noResults.title');
+  useAnnouncement([title]);
   return (
     <EmptyState
       icon="search-outline"
       tone="neutral"
-      title={t('components.noResults.title')}
+      title={title}
       message={t('components.noResults.message')}
       action={{
         label: t('components.noResults.clear'),

@@ -1,5 +1,5 @@
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
@@ -69,6 +69,8 @@ export function SheetFrame({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const minScrimHeight = insets.top + spacing.xl;
+  const [isFullHeight, setIsFullHeight] = useState(false);
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: dragOffset.get() }],
@@ -94,10 +96,10 @@ export function SheetFrame({
           role="button"
           aria-label={t('components.dismiss')}
           onPress={() => onClose()}
-          style={[
-            { height: insets.top + spacing.xl },
-            isScrollable && styles.growing,
-          ]}
+          onLayout={({ nativeEvent }) =>
+            setIsFullHeight(nativeEvent.layout.height < minScrimHeight + 1)
+          }
+          style={[{ height: minScrimHeight }, isScrollable && styles.growing]}
         />
         <Animated.View
           role="dialog"
@@ -134,7 +136,7 @@ export function SheetFrame({
             <View style={styles.fill}>{children}</View>
           )}
           {footer ? (
-            <View style={styles.footer}>
+            <View style={[styles.footer, isFullHeight && styles.dividedFooter]}>
               <MaxFontScaleContext value={maxFontScales.footer}>
                 {footer}
               </MaxFontScaleContext>
@@ -178,5 +180,9 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.sm,
     paddingBottom: spacing.md,
+    borderTopWidth: 1,
+    borderColor: colors.surface,
   },
+  // At full height the content scrolls, and the divider shows where it is cut off.
+  dividedFooter: { borderColor: colors.border },
 }));

@@ -5,6 +5,7 @@ import { ActivityIndicator, ScrollView } from 'react-native';
 import { Button } from '../Button';
 import { IconCircle } from '../IconCircle';
 import { Text } from '../Text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppSelector } from '../../redux/hooks';
 import { selectIsOnline } from '../../redux/sync/selectors';
 import { getErrorMessage } from '../../services/errorMessages';
@@ -37,6 +38,9 @@ export function CanvasPlaceholder({
     return t(isLoading ? 'panorama.loading' : 'panorama.displayFailed');
   }
 
+  const message = getMessage();
+  useAnnouncement([message]);
+
   return (
     <ScrollView
       style={styles.placeholder}
@@ -47,8 +51,8 @@ export function CanvasPlaceholder({
       ) : (
         <IconCircle icon="image-outline" tone="warning" size={64} />
       )}
-      <Text color="textSecondary" isCentered aria-live="polite">
-        {getMessage()}
+      <Text color="textSecondary" isCentered>
+        {message}
       </Text>
       {!isLoading && (
         <Button

@@ -38,7 +38,6 @@ export const profiles = {
         'Manage people, health records, profiles and keys, and override other people’s locks.',
     },
   },
-  createTitle: 'New profile',
   editTitle: 'Edit profile',
   name: 'Name',
   namePlaceholder: 'Shift supervisor',

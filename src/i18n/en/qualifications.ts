@@ -89,7 +89,6 @@ export const qualifications = {
     days_other: '{{count}} days',
     years_one: '{{count}} year',
     years_other: '{{count}} years',
-    createTitle: 'New qualification type',
     editTitle: 'Edit qualification type',
     name: 'Name',
     namePlaceholder: 'Electrical isolation',

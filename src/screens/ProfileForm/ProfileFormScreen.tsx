@@ -51,7 +51,7 @@ export function ProfileFormScreen({
 
   return (
     <FormScreen
-      title={t(profile ? 'profiles.editTitle' : 'profiles.createTitle')}
+      title={t(profile ? 'profiles.editTitle' : 'profiles.add')}
       errors={form.formState.errors}
       submitButton={{ label: t('common.save'), onPress: submitForm }}
     >

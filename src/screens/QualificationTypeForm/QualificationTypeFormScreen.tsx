@@ -46,7 +46,7 @@ export function QualificationTypeFormScreen({
 
   return (
     <FormScreen
-      title={t(`qualifications.types.${type ? 'editTitle' : 'createTitle'}`)}
+      title={t(`qualifications.types.${type ? 'editTitle' : 'add'}`)}
       errors={form.formState.errors}
       submitButton={{ label: t('common.save'), onPress: submitForm }}
     >

@@ -49,7 +49,7 @@ export function QualificationTypesScreen({
       title={t('title')}
       introduction={t('introduction')}
       addButton={{
-        label: t('createTitle'),
+        label: t('add'),
         onPress: () => navigation.navigate('QualificationTypeForm'),
       }}
       query={query}
