@@ -1,5 +1,4 @@
 import { createRoot } from 'react-dom/client';
-import { AccessibilityInfo } from 'react-native';
 import { App } from '../App';
 import type { Dependencies } from '../src/device/Dependencies';
 import { createHttpApiClient } from '../src/services/httpApiClient';
@@ -22,6 +21,7 @@ import { IframeWebView } from './standIns/IframeWebView';
 import { installBackButton } from './standIns/installBackButton';
 import { installSimulatedFontScale } from './standIns/installSimulatedFontScale';
 import { installSimulatedNetwork } from './standIns/installSimulatedNetwork';
+import { patchReactNativeWeb } from './standIns/patchReactNativeWeb';
 import { SimulatedMotionSensor } from './standIns/SimulatedMotionSensor';
 import { SimulatedNotifications } from './standIns/SimulatedNotifications';
 
@@ -70,8 +70,7 @@ const dependencies: Dependencies = {
   WebView: IframeWebView,
 };
 
-// react-native-web lacks this method.
-AccessibilityInfo.announceForAccessibilityWithOptions = (): void => undefined;
+patchReactNativeWeb();
 
 window.deviceSimulator = { networkStatus, fileStore, imagePicker };
 window.motionSimulator = motionSensor;

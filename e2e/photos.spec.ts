@@ -45,7 +45,7 @@ test.describe('the lock sheet', () => {
     const photo = page.getByRole('button', { name: 'Photo of Q-101' });
     await signIn(page, demoLogins.locker);
     await openLockSheet();
-    await expect(page.getByText('Ready for offline use')).toBeAttached();
+    await expect(page.getByText('Available offline')).toBeAttached();
 
     await setOffline(page, true);
     await restartApp(page);

@@ -56,9 +56,11 @@ export async function createMachine(
     name,
     description,
   });
-  const pointDefinitions = await Promise.all(
-    definition.points.map(point => addPicture(planner, point)),
-  );
+  // Drawing is synchronous: hundreds of pictures at once would outlast the first upload's timeout.
+  const pointDefinitions: PointDefinition[] = [];
+  for (const point of definition.points) {
+    pointDefinitions.push(await addPicture(planner, point));
+  }
   const points: MachinePoint[] = [];
   const steps: TreeStep[] = [];
 

@@ -21,7 +21,7 @@ test('nothing to send', async ({ page, plant }) => {
   await plant.createPermit(await plant.createMachine());
   await signIn(page, demoLogins.locker);
   await openSync(page);
-  await page.getByText('Ready for offline use').waitFor();
+  await page.getByText('Available offline').waitFor();
   await captureScreen(page, 'sent');
 
   await setOffline(page, true);

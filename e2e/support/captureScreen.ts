@@ -33,12 +33,10 @@ async function applyVariant(
   page: Page,
   { colorScheme, width, height, fontScale }: Variant,
 ): Promise<void> {
-  // useColorScheme of react-native-web misses a change that arrives during another render.
-  await page.emulateMedia({ colorScheme });
-  await page.evaluate(waitForLayout);
   await page.evaluate(scaleText, 1);
   await page.evaluate(scale => window.setFontScale(scale), fontScale);
   await page.setViewportSize({ width, height });
+  await page.emulateMedia({ colorScheme });
   await page.evaluate(waitForLayout);
   if (fontScale !== 1) {
     await page.evaluate(scaleText, fontScale);

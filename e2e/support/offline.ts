@@ -8,7 +8,7 @@ export async function openPermitAndGoOffline(
   permit: Permit,
 ): Promise<void> {
   await openPermit(page, permit.title);
-  await expect(page.getByText('Ready for offline use')).toBeVisible();
+  await expect(page.getByText('Available offline')).toBeVisible();
   await setOffline(page, true);
 }
 

@@ -3,12 +3,13 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../theme/tokens';
 
-const MIN_BUTTON_WIDTH = 132;
+const MIN_EQUAL_COLUMNS_WINDOW_WIDTH = 360;
 
-/** Lays buttons out in equal columns. With large text they take their labels' widths, and stack if those do not fit. */
+/** Lays buttons out in equal columns. In less room they take their labels' widths, or stack. */
 export function ButtonRow({ children }: PropsWithChildren): ReactElement {
-  const { fontScale } = useWindowDimensions();
-  const flexBasis = fontScale > 1 ? 'auto' : MIN_BUTTON_WIDTH;
+  const { fontScale, width } = useWindowDimensions();
+  const flexBasis =
+    width < MIN_EQUAL_COLUMNS_WINDOW_WIDTH * fontScale ? 'auto' : 0;
   return (
     <View style={styles.row}>
       {Children.map(children, child =>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Tone } from '../theme/colors';
 import { spacing } from '../theme/tokens';
@@ -11,6 +11,8 @@ import { IconCircle } from './IconCircle';
 import { Text } from './Text';
 
 const RING_SIZE = 128;
+// In a shorter window, the ring pushes the action out of view.
+const MIN_RING_WINDOW_HEIGHT = 720;
 
 interface EmptyStateProps {
   icon: IconName;
@@ -28,16 +30,25 @@ export function EmptyState({
   action,
 }: EmptyStateProps): ReactElement {
   const colors = useColors();
+  const { height, fontScale } = useWindowDimensions();
+  const hasRing = height >= MIN_RING_WINDOW_HEIGHT * fontScale;
+
   return (
     <View style={styles.container}>
-      <Circle size={RING_SIZE} style={styles.illustration}>
-        <Circle
-          size={RING_SIZE}
-          fill={colors[`${tone}Container`]}
-          style={styles.ring}
-        />
-        <IconCircle icon={icon} tone={tone} size={92} />
-      </Circle>
+      <View style={styles.illustration}>
+        {hasRing ? (
+          <Circle size={RING_SIZE}>
+            <Circle
+              size={RING_SIZE}
+              fill={colors[`${tone}Container`]}
+              style={styles.ring}
+            />
+            <IconCircle icon={icon} tone={tone} size={92} />
+          </Circle>
+        ) : (
+          <IconCircle icon={icon} tone={tone} size={64} />
+        )}
+      </View>
       <View style={styles.text}>
         <Text role="heading" variant="title" isCentered>
           {title}

@@ -51,12 +51,12 @@ export function PendingUpload({
             message={state.message}
           />
           <ButtonRow>
-            <Button label={t('media.retryUpload')} onPress={onRetry} />
             <Button
               variant="secondary"
               label={t('media.discard')}
               onPress={onDiscard}
             />
+            <Button label={t('media.retryUpload')} onPress={onRetry} />
           </ButtonRow>
         </>
       )}
@@ -110,6 +110,11 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.track,
   },
   fill: { height: '100%', backgroundColor: colors.primary },
-  statusRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  status: { flex: 1 },
+  statusRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  status: { flexGrow: 1 },
 }));

@@ -121,7 +121,7 @@ export const floorPlan = {
   form: {
     editTitle: 'Name and drawing',
     fields: { name: 'Name', locationId: 'Location', imageUrl: 'Drawing' },
-    namePlaceholder: 'Ground floor',
+    namePlaceholder: 'Such as Ground floor',
     imageHint: 'A PNG or JPEG of the layout, up to 30 MB.',
     replaceHint:
       'Markers keep their positions on a new drawing. You are asked to check them.',

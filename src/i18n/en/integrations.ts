@@ -38,7 +38,7 @@ export const integrations = {
   form: {
     title: 'New API key',
     name: 'Name',
-    namePlaceholder: 'Maintenance system',
+    namePlaceholder: 'Such as Maintenance system',
     nameHint: 'Appears in permit history.',
     scopesRequired: 'Choose what the key may do.',
     userPlaceholder: 'Choose a person',

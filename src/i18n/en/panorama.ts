@@ -66,6 +66,7 @@ export const panorama = {
   section: {
     title: '360° views',
     add: 'Add 360° view',
+    addHint: 'Show lockers where each point is',
     hotspotCount_zero: 'No hotspots',
     hotspotCount_one: '{{count}} hotspot',
     hotspotCount_other: '{{count}} hotspots',

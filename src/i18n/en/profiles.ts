@@ -40,7 +40,7 @@ export const profiles = {
   },
   editTitle: 'Edit profile',
   name: 'Name',
-  namePlaceholder: 'Shift supervisor',
+  namePlaceholder: 'Such as Shift supervisor',
   permissionsLabel: 'Permissions',
   permissionsRequired: 'Choose at least one permission.',
   effect_one:

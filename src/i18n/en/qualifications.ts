@@ -91,7 +91,7 @@ export const qualifications = {
     years_other: '{{count}} years',
     editTitle: 'Edit qualification type',
     name: 'Name',
-    namePlaceholder: 'Electrical isolation',
+    namePlaceholder: 'Such as Electrical isolation',
     validityDays: 'Valid for (days)',
     validityHint: 'Fills in the end date of new training. One year is 365.',
     validityInvalid: 'Enter a whole number of days from 1 to {{maxDays}}.',

@@ -77,7 +77,7 @@ export const sync = {
   },
   offlineUse: {
     heading: 'Your permits on this phone',
-    ready: 'Ready for offline use',
+    ready: 'Available offline',
     downloading: 'Saving for offline use…',
     incomplete: 'Not fully saved for offline use',
   },

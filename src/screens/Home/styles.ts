@@ -16,6 +16,7 @@ export const useStyles = createThemedStyles(colors => ({
     flexWrap: 'wrap',
     justifyContent: 'center',
     rowGap: spacing.md,
+    paddingVertical: spacing.xs,
     marginHorizontal: -spacing.sm,
   },
   shortcut: { alignItems: 'center', gap: spacing.xs },

@@ -61,7 +61,7 @@ it('shows which permits are ready for offline use', async () => {
 
   expect(
     screen.getByRole('button', { name: /^Replace mechanical seal/ }),
-  ).toHaveTextContent(/Ready for offline use/);
+  ).toHaveTextContent(/Available offline/);
 });
 
 it('lists an unsent reading as pending sync', async () => {

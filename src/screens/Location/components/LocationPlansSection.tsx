@@ -39,7 +39,11 @@ export function LocationPlansSection({
         title={t('floorPlan.listTitle')}
         action={
           canEdit && plans.length > 0
-            ? { label: t('common.add'), onPress: openForm }
+            ? {
+                label: t('common.add'),
+                accessibleName: t('floorPlan.addPlan'),
+                onPress: openForm,
+              }
             : undefined
         }
       />

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconCircle } from '../../../components/IconCircle';
+import { AddRow } from '../../../components/AddRow';
 import { ListRow } from '../../../components/ListRow';
 import { AddPanoramaSheet } from '../../../components/panorama/AddPanoramaSheet';
 import { PanoramaThumbnail } from '../../../components/panorama/PanoramaThumbnail';
@@ -38,7 +38,18 @@ export function PanoramaSection({
   }
   return (
     <>
-      <SectionHeader title={t('panorama.section.title')} />
+      <SectionHeader
+        title={t('panorama.section.title')}
+        action={
+          canEdit && panoramas.length > 0
+            ? {
+                label: t('common.add'),
+                accessibleName: t('panorama.section.add'),
+                onPress: () => setIsAdding(true),
+              }
+            : undefined
+        }
+      />
       <RowGroup>
         {panoramas.map(panorama => (
           <PanoramaRow
@@ -47,11 +58,10 @@ export function PanoramaSection({
             onPress={() => openPanorama(panorama)}
           />
         ))}
-        {canEdit && (
-          <ListRow
+        {panoramas.length === 0 && (
+          <AddRow
             title={t('panorama.section.add')}
-            titleColor="primary"
-            leading={<IconCircle icon="add" />}
+            subtitle={t('panorama.section.addHint')}
             onPress={() => setIsAdding(true)}
           />
         )}

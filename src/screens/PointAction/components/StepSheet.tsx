@@ -9,6 +9,7 @@ import { SheetFrame } from '../../../components/SheetFrame';
 import { Text } from '../../../components/Text';
 import type { PointView } from '../../../domain/permitView';
 import { joinDetails } from '../../../i18n/format';
+import { getTitleVariant } from '../../../theme/getTitleVariant';
 import { usePointAction } from '../PointActionContext';
 import { useStyles } from '../styles';
 
@@ -39,7 +40,10 @@ export function StepSheet({
         <EnergyTypeIcon energyType={step.energyType} size={48} />
         <View style={styles.headingBody}>
           <View style={styles.headingText}>
-            <Text role="heading" variant="heading">
+            <Text
+              role="heading"
+              variant={getTitleVariant(step.code, 'heading')}
+            >
               {step.code}
             </Text>
             <Text variant="detail" color="textSecondary">
