@@ -81,7 +81,7 @@ test('cancelled permit', async ({ page, crew, plant }) => {
   await openSync(page);
   await setOffline(page, true);
   await page.getByRole('button', { name: 'I have taken it off' }).click();
-  await page.getByText('Removal from Q-101 recorded.').waitFor();
+  await page.getByText('Removal from Q-101 recorded').waitFor();
   await captureScreen(page, 'removal-pending');
 });
 

@@ -54,7 +54,7 @@ export function ResultPanel({
 }
 
 const styles = StyleSheet.create({
-  panel: { alignSelf: 'stretch', gap: spacing.md, paddingTop: spacing.sm },
+  panel: { alignSelf: 'stretch', gap: spacing.md, paddingVertical: spacing.sm },
   icon: { alignItems: 'center' },
   text: { gap: spacing.sm },
 });

@@ -66,7 +66,7 @@ export const sync = {
     },
     recordRemoval: 'I have taken it off',
     keepPadlock: 'Leave it on for now',
-    removalRecorded: 'Removal from {{pointCode}} recorded.',
+    removalRecorded: 'Removal from {{pointCode}} recorded',
     padlockKept: 'The padlock stays listed in My locks.',
   },
   unreadable: {

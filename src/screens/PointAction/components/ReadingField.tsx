@@ -54,7 +54,7 @@ export function ReadingField({
           onPress={toggleSign}
           style={styles.signButton}
         >
-          <Text variant="section" color="textSecondary">
+          <Text variant="title" color="textSecondary">
             ±
           </Text>
         </PressableScale>

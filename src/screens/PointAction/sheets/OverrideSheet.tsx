@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { CheckboxField } from '../../../components/form/CheckboxField';
@@ -91,14 +92,16 @@ export function OverrideSheet({ lock }: { lock: LockView }): ReactElement {
         message={t('pointAction.override.message', owner)}
       />
       <ReenergiseWarning permitNumbers={otherPermitNumbers} />
-      {CHECK_NAMES.map(name => (
-        <CheckboxField
-          key={name}
-          control={control}
-          name={name}
-          label={t(`pointAction.override.${name}`, owner)}
-        />
-      ))}
+      <View>
+        {CHECK_NAMES.map(name => (
+          <CheckboxField
+            key={name}
+            control={control}
+            name={name}
+            label={t(`pointAction.override.${name}`, owner)}
+          />
+        ))}
+      </View>
       <TextField
         control={control}
         name="overrideReason"
