@@ -81,3 +81,13 @@ test('form', async ({ page }) => {
   await pressButton(page, 'Back');
   await captureScreen(page, 'form-unsaved');
 });
+
+test('malformed response', async ({ page }) => {
+  await signIn(page, demoLogins.administrator);
+  await page.route('**/profiles', route =>
+    route.fulfill({ json: { items: [null] } }),
+  );
+  await openFromMore(page, 'Profiles');
+  await page.getByText('Hasp has stopped').waitFor();
+  await captureScreen(page, 'crash');
+});

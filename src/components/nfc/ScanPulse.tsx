@@ -26,7 +26,8 @@ export function ScanPulse({
   icon = 'radio-outline',
 }: ScanPulseProps): ReactElement {
   const fill = useColors()[tone];
-  const size = Math.min(MAX_SIZE, Math.round(useWindowDimensions().height / 4));
+  const { height, fontScale } = useWindowDimensions();
+  const size = Math.min(MAX_SIZE, Math.round(height / 4 / fontScale));
 
   return (
     <Circle aria-hidden size={size} style={styles.container}>

@@ -9,6 +9,7 @@ import { ResultPanel } from '../ResultPanel';
 import { Text } from '../Text';
 import { ScanPulse } from './ScanPulse';
 import { TagFailurePanel } from './TagFailurePanel';
+import { getErrorStatus, isNfcUnavailable } from './tagStatus';
 
 /** The last tag's failure, the reason that NFC is unavailable, or the prompt to scan. */
 export function ScanStatus({ flow }: { flow: ScanFlow }): ReactElement {
@@ -16,19 +17,10 @@ export function ScanStatus({ flow }: { flow: ScanFlow }): ReactElement {
   const { failure, scanner } = flow;
   const { availability, isScanning, errorCode } = scanner;
 
-  if (availability === 'disabled' || availability === 'unsupported') {
+  if (isNfcUnavailable(availability)) {
     return (
       <View style={styles.status}>
-        <ResultPanel
-          icon={
-            availability === 'disabled'
-              ? 'radio-outline'
-              : 'phone-portrait-outline'
-          }
-          tone="warning"
-          title={t(`nfc.errors.nfc_${availability}.title`)}
-          message={t(`nfc.errors.nfc_${availability}.message`)}
-        />
+        <ResultPanel {...getErrorStatus(`nfc_${availability}`)} />
         <Notice tone="primary" message={t('scan.manualHint')} />
       </View>
     );
@@ -45,12 +37,7 @@ export function ScanStatus({ flow }: { flow: ScanFlow }): ReactElement {
   if (errorCode && !isScanning) {
     return (
       <View style={styles.status}>
-        <ResultPanel
-          icon="alert-circle"
-          tone="warning"
-          title={t(`nfc.errors.${errorCode}.title`)}
-          message={t(`nfc.errors.${errorCode}.message`)}
-        />
+        <ResultPanel {...getErrorStatus(errorCode)} />
       </View>
     );
   }

@@ -16,11 +16,11 @@ export interface TagStatus {
 
 const ERROR_APPEARANCES: Record<TagErrorCode, { tone: Tone; icon: IconName }> =
   {
-    nfc_unsupported: { tone: 'neutral', icon: 'phone-portrait-outline' },
-    nfc_disabled: { tone: 'neutral', icon: 'power' },
+    nfc_unsupported: { tone: 'warning', icon: 'phone-portrait-outline' },
+    nfc_disabled: { tone: 'warning', icon: 'power' },
     cancelled: { tone: 'neutral', icon: 'radio-outline' },
     timeout: { tone: 'neutral', icon: 'search' },
-    system_busy: { tone: 'neutral', icon: 'hourglass-outline' },
+    system_busy: { tone: 'warning', icon: 'hourglass-outline' },
     configuration_error: { tone: 'danger', icon: 'construct-outline' },
     unknown: { tone: 'danger', icon: 'alert' },
     tag_lost: { tone: 'danger', icon: 'move' },

@@ -41,6 +41,7 @@ export function WriteSummary({
 
   const footer = (
     <>
+      <Button label={t('common.done')} onPress={navigation.goBack} />
       {!isComplete && (
         <Button
           label={t('nfc.summary.writeSkipped', { count: skippedIds.length })}
@@ -48,7 +49,6 @@ export function WriteSummary({
           onPress={() => onWritePoints(skippedIds)}
         />
       )}
-      <Button label={t('common.done')} onPress={navigation.goBack} />
     </>
   );
 
