@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Header } from '../../../components/Header';
 import { LiveBadge } from '../../../components/LiveBadge';
@@ -29,7 +28,6 @@ export function PanoramaViewer({
   panorama,
   initialPointId,
 }: PanoramaViewerProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation<AppNavigation>();
   const canEdit = useHasPermission('manage_catalogue');
   const [mode, setMode] = useState<'browsing' | 'choosing' | 'placing'>(
