@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../theme/tokens';
-import { Icon } from './Icon';
+import { CheckboxIcon } from './CheckboxIcon';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
 
@@ -28,11 +28,7 @@ export function CheckboxRow({
       onPress={() => onChange(!isChecked)}
       style={styles.row}
     >
-      <Icon
-        name={isChecked ? 'checkbox' : 'square-outline'}
-        size={28}
-        color={isChecked ? 'primary' : 'textSecondary'}
-      />
+      <CheckboxIcon isChecked={isChecked} />
       <View style={styles.text}>
         <Text>{label}</Text>
         {description ? (

@@ -155,6 +155,7 @@ export function CrewPicker({
           onClose={() => setIsOpen(false)}
           title={t('permits.crew.add')}
           options={listOptions()}
+          isMultiple
           selectedValues={userIds}
           onSelect={toggleUser}
           footer={

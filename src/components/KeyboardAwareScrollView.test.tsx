@@ -32,7 +32,7 @@ it('reveals the input when the viewport shrinks first, as on iOS', () => {
   resizeViewport(300);
   showKeyboard();
 
-  expect(scrollTo.mock.calls).toEqual([[{ y: 304 }]]);
+  expect(scrollTo.mock.calls).toEqual([[{ y: 304, animated: true }]]);
 });
 
 it('reveals the input when the keyboard shows first, as on Android', () => {
@@ -41,7 +41,7 @@ it('reveals the input when the keyboard shows first, as on Android', () => {
   showKeyboard();
   resizeViewport(300);
 
-  expect(scrollTo.mock.calls).toEqual([[{ y: 304 }]]);
+  expect(scrollTo.mock.calls).toEqual([[{ y: 304, animated: true }]]);
 });
 
 it('does not scroll to an input that is already visible', () => {
@@ -60,5 +60,5 @@ it('keeps the top of an input that is taller than the viewport', () => {
   resizeViewport(300);
   showKeyboard();
 
-  expect(scrollTo.mock.calls).toEqual([[{ y: 200 }]]);
+  expect(scrollTo.mock.calls).toEqual([[{ y: 200, animated: true }]]);
 });

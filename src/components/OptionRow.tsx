@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CheckboxIcon } from './CheckboxIcon';
 import type { Choice } from './choices';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
@@ -13,6 +14,8 @@ export interface Option<Value extends string = string> extends Choice<Value> {
 
 export interface SelectionProps<Value extends string> {
   selectedValues?: readonly Value[];
+  /** Draws a checkbox on every row. */
+  isMultiple?: boolean;
   /** The sheet stays open until its owner closes it, which allows multiple selection. */
   onSelect: (value: Value) => void;
 }
@@ -24,6 +27,7 @@ interface OptionRowProps<Value extends string> extends SelectionProps<Value> {
 export function OptionRow<Value extends string>({
   option: { value, label, description, leading },
   selectedValues = [],
+  isMultiple = false,
   onSelect,
 }: OptionRowProps<Value>): ReactElement {
   const { t } = useTranslation();
@@ -43,8 +47,12 @@ export function OptionRow<Value extends string>({
         subtitle={description}
         leading={leading}
         trailing={
-          isSelected && (
-            <Icon name="checkmark-circle" size={28} color="primary" />
+          isMultiple ? (
+            <CheckboxIcon isChecked={isSelected} />
+          ) : (
+            isSelected && (
+              <Icon name="checkmark-circle" size={28} color="primary" />
+            )
           )
         }
       />

@@ -10,7 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ToastContext, type ToastOptions } from '../hooks/useToast';
 import { createThemedStyles } from '../theme/createThemedStyles';
-import { radius, shadows, spacing } from '../theme/tokens';
+import { radius, shadows, sizes, spacing } from '../theme/tokens';
 import { Icon } from './Icon';
 import { toneIcons } from './Notice';
 import { Text } from './Text';
@@ -41,7 +41,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   );
 }
 
-/** Positioned at the top, clear of the keyboard and the pinned main action. */
+/** Positioned below the header's buttons, clear of the keyboard and the pinned main action. */
 function Toast({ message, tone = 'success' }: ToastOptions): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -49,7 +49,10 @@ function Toast({ message, tone = 'success' }: ToastOptions): ReactElement {
     <View
       accessible
       role="status"
-      style={[styles.toast, { top: insets.top + spacing.xs }]}
+      style={[
+        styles.toast,
+        { top: insets.top + sizes.touchTarget + spacing.sm },
+      ]}
     >
       <Icon name={toneIcons[tone]} size={24} color={tone} />
       <Text variant="label" style={styles.message}>

@@ -104,6 +104,7 @@ export function AddStepsSheet({
           leading: <PointIcon point={point} />,
         };
       })}
+      isMultiple
       selectedValues={selectedIds}
       emptyMessage={t('tree.add.noPoints', { code })}
       onSelect={togglePoint}
