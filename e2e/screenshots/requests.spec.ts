@@ -10,6 +10,7 @@ import {
   submitCredentials,
 } from '../support/device';
 import { test } from '../support/fixtures';
+import { openPermit } from '../support/permits';
 
 /** Captures the screen while its request is pending, and after the server has failed it. */
 async function captureRequest(page, name, url, sendRequest) {
