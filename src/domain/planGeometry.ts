@@ -55,7 +55,9 @@ export function toViewportOffset(
   'worklet';
   return {
     x: viewport.width / 2 + (position.x - camera.x) * image.width * camera.zoom,
-    y: viewport.height / 2 + (position.y - camera.y) * image.height * camera.zoom,
+    y:
+      viewport.height / 2 +
+      (position.y - camera.y) * image.height * camera.zoom,
   };
 }
 
@@ -67,7 +69,9 @@ export function toImagePosition(
   'worklet';
   return {
     x: camera.x + (offset.x - viewport.width / 2) / (image.width * camera.zoom),
-    y: camera.y + (offset.y - viewport.height / 2) / (image.height * camera.zoom),
+    y:
+      camera.y +
+      (offset.y - viewport.height / 2) / (image.height * camera.zoom),
   };
 }
 

@@ -29,12 +29,10 @@ export function moveStep<Step extends OutlineStep>(
   position: StepPosition,
 ): Step[] {
   const { root, startIndex, endIndex } = getSubtree(outline, stepId);
-  const movedSteps = outline
-    .slice(startIndex, endIndex)
-    .map(step => ({
-      ...step,
-      depth: step.depth - root.depth + position.depth,
-    }));
+  const movedSteps = outline.slice(startIndex, endIndex).map(step => ({
+    ...step,
+    depth: step.depth - root.depth + position.depth,
+  }));
   const result = removeStep(outline, stepId);
   result.splice(position.index, 0, ...movedSteps);
   return result;
