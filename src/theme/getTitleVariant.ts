@@ -2,7 +2,7 @@ import type { TextVariant } from './tokens';
 
 const MAX_SHORT_TITLE_LENGTH = 28;
 
-/** A header draws a long name or code smaller, instead of truncating it. */
+/** A header draws a long name or code smaller, so that it takes fewer lines. */
 export function getTitleVariant(
   title: string,
   shortTitleVariant: TextVariant,

@@ -16,12 +16,13 @@ export const useStyles = createThemedStyles(colors => ({
   tile: {
     flexGrow: 1,
     paddingLeft: spacing.sm,
+    paddingRight: 2,
     paddingVertical: spacing.sm,
     borderWidth: 1,
     borderRadius: radius.field,
   },
   staleTile: { borderColor: colors.fieldBorder },
-  tileCount: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  tileCount: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   missingRow: {
     flexDirection: 'row',
     alignItems: 'center',

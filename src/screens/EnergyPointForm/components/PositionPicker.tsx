@@ -16,6 +16,10 @@ import { selectPlanPoints } from '../../../redux/floorPlans/selectors';
 import { useAppSelector } from '../../../redux/hooks';
 import type { FloorPlan, PlanPosition } from '../../../services/api';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
+import {
+  MaxFontScaleContext,
+  maxFontScales,
+} from '../../../theme/MaxFontScaleContext';
 import { spacing } from '../../../theme/tokens';
 
 interface PositionPickerProps {
@@ -52,7 +56,7 @@ export function PositionPicker({
   );
 
   return (
-    <>
+    <MaxFontScaleContext value={maxFontScales.imageControls}>
       <View style={styles.toolbar}>
         <DropdownChip
           label={t('floorPlan.field.choosePlan', { name: plan.name })}
@@ -84,7 +88,7 @@ export function PositionPicker({
           onCancel={onCancel}
         />
       </View>
-    </>
+    </MaxFontScaleContext>
   );
 }
 

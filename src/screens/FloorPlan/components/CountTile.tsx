@@ -13,12 +13,8 @@ import { useAppSelector } from '../../../redux/hooks';
 import type { MarkerState } from '../../../services/api';
 import { getStaleColors, markerAppearances } from '../../../theme/markers';
 import { useColors } from '../../../theme/useColors';
-import { useFontScale } from '../../../theme/useFontScale';
 import { useStyles } from '../styles';
 import type { ScopeProps } from '../types';
-
-// "Unlocked" is the longest label, and four tiles of its width do not fit a 320 dp screen.
-const MIN_WIDTHS = { unlocked: 74, locked: 62, tested: 62, failed: 62 };
 
 interface CountTileProps extends ScopeProps {
   markerState: MarkerState;
@@ -42,7 +38,6 @@ const TileContent = memo(function TileContent({
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
-  const fontScale = useFontScale();
   const { icon } = markerAppearances[markerState];
   const { tone } = isLive
     ? markerAppearances[markerState]
@@ -59,7 +54,6 @@ const TileContent = memo(function TileContent({
       onPress={onPress}
       style={[
         styles.tile,
-        { flexBasis: MIN_WIDTHS[markerState] * fontScale },
         isLive
           ? { backgroundColor: fill, borderColor: fill }
           : styles.staleTile,

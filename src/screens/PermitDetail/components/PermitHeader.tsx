@@ -14,6 +14,7 @@ import type { PermitView } from '../../../domain/permitView';
 import { useChangeAnnouncement } from '../../../hooks/useChangeAnnouncement';
 import { formatWindow, joinDetails } from '../../../i18n/format';
 import { describeProgress } from '../../../i18n/permitText';
+import { getTitleVariant } from '../../../theme/getTitleVariant';
 import { useColors } from '../../../theme/useColors';
 import { styles } from '../styles';
 
@@ -63,7 +64,11 @@ export function PermitHeader({
   return (
     <Header title={permit.number} onBack={navigation.goBack} actions={actions}>
       <View>
-        <Text variant="title" color="onHeader" numberOfLines={2}>
+        <Text
+          variant={getTitleVariant(permit.title, 'title')}
+          color="onHeader"
+          numberOfLines={2}
+        >
           {permit.title}
         </Text>
         <View style={styles.summary}>
