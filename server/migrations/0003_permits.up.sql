@@ -54,6 +54,8 @@ CREATE INDEX permits_equipment_id_idx ON permits (equipment_id, sequence_number)
 CREATE INDEX permits_assigned_user_ids_idx ON permits USING gin (assigned_user_ids);
 CREATE INDEX permits_search_idx ON permits
 USING gin ((number || ' ' || title || ' ' || equipment_code || ' ' || equipment_name) gin_trgm_ops);
+-- With the default of 100, one sampled match makes a rare code look common enough to skip the index.
+ALTER INDEX permits_search_idx ALTER COLUMN 1 SET STATISTICS 1000;
 
 -- One row, which counts the changes that can take a permit off a user's list of open and draft
 -- permits. Locks and tests do not update it, so they do not contend for its row lock.

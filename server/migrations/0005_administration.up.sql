@@ -39,6 +39,8 @@ LEFT JOIN users AS actors ON actors.id = api_keys.user_id;
 CREATE INDEX audit_log_entity_type_idx ON audit_log (entity_type, id);
 CREATE INDEX audit_log_user_id_idx ON audit_log (user_id, id);
 CREATE INDEX audit_log_search_idx ON audit_log USING gin (label gin_trgm_ops);
+-- With the default of 100, one sampled match makes a rare code look common enough to skip the index.
+ALTER TABLE audit_log ALTER COLUMN label SET STATISTICS 1000;
 
 -- The outbox: a row per message and recipient, written in the transaction that causes the message.
 CREATE TABLE outgoing_mail (

@@ -39,6 +39,14 @@ func queueRows[Row any](batch *pgx.Batch, result *[]Row, sql string, arguments .
 	})
 }
 
+// queueRow is queueRows for a query that returns one row. Without a row, the batch fails with pgx.ErrNoRows.
+func queueRow[Row any](batch *pgx.Batch, result *Row, sql string, arguments ...any) {
+	batch.Queue(sql, arguments...).Query(func(rows pgx.Rows) (err error) {
+		*result, err = pgx.CollectOneRow(rows, pgx.RowToStructByPos[Row])
+		return err
+	})
+}
+
 // deferredExec is a DBTX whose Exec appends to batch.
 type deferredExec struct {
 	DBTX

@@ -20,10 +20,7 @@ type LockedPermit struct {
 func (q *Queries) LockAndLoadPermit(ctx context.Context, id uuid.UUID) (LockedPermit, error) {
 	var locked LockedPermit
 	var batch pgx.Batch
-	batch.Queue(lockPermit, id).Query(func(rows pgx.Rows) (err error) {
-		locked.Permit, err = pgx.CollectOneRow(rows, pgx.RowToStructByPos[Permit])
-		return err
-	})
+	queueRow(&batch, &locked.Permit, lockPermit, id)
 	batch.Queue(getPermitTimeZone, id).QueryRow(func(row pgx.Row) error {
 		return row.Scan(&locked.TimeZone)
 	})

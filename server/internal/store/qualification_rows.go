@@ -25,3 +25,17 @@ func (q *Queries) LoadQualificationRows(ctx context.Context, userIDs []uuid.UUID
 	err := q.sendBatch(ctx, &batch)
 	return rows, err
 }
+
+// LoadUserRows reads one user's account and records in one round trip. Every lock and test calls
+// it, so its queries have no array parameter, with which PostgreSQL would plan them each time.
+func (q *Queries) LoadUserRows(ctx context.Context, userID uuid.UUID) (UserAccount, QualificationRows, error) {
+	var account UserAccount
+	var rows QualificationRows
+	var batch pgx.Batch
+	queueRow(&batch, &account, getUserAccount, userID)
+	queueRows(&batch, &rows.Trainings, listUserTrainings, userID)
+	queueRows(&batch, &rows.Types, listQualificationTypes)
+	queueRows(&batch, &rows.HealthCertificates, listUserHealthCertificates, userID)
+	err := q.sendBatch(ctx, &batch)
+	return account, rows, err
+}

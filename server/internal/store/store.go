@@ -7,11 +7,15 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"strings"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/jackc/pgx/v5/pgxpool"
 )
+
+// defaultMaxConnections replaces pgxpool's one per core, which leaves cores idle during commits.
+const defaultMaxConnections = 16
 
 // DB is a connection pool. Its embedded query methods run outside any transaction.
 type DB struct {
@@ -24,6 +28,9 @@ func Open(ctx context.Context, databaseURL string) (*DB, error) {
 	config, err := pgxpool.ParseConfig(databaseURL)
 	if err != nil {
 		return nil, fmt.Errorf("parse database URL: %w", err)
+	}
+	if !strings.Contains(databaseURL, "pool_max_conns") {
+		config.MaxConns = defaultMaxConnections
 	}
 	config.AfterConnect = func(ctx context.Context, conn *pgx.Conn) error {
 		registerCodecs(conn.TypeMap())

@@ -28,15 +28,11 @@ func LoadQualifications(ctx context.Context, queries *store.Queries, userID uuid
 }
 
 func loadQualifiedUser(ctx context.Context, queries *store.Queries, userID uuid.UUID) (qualifiedUser, error) {
-	account, err := queries.GetUserAccount(ctx, userID)
+	account, rows, err := queries.LoadUserRows(ctx, userID)
 	if err != nil {
 		return qualifiedUser{}, apperror.MapNoRows(err, "person")
 	}
-	users, err := loadQualifiedUsers(ctx, queries, []store.UserAccount{account})
-	if err != nil {
-		return qualifiedUser{}, err
-	}
-	return users[0], nil
+	return buildQualifiedUsers([]store.UserAccount{account}, rows)[0], nil
 }
 
 func loadActiveUsers(ctx context.Context, queries *store.Queries) ([]qualifiedUser, error) {
@@ -49,19 +45,22 @@ func loadActiveUsers(ctx context.Context, queries *store.Queries) ([]qualifiedUs
 
 // loadQualifiedUsers returns one qualifiedUser per account, in the same order.
 func loadQualifiedUsers(ctx context.Context, queries *store.Queries, accounts []store.UserAccount) ([]qualifiedUser, error) {
-	users := make([]qualifiedUser, len(accounts))
-	userIDs := make([]uuid.UUID, len(accounts))
-	usersByID := make(map[uuid.UUID]*qualifiedUser, len(accounts))
-	for index, account := range accounts {
-		users[index] = qualifiedUser{account: account, trainings: []api.Training{}, healthCertificates: []api.HealthCertificate{}}
-		userIDs[index] = account.ID
-		usersByID[account.ID] = &users[index]
-	}
-
+	userIDs := lo.Map(accounts, func(account store.UserAccount, _ int) uuid.UUID { return account.ID })
 	rows, err := queries.LoadQualificationRows(ctx, userIDs)
 	if err != nil {
 		return nil, fmt.Errorf("load qualifications of %d users: %w", len(userIDs), err)
 	}
+	return buildQualifiedUsers(accounts, rows), nil
+}
+
+func buildQualifiedUsers(accounts []store.UserAccount, rows store.QualificationRows) []qualifiedUser {
+	users := make([]qualifiedUser, len(accounts))
+	usersByID := make(map[uuid.UUID]*qualifiedUser, len(accounts))
+	for index, account := range accounts {
+		users[index] = qualifiedUser{account: account, trainings: []api.Training{}, healthCertificates: []api.HealthCertificate{}}
+		usersByID[account.ID] = &users[index]
+	}
+
 	typesByID := lo.KeyBy(rows.Types, func(row store.QualificationType) uuid.UUID { return row.ID })
 	for _, row := range rows.Trainings {
 		// The type is absent if it was deleted, after its trainings, between the two statements.
@@ -74,7 +73,7 @@ func loadQualifiedUsers(ctx context.Context, queries *store.Queries, accounts []
 		user := usersByID[row.UserID]
 		user.healthCertificates = append(user.healthCertificates, convertHealthCertificate(row))
 	}
-	return users, nil
+	return users
 }
 
 func (u qualifiedUser) getQualifications() isolation.Qualifications {

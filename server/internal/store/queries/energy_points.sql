@@ -58,8 +58,9 @@ WHERE id = $1 AND panorama_id IS NOT NULL;
 DELETE FROM energy_points WHERE id = $1;
 
 -- name: ListPointPlans :many
+-- The subquery hides the array's length, so that PostgreSQL reuses one plan.
 SELECT id AS energy_point_id, plan_id::uuid AS plan_id FROM energy_points
-WHERE id = ANY (@energy_point_ids::uuid[]) AND plan_id IS NOT NULL;
+WHERE id = ANY(ARRAY(SELECT unnest(@energy_point_ids::uuid[]))) AND plan_id IS NOT NULL;
 
 -- name: ListPlanPointIDs :many
 SELECT id FROM energy_points WHERE plan_id = @plan_id::uuid;

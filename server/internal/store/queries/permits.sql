@@ -69,8 +69,9 @@ JOIN locations AS sites ON sites.id = equipment.site_id
 WHERE permits.id = $1;
 
 -- name: ListPermitsByID :many
--- Unlike the queries for readable permits, this also returns deleted drafts.
-SELECT * FROM permits WHERE id = ANY(@ids::uuid[]);
+-- Unlike the queries for readable permits, this also returns deleted drafts. The subquery hides
+-- the array's length, so that PostgreSQL reuses one plan.
+SELECT * FROM permits WHERE id = ANY(ARRAY(SELECT unnest(@ids::uuid[])));
 
 -- name: ListReadablePermitsByID :many
 SELECT * FROM permits
