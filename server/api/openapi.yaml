@@ -24,6 +24,8 @@ info:
     | `plan:join {planId}`, needs access to every permit | Points placed on the plan | When `state` or `isOpen` changes, for permits with a point on the plan |
     | `permit-list:join {}`, needs access to every permit | None | Every change of every permit |
 
+    Events carry the current state, so changes in quick succession can arrive as one.
+
     A plan's room also receives `plan:changed {planId}` when a point is added to the plan or removed
     from it. Refetch then: the room carries the events of a different set of points.
 security:

@@ -7,6 +7,8 @@ import (
 
 	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
+
+	"hasp/server/api"
 )
 
 func TestConcurrentActionsArePublishedWhileSocketsOpenAndClose(t *testing.T) {
@@ -31,5 +33,8 @@ func TestConcurrentActionsArePublishedWhileSocketsOpenAndClose(t *testing.T) {
 	}
 	testers.Wait()
 
-	assert.Equal(t, 20, lo.Count(observer.readEventNames(), "permit:state"))
+	// Changes can be merged into one event, so only the last event's version is certain.
+	lastEvent := lo.LastOrEmpty(observer.readEvents())
+	assert.Equal(t, "permit:state", lastEvent.name)
+	assert.Equal(t, 23, decodeJSON[api.Permit](t, lastEvent.payload).Version)
 }
