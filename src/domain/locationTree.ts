@@ -84,24 +84,27 @@ export function filterTree(
 export function flattenTree(
   nodes: readonly LocationNode[],
   getIsExpanded: (location: Location) => boolean,
-  depth = 0,
 ): TreeRow[] {
-  return nodes.flatMap(node => {
+  const rows: TreeRow[] = [];
+
+  function appendRows(node: LocationNode, depth: number): void {
     const { id } = node.location;
     const isExpanded = getIsExpanded(node.location);
-    const row: TreeRow = { type: 'location', id, depth, node, isExpanded };
+    rows.push({ type: 'location', id, depth, node, isExpanded });
     if (!isExpanded) {
-      return row;
+      return;
     }
-    return [
-      row,
-      ...node.equipment.map<TreeRow>(equipment => ({
+    for (const equipment of node.equipment) {
+      rows.push({
         type: 'equipment',
         id: equipment.id,
         depth: depth + 1,
         equipment,
-      })),
-      ...flattenTree(node.children, getIsExpanded, depth + 1),
-    ];
-  });
+      });
+    }
+    node.children.forEach(child => appendRows(child, depth + 1));
+  }
+
+  nodes.forEach(node => appendRows(node, 0));
+  return rows;
 }

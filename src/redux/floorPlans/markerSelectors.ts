@@ -1,10 +1,15 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 
-import { getWorstMarkerState, type PointView } from '../../domain/permitView';
+import {
+  getWorstMarkerState,
+  type PermitWithPoints,
+  type PointView,
+} from '../../domain/permitView';
 import type { PlacedPoint } from '../../domain/planPosition';
 import type { EnergyPoint, FloorPlan, MarkerState } from '../../services/api';
 import { selectCatalogue } from '../catalogue/selectors';
+import type { CatalogueTables } from '../catalogue/slice';
 import { collectMarkerStates } from '../permits/markerSelectors';
 import { selectOpenViews } from '../permits/selectors';
 import type { RootState } from '../types';
@@ -23,6 +28,17 @@ export interface PlanScope {
 const selectFilter = (_state: RootState, scope: PlanScope): string =>
   scope.filter;
 
+/** Memoised per permit, so that a live update examines only the one that changed. */
+const isPermitOnPlan = weakMapMemoize(
+  (
+    { permit, points = [] }: PermitWithPoints,
+    { equipment, energyPoints }: CatalogueTables,
+    plan: FloorPlan,
+  ): boolean =>
+    equipment[permit.equipmentId]?.locationId === plan.locationId ||
+    points.some(row => energyPoints[row.pointId]?.planId === plan.id),
+);
+
 /** The open permits that have a point on the plan, or their equipment at its location. */
 export const selectPlanPermitViews = createSelector(
   [
@@ -30,12 +46,8 @@ export const selectPlanPermitViews = createSelector(
     selectCatalogue,
     (_state: RootState, plan: FloorPlan) => plan,
   ],
-  (views, { equipment, energyPoints }, plan) =>
-    views.filter(
-      ({ permit, points }) =>
-        equipment[permit.equipmentId]?.locationId === plan.locationId ||
-        points?.some(row => energyPoints[row.pointId]?.planId === plan.id),
-    ),
+  (views, catalogue, plan) =>
+    views.filter(view => isPermitOnPlan(view, catalogue, plan)),
 );
 
 /** Keeps the previous array if its items are the same, so that nothing downstream runs. */

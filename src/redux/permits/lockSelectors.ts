@@ -1,7 +1,8 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import {
   type LockView,
   type PermitView,
+  type PermitWithPoints,
   type PointView,
 } from '../../domain/permitView';
 import { selectUserId } from '../session/selectors';
@@ -15,14 +16,15 @@ export interface AppliedLock {
 }
 
 /** Includes rejected locks, whose padlocks may still be on the device. */
-const selectAllLocks = createSelector(
-  [selectOpenViews],
-  (views): AppliedLock[] =>
-    views.flatMap(({ permit, points = [] }) =>
-      points.flatMap(
-        point => point.locks?.map(lock => ({ permit, point, lock })) ?? [],
-      ),
+const listLocks = weakMapMemoize(
+  ({ permit, points = [] }: PermitWithPoints): AppliedLock[] =>
+    points.flatMap(
+      point => point.locks?.map(lock => ({ permit, point, lock })) ?? [],
     ),
+);
+
+const selectAllLocks = createSelector([selectOpenViews], views =>
+  views.flatMap(view => listLocks(view)),
 );
 
 export const selectMyLocks = createSelector(
