@@ -16,7 +16,7 @@ import {
 } from '../catalogue/slice';
 import { cacheSaved, cacheSaveFailed } from '../offlineUse/slice';
 import { permitCacheRead } from '../permits/slice';
-import type { PermitTables } from '../permits/tables';
+import { listSnapshotPermitIds, type PermitTables } from '../permits/tables';
 import {
   selectSessionGeneration,
   selectSessionStatus,
@@ -76,7 +76,13 @@ export function saveCache(): AppThunk<Promise<void>> {
         }
         // The manifest holds the cursor, which must never be ahead of the data.
         await cacheStore.writeFile(MANIFEST_NAME, content.manifest);
-        dispatch(cacheSaved());
+        dispatch(
+          cacheSaved(
+            selectIsCatalogueLoaded(state)
+              ? listSnapshotPermitIds(state.permits)
+              : [],
+          ),
+        );
       } else if (getState().session.status === 'signedOut') {
         await cacheStore.clear();
       }

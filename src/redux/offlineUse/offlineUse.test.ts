@@ -55,6 +55,15 @@ it('is downloading while an image is outstanding', async () => {
   expect(getReadiness(fixture)).toBe('downloading');
 });
 
+it('is downloading until the cache is on disk', async () => {
+  const fixture = await createFixture({
+    arrange: ({ fileStore }) =>
+      jest.spyOn(fileStore, 'write').mockReturnValue(new Promise(() => {})),
+  });
+
+  expect(getReadiness(fixture)).toBe('downloading');
+});
+
 it('is incomplete until a later sync downloads a failed image', async () => {
   const fixture = await createFixture({
     arrange: ({ apiClient }) =>

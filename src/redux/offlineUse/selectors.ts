@@ -36,7 +36,8 @@ export function selectOfflineReadiness(
   state: RootState,
   permitId: string,
 ): OfflineReadiness {
-  const { hasCacheSaveFailed, imageStatuses } = state.offlineUse;
+  const { hasCacheSaveFailed, imageStatuses, savedPermitIds } =
+    state.offlineUse;
   const missingUrls = selectMissingImageUrls(state, permitId);
   if (
     hasCacheSaveFailed ||
@@ -46,6 +47,7 @@ export function selectOfflineReadiness(
   }
   if (
     missingUrls.length === 0 &&
+    savedPermitIds.includes(permitId) &&
     selectIsCatalogueLoaded(state) &&
     selectHasValidSnapshot(state, permitId)
   ) {

@@ -1,4 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { permitCacheRead } from '../permits/slice';
+import { listSnapshotPermitIds } from '../permits/tables';
 import { signedOut } from '../session/slice';
 
 type ImageStatus = 'cached' | 'failed';
@@ -6,11 +8,14 @@ type ImageStatus = 'cached' | 'failed';
 interface OfflineUseState {
   /** By URL. An image has no status until its first prefetch ends. */
   imageStatuses: Record<string, ImageStatus>;
+  /** The permits whose points are on disk, with the catalogue. */
+  savedPermitIds: string[];
   hasCacheSaveFailed: boolean;
 }
 
 const initialState: OfflineUseState = {
   imageStatuses: {},
+  savedPermitIds: [],
   hasCacheSaveFailed: false,
 };
 
@@ -26,7 +31,8 @@ export const offlineUseSlice = createSlice({
         state.imageStatuses[url] = payload.status;
       }
     },
-    cacheSaved(state) {
+    cacheSaved(state, { payload: permitIds }: PayloadAction<string[]>) {
+      state.savedPermitIds = permitIds;
       state.hasCacheSaveFailed = false;
     },
     cacheSaveFailed(state) {
@@ -34,7 +40,11 @@ export const offlineUseSlice = createSlice({
     },
   },
   extraReducers: builder => {
-    builder.addCase(signedOut, () => initialState);
+    builder
+      .addCase(signedOut, () => initialState)
+      .addCase(permitCacheRead, (state, { payload }) => {
+        state.savedPermitIds = listSnapshotPermitIds(payload);
+      });
   },
 });
 

@@ -29,6 +29,10 @@ export function hasValidSnapshot(pointSet: PointSet | undefined): boolean {
   );
 }
 
+export function listSnapshotPermitIds({ pointSets }: PermitTables): string[] {
+  return Object.keys(pointSets).filter(id => hasValidSnapshot(pointSets[id]));
+}
+
 function ensurePointSet(tables: PermitTables, permitId: string): PointSet {
   return (tables.pointSets[permitId] ??= { rows: [], minSnapshotVersion: 0 });
 }
