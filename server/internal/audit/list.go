@@ -13,6 +13,7 @@ import (
 	"hasp/server/api"
 	"hasp/server/internal/pagination"
 	"hasp/server/internal/store"
+	"hasp/server/internal/textinput"
 )
 
 // ListEntries returns a page of the audit log, newest first.
@@ -22,21 +23,15 @@ func ListEntries(ctx context.Context, db *store.DB, params api.ListAuditEntriesP
 		return api.AuditEntryList{}, err
 	}
 	limit := pagination.GetLimit(params.Limit)
-	query := store.ListAuditEntriesParams{
+	rows, err := loadRows(ctx, db, store.ListAuditEntriesParams{
 		BeforeID:      beforeID,
 		EntityTypes:   lo.Map(lo.FromPtr(params.EntityTypes), func(entityType api.AuditEntityType, _ int) string { return string(entityType) }),
 		EntityID:      params.EntityID,
 		UserID:        params.UserID,
+		SearchText:    textinput.TrimToEmpty(params.Search),
 		SearchPattern: store.BuildSearchPattern(params.Search),
 		RowLimit:      limit + 1,
-	}
-	// With the authors' ids in place of a condition on their names, PostgreSQL can use its indexes.
-	if lo.FromPtr(params.Search) != "" {
-		if query.MatchingUserIds, err = db.SearchUserIDs(ctx, query.SearchPattern); err != nil {
-			return api.AuditEntryList{}, fmt.Errorf("search authors: %w", err)
-		}
-	}
-	rows, err := store.RunSearch(ctx, db, (*store.Queries).ListAuditEntries, query)
+	})
 	if err != nil {
 		return api.AuditEntryList{}, fmt.Errorf("list audit entries: %w", err)
 	}
@@ -46,6 +41,28 @@ func ListEntries(ctx context.Context, db *store.DB, params api.ListAuditEntriesP
 	}
 	items, err := buildEntries(ctx, db.Queries, rows)
 	return api.AuditEntryList{Items: items, NextCursor: nextCursor}, err
+}
+
+func loadRows(ctx context.Context, db *store.DB, query store.ListAuditEntriesParams) ([]store.ListAuditEntriesRow, error) {
+	isFilteredByTypeOnly := len(query.EntityTypes) > 0 && query.EntityID == nil && query.UserID == nil && query.SearchText == ""
+	if isFilteredByTypeOnly {
+		rows, err := db.ListAuditEntriesByType(ctx, store.ListAuditEntriesByTypeParams{
+			EntityTypes: query.EntityTypes, BeforeID: query.BeforeID, RowLimit: query.RowLimit,
+		})
+		return lo.Map(rows, func(row store.ListAuditEntriesByTypeRow, _ int) store.ListAuditEntriesRow {
+			return store.ListAuditEntriesRow(row)
+		}), err
+	}
+
+	// With the authors' ids in place of a condition on their names, PostgreSQL can use its indexes.
+	if query.SearchText != "" {
+		userIDs, err := db.SearchUserIDs(ctx, query.SearchPattern)
+		if err != nil {
+			return nil, fmt.Errorf("search authors: %w", err)
+		}
+		query.MatchingUserIds = userIDs
+	}
+	return store.RunSearch(ctx, db, (*store.Queries).ListAuditEntries, query)
 }
 
 func buildEntries(ctx context.Context, queries *store.Queries, rows []store.ListAuditEntriesRow) ([]api.AuditEntry, error) {

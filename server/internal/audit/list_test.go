@@ -168,12 +168,32 @@ func TestFiltersSelectEntries(t *testing.T) {
 		"userId=" + planner.User.ID.String(): {"P-101"},
 		"search=+q-1+":                       {"Q-101"},
 		"search=BERG":                        {"P-101", "Tom Berg"},
+		"search=q-":                          {"Q-101"},
+		"search=Q":                           {"Q-101"},
+		"search=RG":                          {"P-101", "Tom Berg"},
+		"search=zq":                          {},
+		"entityTypes=user&search=berg":       {"Tom Berg"},
 		"search=%25":                         {},
 	}
 
 	for query, expected := range expectedByQuery {
 		require.Equal(t, expected, listLabels(listEntries(server, query)), query)
 	}
+}
+
+func TestTypeFilterPagesAcrossTypes(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	createBreaker(server)
+	server.CreateSite("Harbour Works")
+	const query = "entityTypes=location,energy_point&limit=2"
+
+	firstPage := listEntries(server, query)
+	secondPage := listEntries(server, query+"&cursor="+*firstPage.NextCursor)
+
+	require.Equal(t, []string{"Harbour Works", "Q-101"}, listLabels(firstPage))
+	require.Equal(t, []string{"Riverside Mill"}, listLabels(secondPage))
+	require.Nil(t, secondPage.NextCursor)
 }
 
 func TestPagesGoFromNewestToOldest(t *testing.T) {

@@ -2,7 +2,6 @@ package isolation
 
 import (
 	"cmp"
-	"fmt"
 	"time"
 )
 
@@ -65,9 +64,9 @@ func checkTraining(trainings []Training, energyType EnergyType, today time.Time)
 	case QualificationValid:
 		return nil
 	case QualificationExpired:
-		return newRefusal(CodeTrainingExpired, fmt.Sprintf("training for %s energy expired", energyType))
+		return newRefusal(CodeTrainingExpired, "training for "+string(energyType)+" energy expired")
 	default:
-		return newRefusal(CodeTrainingMissing, fmt.Sprintf("no training for %s energy", energyType))
+		return newRefusal(CodeTrainingMissing, "no training for "+string(energyType)+" energy")
 	}
 }
 

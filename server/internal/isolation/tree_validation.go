@@ -67,8 +67,8 @@ type treeIndex struct {
 func buildTreeIndex(steps []TreeStep, pointsByID map[uuid.UUID]TreePoint) treeIndex {
 	index := treeIndex{
 		pointsByID:           pointsByID,
-		stepsByID:            map[uuid.UUID]TreeStep{},
-		firstStepIDByPointID: map[uuid.UUID]uuid.UUID{},
+		stepsByID:            make(map[uuid.UUID]TreeStep, len(steps)),
+		firstStepIDByPointID: make(map[uuid.UUID]uuid.UUID, len(steps)),
 		isLocked:             map[uuid.UUID]bool{},
 		isTested:             map[uuid.UUID]bool{},
 	}

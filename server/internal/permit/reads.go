@@ -12,6 +12,7 @@ import (
 	"hasp/server/internal/identity"
 	"hasp/server/internal/pagination"
 	"hasp/server/internal/store"
+	"hasp/server/internal/textinput"
 )
 
 // GetPermit returns a permit. One that the caller cannot read is reported as not found.
@@ -35,6 +36,7 @@ func (s *Service) ListPermits(ctx context.Context, params api.ListPermitsParams)
 		State:                (*string)(params.State),
 		IsOpen:               params.IsOpen,
 		EquipmentID:          params.EquipmentID,
+		SearchText:           textinput.TrimToEmpty(params.Search),
 		SearchPattern:        store.BuildSearchPattern(params.Search),
 		RowLimit:             limit + 1,
 	})

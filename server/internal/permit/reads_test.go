@@ -32,6 +32,9 @@ func TestListFiltersPermits(t *testing.T) {
 		"search=+SEAL+":                  {"WP-2027-0001"},
 		"search=f-201":                   {"WP-2027-0002"},
 		"search=0001":                    {"WP-2027-0001"},
+		"search=BL":                      {"WP-2027-0002"},
+		"search=0%25":                    {"WP-2027-0002"},
+		"search=zq":                      {},
 		"search=%25":                     {"WP-2027-0002"},
 		"search=_":                       {},
 	} {

@@ -2,6 +2,7 @@ package store
 
 import (
 	"context"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -38,4 +39,25 @@ func (q *Queries) LoadUserRows(ctx context.Context, userID uuid.UUID) (UserAccou
 	queueRows(&batch, &rows.HealthCertificates, listUserHealthCertificates, userID)
 	err := q.sendBatch(ctx, &batch)
 	return account, rows, err
+}
+
+// UnexpiredQualificationRows are the active users, every qualification type, and the trainings and
+// health certificates that have not expired.
+type UnexpiredQualificationRows struct {
+	ActiveUsers        []ListActiveUserPermissionsRow
+	Trainings          []ListUnexpiredTrainingsRow
+	Types              []QualificationType
+	HealthCertificates []HealthCertificate
+}
+
+// LoadUnexpiredQualificationRows reads the records that end today or later, in one round trip.
+func (q *Queries) LoadUnexpiredQualificationRows(ctx context.Context, today time.Time) (UnexpiredQualificationRows, error) {
+	var rows UnexpiredQualificationRows
+	var batch pgx.Batch
+	queueRows(&batch, &rows.ActiveUsers, listActiveUserPermissions)
+	queueRows(&batch, &rows.Trainings, listUnexpiredTrainings, today)
+	queueRows(&batch, &rows.Types, listQualificationTypes)
+	queueRows(&batch, &rows.HealthCertificates, listUnexpiredHealthCertificates, today)
+	err := q.sendBatch(ctx, &batch)
+	return rows, err
 }

@@ -2,6 +2,7 @@ package user
 
 import (
 	"context"
+	"fmt"
 	"slices"
 	"time"
 
@@ -12,6 +13,7 @@ import (
 	"hasp/server/api"
 	"hasp/server/internal/apperror"
 	"hasp/server/internal/isolation"
+	"hasp/server/internal/store"
 )
 
 // ListEligibility returns what each active user may lock and test today at a site. It gives no
@@ -25,17 +27,25 @@ func (s *Service) ListEligibility(ctx context.Context, siteID uuid.UUID) ([]api.
 	if siteIndex == -1 {
 		return nil, apperror.NewNotFound("site")
 	}
-	users, err := loadActiveUsers(ctx, s.db.Queries)
-	if err != nil {
-		return nil, err
-	}
-
 	today := isolation.GetLocalDate(s.now(), sites[siteIndex].zone)
-	eligibility := make([]api.UserEligibility, len(users))
-	for index, user := range users {
-		qualifications := user.getQualifications()
+	// An expired record changes only the reason for a refusal.
+	rows, err := s.db.LoadUnexpiredQualificationRows(ctx, today)
+	if err != nil {
+		return nil, fmt.Errorf("load unexpired qualifications: %w", err)
+	}
+	trainingsByUserID := groupTrainings(rows.Trainings, rows.Types)
+	certificatesByUserID := groupHealthCertificates(rows.HealthCertificates)
+
+	eligibility := make([]api.UserEligibility, len(rows.ActiveUsers))
+	for index, user := range rows.ActiveUsers {
+		qualifications := isolation.Qualifications{
+			HasLockPermission:  slices.Contains(user.Permissions, api.PermissionLock),
+			HasTestPermission:  slices.Contains(user.Permissions, api.PermissionTest),
+			Trainings:          trainingsByUserID[user.ID],
+			HealthCertificates: certificatesByUserID[user.ID],
+		}
 		eligibility[index] = api.UserEligibility{
-			UserID:              user.account.ID,
+			UserID:              user.ID,
 			LockableEnergyTypes: listAllowedEnergyTypes(isolation.CheckLockEligibility, qualifications, today),
 			TestableEnergyTypes: listAllowedEnergyTypes(isolation.CheckTestEligibility, qualifications, today),
 		}
@@ -43,8 +53,18 @@ func (s *Service) ListEligibility(ctx context.Context, siteID uuid.UUID) ([]api.
 	return eligibility, nil
 }
 
+// groupTrainings returns the trainings by user id. One whose type is not in qualificationTypes covers no energy type.
+func groupTrainings(rows []store.ListUnexpiredTrainingsRow, qualificationTypes []store.QualificationType) map[uuid.UUID][]isolation.Training {
+	energyTypesByTypeID := lo.SliceToMap(qualificationTypes, func(row store.QualificationType) (uuid.UUID, []isolation.EnergyType) {
+		return row.ID, convertEnergyTypes(row.EnergyTypes)
+	})
+	return lo.GroupByMap(rows, func(row store.ListUnexpiredTrainingsRow) (uuid.UUID, isolation.Training) {
+		return row.UserID, isolation.Training{EnergyTypes: energyTypesByTypeID[row.QualificationTypeID], IssuedAt: row.IssuedAt, ExpiresAt: row.ExpiresAt}
+	})
+}
+
 func listAllowedEnergyTypes(check isolation.EligibilityRule, qualifications isolation.Qualifications, today time.Time) []api.EnergyType {
-	allowed := []api.EnergyType{}
+	allowed := make([]api.EnergyType, 0, len(isolation.EnergyTypes))
 	for _, energyType := range isolation.EnergyTypes {
 		if check(qualifications, energyType, today) == nil {
 			allowed = append(allowed, api.EnergyType(energyType))

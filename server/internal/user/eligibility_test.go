@@ -102,6 +102,32 @@ func TestListEligibilityCoversActiveUsersOnly(t *testing.T) {
 	}}, actual.Items)
 }
 
+func TestListEligibilityCountsRecordsUntilTheirLastDay(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	site := server.CreateSite("Riverside Mill")
+	server.AddTraining(server.Admin, "2027-01-08", api.EnergyTypeElectrical)
+	server.AddTraining(server.Admin, "2027-01-07", api.EnergyTypePneumatic)
+	server.AddHealthCertificate(server.Admin, true, "2026-01-01", "2027-01-08")
+
+	actual := apitest.Decode[api.UserEligibilityList](server.Admin.Get("/eligibility?siteId=" + site.ID.String()))
+
+	require.Equal(t, []api.EnergyType{"electrical"}, actual.Items[0].LockableEnergyTypes)
+}
+
+func TestListEligibilityAppliesLaterUnfitCertificate(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	site := server.CreateSite("Riverside Mill")
+	server.AddTraining(server.Admin, "2027-06-30", api.EnergyTypeElectrical)
+	server.AddHealthCertificate(server.Admin, true, "2026-01-01", "2027-06-30")
+	server.AddHealthCertificate(server.Admin, false, "2027-01-01", "2027-01-08")
+
+	actual := apitest.Decode[api.UserEligibilityList](server.Admin.Get("/eligibility?siteId=" + site.ID.String()))
+
+	require.Empty(t, actual.Items[0].LockableEnergyTypes)
+}
+
 func TestListEligibilityRefusesLocationThatIsNotSite(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

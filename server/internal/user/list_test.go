@@ -84,6 +84,20 @@ func TestListUsersAppliesFilter(t *testing.T) {
 	}
 }
 
+func TestDateFilterFindsUsersBeyondFirstBatch(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	createCertifiedUser(server, "Ana", "2027-01-07")
+	createCertifiedUser(server, "Zoe", "2027-01-07")
+	_, err := server.Pool.Exec(t.Context(), `
+		INSERT INTO users (name, email, profile_id, created_at)
+		SELECT 'Worker', number || '@example.com', $1, now() FROM generate_series(1, 600) AS number`,
+		server.GetProfile(apitest.LockerProfile).ID)
+	require.NoError(t, err)
+
+	require.Equal(t, []string{"Ana", "Zoe"}, listNames(listUsers(server, "filter=expired")))
+}
+
 func TestListUsersReportsNearestEndDates(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

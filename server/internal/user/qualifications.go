@@ -40,17 +40,15 @@ func loadActiveUsers(ctx context.Context, queries *store.Queries) ([]qualifiedUs
 	if err != nil {
 		return nil, fmt.Errorf("list active users: %w", err)
 	}
-	return loadQualifiedUsers(ctx, queries, accounts)
-}
-
-// loadQualifiedUsers returns one qualifiedUser per account, in the same order.
-func loadQualifiedUsers(ctx context.Context, queries *store.Queries, accounts []store.UserAccount) ([]qualifiedUser, error) {
-	userIDs := lo.Map(accounts, func(account store.UserAccount, _ int) uuid.UUID { return account.ID })
-	rows, err := queries.LoadQualificationRows(ctx, userIDs)
+	rows, err := queries.LoadQualificationRows(ctx, listUserIDs(accounts))
 	if err != nil {
-		return nil, fmt.Errorf("load qualifications of %d users: %w", len(userIDs), err)
+		return nil, fmt.Errorf("load qualifications of %d users: %w", len(accounts), err)
 	}
 	return buildQualifiedUsers(accounts, rows), nil
+}
+
+func listUserIDs(accounts []store.UserAccount) []uuid.UUID {
+	return lo.Map(accounts, func(account store.UserAccount, _ int) uuid.UUID { return account.ID })
 }
 
 func buildQualifiedUsers(accounts []store.UserAccount, rows store.QualificationRows) []qualifiedUser {
@@ -82,11 +80,9 @@ func (u qualifiedUser) getQualifications() isolation.Qualifications {
 		HasTestPermission: u.account.Active && slices.Contains(u.account.Permissions, api.PermissionTest),
 	}
 	for _, training := range u.trainings {
-		converted := isolation.Training{IssuedAt: training.IssuedAt.Time, ExpiresAt: training.ExpiresAt.Time}
-		for _, energyType := range training.EnergyTypes {
-			converted.EnergyTypes = append(converted.EnergyTypes, isolation.EnergyType(energyType))
-		}
-		qualifications.Trainings = append(qualifications.Trainings, converted)
+		qualifications.Trainings = append(qualifications.Trainings, isolation.Training{
+			EnergyTypes: convertEnergyTypes(training.EnergyTypes), IssuedAt: training.IssuedAt.Time, ExpiresAt: training.ExpiresAt.Time,
+		})
 	}
 	for _, certificate := range u.healthCertificates {
 		qualifications.HealthCertificates = append(qualifications.HealthCertificates, isolation.HealthCertificate{
@@ -94,4 +90,15 @@ func (u qualifiedUser) getQualifications() isolation.Qualifications {
 		})
 	}
 	return qualifications
+}
+
+func convertEnergyTypes(energyTypes []api.EnergyType) []isolation.EnergyType {
+	return lo.Map(energyTypes, func(energyType api.EnergyType, _ int) isolation.EnergyType { return isolation.EnergyType(energyType) })
+}
+
+// groupHealthCertificates returns the certificates by user id.
+func groupHealthCertificates(rows []store.HealthCertificate) map[uuid.UUID][]isolation.HealthCertificate {
+	return lo.GroupByMap(rows, func(row store.HealthCertificate) (uuid.UUID, isolation.HealthCertificate) {
+		return row.UserID, isolation.HealthCertificate{FitForLockout: row.FitForLockout, ValidFrom: row.ValidFrom, ValidTo: row.ValidTo}
+	})
 }

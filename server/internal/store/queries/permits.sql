@@ -81,6 +81,7 @@ WHERE id = ANY(@ids::uuid[])
 ORDER BY sequence_number DESC;
 
 -- name: ListReadablePermits :many
+-- The condition on search_text repeats search_pattern in the form of permits_short_search_idx.
 SELECT * FROM permits
 WHERE NOT is_deleted
     AND sequence_number < @before_sequence_number
@@ -90,6 +91,11 @@ WHERE NOT is_deleted
     AND (sqlc.narg(equipment_id)::uuid IS NULL OR equipment_id = sqlc.narg(equipment_id))
     AND (number || ' ' || title || ' ' || equipment_code || ' ' || equipment_name)
         ILIKE @search_pattern::text
+    AND (
+        char_length(lower(@search_text::text)) NOT IN (1, 2)
+        OR list_short_substrings(number || ' ' || title || ' ' || equipment_code || ' ' || equipment_name)
+            @> ARRAY[lower(@search_text::text)]
+    )
 ORDER BY sequence_number DESC
 LIMIT @row_limit;
 

@@ -7,7 +7,8 @@ SELECT * FROM points WHERE tag_uid = @tag_uid::text;
 -- name: ListPointsByID :many
 -- The subquery hides the array's length from the planner, which for 500 ids would choose a
 -- sequential scan that is ten times slower than the index.
-SELECT * FROM points WHERE id = ANY(ARRAY(SELECT unnest(@ids::uuid[])));
+SELECT id, is_energy_point, energy_point_id, site_id, code, archived, is_parent_archived
+FROM points WHERE id = ANY(ARRAY(SELECT unnest(@ids::uuid[])));
 
 -- name: ListPointsByEquipment :many
 -- Test points come first, which is the order in which foreign keys allow deletion.

@@ -5,19 +5,21 @@ SELECT * FROM user_accounts WHERE id = $1;
 SELECT id, password_hash FROM users WHERE email = $1;
 
 -- name: SearchUserAccounts :many
--- A NULL row_limit returns every match.
 SELECT * FROM user_accounts
 WHERE (lower(name), id) > (lower(@after_name::text), @after_id::uuid)
     AND (name ILIKE @search_pattern::text OR email ILIKE @search_pattern::text)
     AND NOT (active AND @is_disabled_only::boolean)
 ORDER BY lower(name), id
-LIMIT sqlc.narg(row_limit)::integer;
+LIMIT @row_limit;
 
 -- name: SearchUserIDs :many
 SELECT id FROM users WHERE name ILIKE @search_pattern::text;
 
 -- name: ListActiveUserAccounts :many
 SELECT * FROM user_accounts WHERE active ORDER BY id;
+
+-- name: ListActiveUserPermissions :many
+SELECT id, permissions FROM user_accounts WHERE active ORDER BY id;
 
 -- name: CountAdministrators :one
 -- An administrator who cannot sign in does not count.
