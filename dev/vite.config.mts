@@ -41,7 +41,6 @@ export default defineConfig(({ mode }) => ({
   build: {
     outDir: '../build/preview',
     emptyOutDir: true,
-    minify: false,
     reportCompressedSize: false,
     chunkSizeWarningLimit: Infinity,
     rolldownOptions: {
