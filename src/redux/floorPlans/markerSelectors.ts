@@ -1,5 +1,4 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
-import { shallowEqual } from 'react-redux';
 
 import {
   getWorstMarkerState,
@@ -12,6 +11,7 @@ import { selectCatalogue } from '../catalogue/selectors';
 import type { CatalogueTables } from '../catalogue/slice';
 import { collectMarkerStates } from '../permits/markerSelectors';
 import { selectOpenViews } from '../permits/selectors';
+import { STABLE_RESULT } from '../stableResult';
 import type { RootState } from '../types';
 import { selectPlanPoints, selectUnplacedPoints } from './selectors';
 
@@ -49,9 +49,6 @@ export const selectPlanPermitViews = createSelector(
   (views, catalogue, plan) =>
     views.filter(view => isPermitOnPlan(view, catalogue, plan)),
 );
-
-/** Keeps the previous array if its items are the same, so that nothing downstream runs. */
-const STABLE_RESULT = { memoizeOptions: { resultEqualityCheck: shallowEqual } };
 
 /** The rows of each permit that passes the filter. */
 const selectScopeRowLists = createSelector(

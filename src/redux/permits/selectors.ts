@@ -16,6 +16,7 @@ import {
   selectPermissions,
   selectUserId,
 } from '../session/selectors';
+import { STABLE_RESULT } from '../stableResult';
 import type { RootState } from '../types';
 
 export const selectIdArgument = (_state: RootState, id: string): string => id;
@@ -64,11 +65,28 @@ function listPermits(views: PermitWithPoints[]): PermitView[] {
   return views.map(view => view.permit);
 }
 
-const selectOpenAndDraftViews = createSelector([selectViewsById], views =>
-  sortNaturally(
-    [...views.values()].filter(view => isOpenOrDraft(view.permit)),
-    view => view.permit.number,
-  ).reverse(),
+const selectNumbersById = createSelector(
+  [(state: RootState) => state.permits.permits],
+  permits =>
+    Object.fromEntries(
+      Object.values(permits).map(({ id, number }) => [id, number]),
+    ),
+  STABLE_RESULT,
+);
+
+/** Newest first. Sorted again only when a permit is added, removed or renumbered. */
+const selectSortedPermitIds = createSelector([selectNumbersById], numbersById =>
+  sortNaturally(Object.entries(numbersById), ([, number]) => number)
+    .map(([id]) => id)
+    .reverse(),
+);
+
+const selectOpenAndDraftViews = createSelector(
+  [selectSortedPermitIds, selectViewsById],
+  (permitIds, views) =>
+    permitIds
+      .flatMap(id => views.get(id) ?? [])
+      .filter(view => isOpenOrDraft(view.permit)),
 );
 
 export const selectOpenViews = createSelector(
