@@ -13,6 +13,7 @@ import { DependenciesContext } from './src/device/DependenciesContext';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { createStore } from './src/redux/store';
 import { CrashScreen } from './src/screens/Crash/CrashScreen';
+import { DarkModeProvider } from './src/theme/DarkModeContext';
 
 interface AppProps {
   dependencies: Dependencies;
@@ -27,9 +28,11 @@ export function App({ dependencies }: AppProps): ReactElement {
         <StatusBar barStyle="light-content" />
         <DependenciesContext value={dependencies}>
           <Provider store={store}>
-            <ErrorBoundary FallbackComponent={CrashScreen}>
-              <RootNavigator />
-            </ErrorBoundary>
+            <DarkModeProvider>
+              <ErrorBoundary FallbackComponent={CrashScreen}>
+                <RootNavigator />
+              </ErrorBoundary>
+            </DarkModeProvider>
           </Provider>
         </DependenciesContext>
       </SafeAreaProvider>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '../theme/colors';
@@ -15,7 +15,7 @@ interface BadgeProps {
   isOutlined?: boolean;
 }
 
-export function Badge({
+export const Badge = memo(function Badge({
   label,
   tone = 'neutral',
   icon,
@@ -37,7 +37,7 @@ export function Badge({
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

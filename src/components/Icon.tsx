@@ -1,5 +1,5 @@
 import { Ionicons } from '@react-native-vector-icons/ionicons/static';
-import type { ComponentProps, ReactElement } from 'react';
+import { memo, type ComponentProps, type ReactElement } from 'react';
 
 import type { ColorName } from '../theme/colors';
 import { useColors } from '../theme/useColors';
@@ -13,7 +13,7 @@ interface IconProps {
 }
 
 /** A decorative glyph, hidden from screen readers. */
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   size = 20,
   color = 'text',
@@ -28,4 +28,4 @@ export function Icon({
       style={{ lineHeight: size }}
     />
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import type { Tone } from '../theme/colors';
 import { useColors } from '../theme/useColors';
@@ -11,7 +11,7 @@ interface IconCircleProps {
   size?: number;
 }
 
-export function IconCircle({
+export const IconCircle = memo(function IconCircle({
   icon,
   tone = 'primary',
   size = 44,
@@ -22,4 +22,4 @@ export function IconCircle({
       <Icon name={icon} size={size / 2} color={tone} />
     </Circle>
   );
-}
+});

@@ -54,8 +54,8 @@ export function OptionList<Item, Value extends string>({
         />
       </View>
       <List
-        data={matches.slice(0, MAX_ROW_COUNT).map(getOption)}
-        keyExtractor={option => option.value}
+        data={matches.slice(0, MAX_ROW_COUNT)}
+        keyExtractor={item => getOption(item).value}
         ListEmptyComponent={<NoResultsState onClear={() => setQuery('')} />}
         ListFooterComponent={
           matches.length > MAX_ROW_COUNT ? (
@@ -66,7 +66,7 @@ export function OptionList<Item, Value extends string>({
           ) : null
         }
         renderItem={({ item }) => (
-          <OptionRow option={item} {...selectionProps} />
+          <OptionRow option={getOption(item)} {...selectionProps} />
         )}
       />
     </>

@@ -1,4 +1,4 @@
-import { useContext, type ReactElement } from 'react';
+import { memo, useContext, type ReactElement } from 'react';
 import {
   Text as NativeText,
   StyleSheet,
@@ -6,9 +6,9 @@ import {
 } from 'react-native';
 
 import type { ColorName } from '../theme/colors';
+import { createThemedStyles } from '../theme/createThemedStyles';
 import { MaxFontScaleContext } from '../theme/MaxFontScaleContext';
 import { typography, type TextVariant } from '../theme/tokens';
-import { useColors } from '../theme/useColors';
 
 // Body text exceeds 200% at this size; titles grow less, as in the systems' own type scales.
 const MAX_FONT_SIZE = 36;
@@ -19,14 +19,14 @@ interface TextProps extends NativeTextProps {
   isCentered?: boolean;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = 'text',
   isCentered = false,
   style,
   ...textProps
 }: TextProps): ReactElement {
-  const colors = useColors();
+  const colorStyles = useColorStyles();
   const maxFontScale = Math.min(
     useContext(MaxFontScaleContext),
     MAX_FONT_SIZE / typography[variant].fontSize,
@@ -35,15 +35,23 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={maxFontScale}
       style={[
-        typography[variant],
-        { color: colors[color] },
+        variantStyles[variant],
+        colorStyles[color],
         isCentered && styles.centered,
         style,
       ]}
       {...textProps}
     />
   );
-}
+});
+
+const variantStyles = StyleSheet.create(typography);
+
+const useColorStyles = createThemedStyles(colors =>
+  Object.fromEntries(
+    Object.entries(colors).map(([name, color]) => [name, { color }]),
+  ),
+);
 
 const styles = StyleSheet.create({
   centered: { textAlign: 'center' },

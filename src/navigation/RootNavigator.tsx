@@ -5,7 +5,6 @@ import {
 } from '@react-navigation/native';
 import type { Theme } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useColorScheme } from 'react-native';
 
 import { OverlayProvider } from '../components/OverlayProvider';
 import { useConnectionLifecycle } from '../hooks/useConnectionLifecycle';
@@ -14,6 +13,7 @@ import { selectSessionStatus } from '../redux/session/selectors';
 import { LaunchScreen } from '../screens/Launch/LaunchScreen';
 import { StopWorkAlarms } from '../screens/StopWorkAlarm/StopWorkAlarms';
 import { darkColors, lightColors } from '../theme/colors';
+import { useIsDarkMode } from '../theme/DarkModeContext';
 import { AppNavigator } from './AppNavigator';
 import { AuthNavigator } from './AuthNavigator';
 import { navigationRef } from './navigationRef';
@@ -32,7 +32,7 @@ const darkTheme: Theme = {
 
 export function RootNavigator(): ReactElement {
   const sessionStatus = useAppSelector(selectSessionStatus);
-  const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  const theme = useIsDarkMode() ? darkTheme : lightTheme;
   useConnectionLifecycle();
   useLaunchTag();
 

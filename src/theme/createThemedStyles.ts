@@ -1,6 +1,7 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { darkColors, lightColors, type Colors } from './colors';
+import { useIsDarkMode } from './DarkModeContext';
 
 /** Builds one style sheet per colour scheme and returns a hook that selects the current one. */
 export function createThemedStyles<
@@ -14,6 +15,6 @@ export function createThemedStyles<
   const darkStyles = StyleSheet.create<Styles>(buildStyles(darkColors));
 
   return function useStyles(): Styles {
-    return useColorScheme() === 'dark' ? darkStyles : lightStyles;
+    return useIsDarkMode() ? darkStyles : lightStyles;
   };
 }

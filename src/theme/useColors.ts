@@ -1,7 +1,6 @@
-import { useColorScheme } from 'react-native';
-
 import { darkColors, lightColors, type Colors } from './colors';
+import { useIsDarkMode } from './DarkModeContext';
 
 export function useColors(): Colors {
-  return useColorScheme() === 'dark' ? darkColors : lightColors;
+  return useIsDarkMode() ? darkColors : lightColors;
 }

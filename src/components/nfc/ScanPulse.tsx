@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { Tone } from '../../theme/colors';
@@ -20,7 +20,7 @@ interface ScanPulseProps {
 }
 
 /** Concentric rings that pulse while the phone listens for a tag. */
-export function ScanPulse({
+export const ScanPulse = memo(function ScanPulse({
   isActive = true,
   tone = 'primary',
   icon = 'radio-outline',
@@ -50,7 +50,7 @@ export function ScanPulse({
       </Circle>
     </Circle>
   );
-}
+});
 
 const styles = StyleSheet.create({
   container: { alignSelf: 'center' },

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Image, PixelRatio, StyleSheet, useColorScheme } from 'react-native';
+import { Image, PixelRatio, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import {
@@ -8,6 +8,7 @@ import {
   toViewportOffset,
 } from '../../domain/planGeometry';
 import type { FloorPlan } from '../../services/api';
+import { useIsDarkMode } from '../../theme/DarkModeContext';
 import type { PlanViewport } from './usePlanViewport';
 
 /** The longest side of a plan's display rendition. */
@@ -28,7 +29,7 @@ export function PlanImage({
   viewport,
   isDimmedInDarkMode = true,
 }: PlanImageProps): ReactElement {
-  const isDark = useColorScheme() === 'dark';
+  const isDark = useIsDarkMode();
   const { camera, layout } = viewport;
   // Both platforms decode an image at its layout size. One image pixel per screen pixel,
   // scaled down by the transform, keeps the full resolution for zooming.
