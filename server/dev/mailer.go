@@ -3,14 +3,20 @@ package main
 import (
 	"context"
 	"log"
+	"strings"
 
 	"hasp/server/internal/mail"
 )
 
-// logMailer prints each message, access code included, instead of sending it.
+// logMailer prints each message instead of sending it. It prints the body only if that has an
+// access code, so that the demo plant's mail does not scroll the test logins out of the terminal.
 type logMailer struct{}
 
 func (logMailer) SendMessage(_ context.Context, message mail.Message) error {
-	log.Printf("Mail to %s <%s>\nSubject: %s\n\n%s\n", message.RecipientName, message.RecipientAddress, message.Subject, message.Body)
+	summary := message.Subject
+	if strings.Contains(message.Body, "Your code is") {
+		summary += "\n\n" + message.Body
+	}
+	log.Printf("Mail to %s: %s", message.RecipientAddress, summary)
 	return nil
 }
