@@ -29,7 +29,7 @@ test('Acceptance check 9: an offline lock is pending sync, then appears in histo
   await expect(page.getByText(/Lock 0417.*Recorded offline/)).toBeVisible();
 });
 
-test('Acceptance check 9: a whole offline isolation survives an app restart', async ({
+test('a whole offline isolation survives an app restart', async ({
   page,
   plant,
 }) => {
